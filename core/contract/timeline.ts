@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { cardLabel } from './cards';
+import { planTerms } from './catalog';
+import { day, id, instant, krw } from './common';
+import { declineReason, lineItem, period } from './payments';
+
+const moved = { paymentId: id, amountKrw: krw, card: cardLabel };
+const paid = {
+  ...moved,
+  items: z.array(lineItem),
+  period,
+  /** The renewal that follows, if any. */
+  nextBillingDate: day.nullable(),
+};
+
+export const cancelCause = z.enum(['member', 'declines', 'replaced', 'account_deleted']);
+
+/** What happened to a membership. The timeline shows these, and e-mails are written from them. */
+export const happening = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('terms_accepted'), termsVersion: z.string(), totalKrw: krw }),
+  z.object({ kind: z.literal('purchased'), ...paid }),
+  z.object({
+    kind: z.literal('renewal_reminder'),
+    date: day,
+    amountKrw: krw,
+    card: cardLabel,
+    cardWillHaveExpired: z.boolean(),
+    droppedAddOns: z.array(z.string()),
+  }),
+  z.object({ kind: z.literal('renewed'), ...paid, droppedAddOns: z.array(z.string()) }),
+  z.object({
+    kind: z.literal('declined'),
+    ...moved,
+    reason: declineReason,
+    /** Empty after the third decline, which ends the subscription. */
+    retryDates: z.array(day),
+  }),
+  /** A decline that does not count toward the three: Pay now, or a charge that a cancel overtook. */
+  z.object({ kind: z.literal('attempt_declined'), ...moved, reason: declineReason }),
+  z.object({
+    kind: z.literal('charge_delayed'),
+    amountKrw: krw,
+    cause: z.enum(['gateway_unavailable', 'no_reply']),
+  }),
+  /** Approved after the membership had ended, so it is refunded in full. */
+  z.object({ kind: z.literal('charged_after_cancel'), ...moved }),
+  /** The days from `from` to the day before `to` were not charged. */
+  z.object({
+    kind: z.literal('billing_day_moved'),
+    from: day,
+    to: day,
+    cause: z.enum(['locked_out', 'outage']),
+  }),
+  z.object({ kind: z.literal('change_scheduled'), plan: planTerms, totalKrw: krw, date: day }),
+  z.object({ kind: z.literal('change_withdrawn'), totalKrw: krw, date: day }),
+  z.object({ kind: z.literal('change_applied'), plan: planTerms }),
+  z.object({ kind: z.literal('card_changed'), card: cardLabel }),
+  z.object({
+    kind: z.literal('canceled'),
+    cause: cancelCause,
+    endsNow: z.boolean(),
+    lastDay: day.nullable(),
+    refundKrw: krw,
+  }),
+  z.object({ kind: z.literal('resumed'), totalKrw: krw, date: day }),
+  z.object({ kind: z.literal('refunded'), ...moved }),
+  z.object({ kind: z.literal('refund_delayed'), amountKrw: krw }),
+]);
+
+export const timelineEntry = z.intersection(
+  z.object({ id, at: instant, emailed: z.boolean() }),
+  happening,
+);
+
+export type CancelCause = z.infer<typeof cancelCause>;
+export type Happening = z.infer<typeof happening>;
+export type TimelineEntry = z.infer<typeof timelineEntry>;

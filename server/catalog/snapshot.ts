@@ -1,0 +1,42 @@
+import type { CatalogFacts } from '@gym-finder/core/rules/coverage';
+import { sharedRead } from '../db/batched';
+import type { Database } from '../db/open';
+import { addOns, catalogVersion, centers, plans, regions } from '../db/schema/catalog';
+
+/** The whole catalogue at one version. A new version is a new object, so derived data can key on it. */
+export interface CatalogSnapshot extends CatalogFacts {
+  regions: ReadonlyMap<string, typeof regions.$inferSelect>;
+  centers: ReadonlyMap<string, typeof centers.$inferSelect>;
+}
+
+export type CatalogSource = () => Promise<CatalogSnapshot>;
+
+function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function readSnapshot(db: Database): Promise<CatalogSnapshot> {
+  return db.transaction(
+    async (tx) => ({
+      regions: byId(await tx.select().from(regions)),
+      centers: byId(await tx.select().from(centers)),
+      plans: byId(await tx.select().from(plans)),
+      addOns: byId(await tx.select().from(addOns)),
+    }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
+
+/** Checks the version on every use, so an edit made straight in the database shows at once. */
+export function catalogSource(db: Database): CatalogSource {
+  const readVersion = db.select().from(catalogVersion).prepare('catalog_version');
+  let kept: { version?: number; snapshot: Promise<CatalogSnapshot> } | undefined;
+  return sharedRead(async () => {
+    const [row] = await readVersion.execute();
+    if (!kept || kept.version !== row?.version) {
+      kept = { version: row?.version, snapshot: readSnapshot(db) };
+      kept.snapshot.catch(() => (kept = undefined));
+    }
+    return kept.snapshot;
+  });
+}

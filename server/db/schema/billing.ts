@@ -1,0 +1,186 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Happening } from '@gym-finder/core/contract/timeline';
+import type { MembershipRecord, OrderRecord, PaymentRecord } from '@gym-finder/core/rules/records';
+import { memberId } from './accounts';
+import { instant, sequence } from './columns';
+
+/** One row per profile, made by a trigger. Every write to a member's books raises `version`. */
+export const billingAccounts = pgTable(
+  'billing_accounts',
+  {
+    profileId: memberId().primaryKey(),
+    version: integer().notNull().default(0),
+    /** The first day on which a billing run has something to do here. */
+    dueOn: date(),
+    /** Only the lease's holder calls the gateway for this member. */
+    leaseHolder: uuid(),
+    leaseUntil: instant(),
+  },
+  (table) => [
+    index()
+      .on(table.dueOn, table.profileId)
+      .where(sql`due_on is not null`),
+  ],
+);
+
+export const cards = pgTable(
+  'cards',
+  {
+    id: uuid().primaryKey(),
+    profileId: memberId(),
+    gatewayToken: text(),
+    brand: text().notNull(),
+    last4: text().notNull(),
+    expMonth: integer().notNull(),
+    expYear: integer().notNull(),
+    isDefault: boolean().notNull(),
+    removed: boolean().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.profileId),
+    uniqueIndex('cards_one_default')
+      .on(table.profileId)
+      .where(sql`is_default`),
+  ],
+);
+
+export const IS_LIVE = sql`status in ('scheduled', 'active', 'past_due', 'cancel_pending')`;
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    profileId: memberId(),
+    status: text().$type<MembershipRecord['status']>().notNull(),
+    agreement: jsonb().$type<MembershipRecord['agreement']>().notNull(),
+    pendingChange: jsonb().$type<MembershipRecord['pendingChange']>(),
+    cardId: uuid().notNull(),
+    startDate: date().notNull(),
+    endDate: date(),
+    nextBillingDate: date(),
+    anchor: date().notNull(),
+    cycle: integer().notNull(),
+    periodStart: date().notNull(),
+    periodEnd: date().notNull(),
+    chargeId: uuid().notNull(),
+    purchaseKey: text(),
+    dunning: jsonb().$type<MembershipRecord['dunning']>(),
+    reminder: jsonb().$type<MembershipRecord['reminder']>(),
+    cancelRefundKrw: integer(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.profileId, table.seq),
+    uniqueIndex('memberships_one_purchase').on(table.profileId, table.purchaseKey).where(IS_LIVE),
+    uniqueIndex('memberships_one_renewing')
+      .on(table.profileId, sql`(coalesce(pending_change, agreement) #>> '{plan,id}')`)
+      .where(
+        sql`status in ('scheduled', 'active', 'past_due')
+          and coalesce(pending_change, agreement) #>> '{plan,type}' = 'monthly'`,
+      ),
+  ],
+);
+
+export const IS_OPEN = sql`state in ('waiting', 'unknown')`;
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey(),
+    profileId: memberId(),
+    purpose: text().$type<OrderRecord['purpose']>().notNull(),
+    state: text().$type<OrderRecord['state']>().notNull(),
+    membershipId: uuid(),
+    cardId: uuid().notNull(),
+    amountKrw: integer().notNull(),
+    items: jsonb().$type<OrderRecord['items']>().notNull(),
+    agreement: jsonb().$type<OrderRecord['agreement']>().notNull(),
+    dueDate: date().notNull(),
+    replaces: jsonb().$type<OrderRecord['replaces']>(),
+    refundOf: jsonb().$type<OrderRecord['refundOf']>(),
+    refundedKrw: integer().notNull(),
+    gatewayRef: text(),
+    declineReason: text().$type<OrderRecord['declineReason']>(),
+    delayed: boolean().notNull(),
+    createdAt: instant().notNull(),
+    sentAt: instant(),
+    settledAt: instant(),
+  },
+  (table) => [
+    index().on(table.profileId, table.state),
+    uniqueIndex('orders_one_open_purchase')
+      .on(table.profileId, sql`(agreement #>> '{plan,id}')`, table.dueDate)
+      .where(sql`purpose = 'purchase' and ${IS_OPEN}`),
+    uniqueIndex('orders_one_charge_per_cycle')
+      .on(table.membershipId, table.dueDate)
+      .where(sql`purpose <> 'refund' and state in ('waiting', 'unknown', 'approved')`),
+    check('orders_amount', sql`amount_krw > 0 and refunded_krw between 0 and amount_krw`),
+  ],
+);
+
+/** Only ever added to; a trigger refuses updates. The id is that of the order. */
+export const payments = pgTable(
+  'payments',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    profileId: memberId(),
+    membershipId: uuid(),
+    amountKrw: integer().notNull(),
+    status: text().$type<PaymentRecord['status']>().notNull(),
+    purpose: text().$type<PaymentRecord['purpose']>().notNull(),
+    gatewayRef: text(),
+    paidAt: instant().notNull(),
+    items: jsonb().$type<PaymentRecord['items']>().notNull(),
+    plan: jsonb().$type<PaymentRecord['plan']>().notNull(),
+    centerName: text().notNull(),
+    card: jsonb().$type<PaymentRecord['card']>().notNull(),
+    period: jsonb().$type<PaymentRecord['period']>(),
+    refundOf: uuid(),
+    declineReason: text().$type<PaymentRecord['declineReason']>(),
+  },
+  (table) => [index().on(table.profileId, table.seq)],
+);
+
+/** Only ever added to; a trigger refuses updates. */
+export const timelineEvents = pgTable(
+  'timeline_events',
+  {
+    id: uuid().notNull(),
+    seq: sequence(),
+    profileId: memberId(),
+    membershipId: uuid().notNull(),
+    at: instant().notNull(),
+    emailed: boolean().notNull(),
+    happening: jsonb().$type<Happening>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.membershipId, table.seq] })],
+);
+
+export const keyedRequests = pgTable(
+  'keyed_requests',
+  {
+    profileId: memberId(),
+    key: text().notNull(),
+    fingerprint: text().notNull(),
+    membershipId: uuid().notNull(),
+    orderId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.key] })],
+);

@@ -1,0 +1,94 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Hours } from '@gym-finder/core/contract/catalog';
+
+export const tierType = pgEnum('tier', ['standard', 'premium']);
+export const planTypeType = pgEnum('plan_type', ['monthly', 'period']);
+export const addOnKindType = pgEnum('add_on_kind', ['program', 'locker', 'uniform', 'towel']);
+
+const textList = () => text().array().notNull().default([]);
+const regionId = () =>
+  uuid()
+    .notNull()
+    .references(() => regions.id);
+
+export const regions = pgTable('regions', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull().unique(),
+  centroidLat: doublePrecision().notNull(),
+  centroidLng: doublePrecision().notNull(),
+});
+
+export const centers = pgTable(
+  'centers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    regionId: regionId(),
+    name: text().notNull(),
+    tier: tierType().notNull(),
+    address: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    hours: jsonb().$type<Hours>().notNull(),
+    facilities: textList(),
+    photos: textList(),
+    acceptedPlanTypes: planTypeType().array().notNull().default(['monthly', 'period']),
+    programs: textList(),
+    // A default in the database, so that a row inserted by hand has a secret too.
+    qrSecret: text()
+      .notNull()
+      .default(sql`replace(gen_random_uuid()::text || gen_random_uuid()::text, '-', '')`),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [unique().on(table.name, table.address)],
+);
+
+export const plans = pgTable(
+  'plans',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    regionId: regionId(),
+    type: planTypeType().notNull(),
+    months: integer().notNull(),
+    tier: tierType().notNull(),
+    priceKrw: integer().notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (table) => [
+    unique().on(table.regionId, table.type, table.months, table.tier),
+    check('plans_months', sql`months = 1 or (type = 'period' and months in (3, 6))`),
+    check('plans_price', sql`price_krw between 1 and 10000000`),
+  ],
+);
+
+export const addOns = pgTable(
+  'add_ons',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: addOnKindType().notNull(),
+    name: text().notNull(),
+    monthlyPriceKrw: integer().notNull(),
+    centerIds: uuid().array(),
+  },
+  (table) => [
+    unique().on(table.kind, table.name),
+    check('add_ons_price', sql`monthly_price_krw between 0 and 1000000`),
+  ],
+);
+
+/** One row, which triggers raise on every catalogue edit, so servers can keep it in memory. */
+export const catalogVersion = pgTable('catalog_version', {
+  version: bigint({ mode: 'number' }).notNull(),
+});
