@@ -1,0 +1,72 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const forbid = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+});
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'app/android/', 'app/ios/']),
+  { files: ['app/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      eqeqeq: 'error',
+    },
+  },
+  {
+    files: ['core/**/*.ts', 'server/**/*.ts'],
+    ignores: [...TESTS, 'server/drizzle.config.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      ...forbid(
+        { group: ['@gym-finder/server', '**/server/**'], message: 'The app imports only core.' },
+        {
+          group: ['zod', '@gym-finder/core/contract/*', '!@gym-finder/core/contract/refusals'],
+          allowTypeImports: true,
+          message: 'Zod would add 740 KB to the bundle, so import only types from the contract.',
+        },
+      ),
+    },
+  },
+  {
+    files: ['server/**/*.ts'],
+    rules: forbid({
+      group: ['@gym-finder/app', '**/app/**'],
+      message: 'The server imports only core.',
+    }),
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      ...forbid({
+        group: ['node:*', '@gym-finder/*', '**/app/**', '**/server/**'],
+        message: 'Core does no I/O and depends on neither side.',
+      }),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
+          message: 'Core is given the time and its ids.',
+        },
+      ],
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+);
