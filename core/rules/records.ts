@@ -1,4 +1,4 @@
-import type { CardFace, CardLabel } from '../contract/cards';
+import type { CardFace } from '../contract/cards';
 import type { PlanTerms } from '../contract/catalog';
 import type { Day, Instant } from '../contract/common';
 import type { Agreement, MembershipStatus } from '../contract/memberships';
@@ -102,7 +102,7 @@ export interface RequestRecord {
 }
 
 /**
- * The part of one member's books that a decision needs: saved cards, live memberships with their
+ * The part of one member's books that a decision needs: their cards, live memberships with their
  * charges, open orders, and whatever else the request names.
  */
 export interface Account {
@@ -113,9 +113,6 @@ export interface Account {
   cards: readonly CardRecord[];
   memberships: readonly MembershipRecord[];
   orders: readonly OrderRecord[];
+  payments: readonly PaymentRecord[];
   requests: readonly RequestRecord[];
-}
-
-export function labelOf({ brand, last4 }: CardLabel): CardLabel {
-  return { brand, last4 };
 }
