@@ -1,0 +1,216 @@
+CREATE TYPE "public"."add_on_kind" AS ENUM('program', 'locker', 'uniform', 'towel');--> statement-breakpoint
+CREATE TYPE "public"."plan_type" AS ENUM('monthly', 'period');--> statement-breakpoint
+CREATE TYPE "public"."tier" AS ENUM('standard', 'premium');--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"legal_name" text,
+	"birth_date" date,
+	"phone" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	"verified_at" timestamp with time zone,
+	"deletion_requested_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "billing_accounts" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"due_on" date,
+	"lease_holder" uuid,
+	"lease_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"gateway_token" text,
+	"brand" text NOT NULL,
+	"last4" text NOT NULL,
+	"exp_month" integer NOT NULL,
+	"exp_year" integer NOT NULL,
+	"is_default" boolean NOT NULL,
+	"removed" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "keyed_requests" (
+	"profile_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"order_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "keyed_requests_profile_id_key_pk" PRIMARY KEY("profile_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "memberships_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"agreement" jsonb NOT NULL,
+	"pending_change" jsonb,
+	"card_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"next_billing_date" date,
+	"anchor" date NOT NULL,
+	"cycle" integer NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"purchase_key" text,
+	"dunning" jsonb,
+	"reminder" jsonb,
+	"cancel_refund_krw" integer,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"state" text NOT NULL,
+	"membership_id" uuid,
+	"card_id" uuid NOT NULL,
+	"amount_krw" integer NOT NULL,
+	"items" jsonb NOT NULL,
+	"agreement" jsonb NOT NULL,
+	"due_date" date NOT NULL,
+	"replaces" jsonb,
+	"refund_of" jsonb,
+	"refunded_krw" integer NOT NULL,
+	"gateway_ref" text,
+	"decline_reason" text,
+	"delayed" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"sent_at" timestamp with time zone,
+	"settled_at" timestamp with time zone,
+	CONSTRAINT "orders_amount" CHECK (amount_krw > 0 and refunded_krw between 0 and amount_krw)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"amount_krw" integer NOT NULL,
+	"status" text NOT NULL,
+	"purpose" text NOT NULL,
+	"gateway_ref" text,
+	"paid_at" timestamp with time zone NOT NULL,
+	"items" jsonb NOT NULL,
+	"plan" jsonb NOT NULL,
+	"center_name" text NOT NULL,
+	"card" jsonb NOT NULL,
+	"period" jsonb,
+	"refund_of" uuid,
+	"decline_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "timeline_events" (
+	"id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "timeline_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"emailed" boolean NOT NULL,
+	"happening" jsonb NOT NULL,
+	CONSTRAINT "timeline_events_profile_id_membership_id_seq_pk" PRIMARY KEY("profile_id","membership_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "add_ons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "add_on_kind" NOT NULL,
+	"name" text NOT NULL,
+	"monthly_price_krw" integer NOT NULL,
+	"center_ids" uuid[],
+	CONSTRAINT "add_ons_kind_name_unique" UNIQUE("kind","name"),
+	CONSTRAINT "add_ons_price" CHECK (monthly_price_krw between 0 and 1000000)
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_version" (
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "centers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"region_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tier" "tier" NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"hours" jsonb NOT NULL,
+	"facilities" text[] DEFAULT '{}' NOT NULL,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"accepted_plan_types" "plan_type"[] DEFAULT '{"monthly","period"}' NOT NULL,
+	"programs" text[] DEFAULT '{}' NOT NULL,
+	"qr_secret" text DEFAULT replace(gen_random_uuid()::text || gen_random_uuid()::text, '-', '') NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "centers_name_address_unique" UNIQUE("name","address")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"region_id" uuid NOT NULL,
+	"type" "plan_type" NOT NULL,
+	"months" integer NOT NULL,
+	"tier" "tier" NOT NULL,
+	"price_krw" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "plans_regionId_type_months_tier_unique" UNIQUE("region_id","type","months","tier"),
+	CONSTRAINT "plans_months" CHECK (months = 1 or (type = 'period' and months in (3, 6))),
+	CONSTRAINT "plans_price" CHECK (price_krw between 1 and 10000000)
+);
+--> statement-breakpoint
+CREATE TABLE "regions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"centroid_lat" double precision NOT NULL,
+	"centroid_lng" double precision NOT NULL,
+	CONSTRAINT "regions_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"recipient" text NOT NULL,
+	"language" text NOT NULL,
+	"facts" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"not_before" timestamp with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billing_accounts" ADD CONSTRAINT "billing_accounts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keyed_requests" ADD CONSTRAINT "keyed_requests_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timeline_events" ADD CONSTRAINT "timeline_events_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "centers" ADD CONSTRAINT "centers_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "billing_accounts_due_on_profile_id_index" ON "billing_accounts" USING btree ("due_on","profile_id") WHERE due_on is not null;--> statement-breakpoint
+CREATE INDEX "cards_profile_id_index" ON "cards" USING btree ("profile_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_one_default" ON "cards" USING btree ("profile_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "memberships_profile_id_seq_index" ON "memberships" USING btree ("profile_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_purchase" ON "memberships" USING btree ("profile_id","purchase_key") WHERE status in ('scheduled', 'active', 'past_due', 'cancel_pending');--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_renewing" ON "memberships" USING btree ("profile_id",(coalesce(pending_change, agreement) #>> '{plan,id}')) WHERE status in ('scheduled', 'active', 'past_due')
+          and coalesce(pending_change, agreement) #>> '{plan,type}' = 'monthly';--> statement-breakpoint
+CREATE INDEX "orders_profile_id_state_index" ON "orders" USING btree ("profile_id","state");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_open_purchase" ON "orders" USING btree ("profile_id",(agreement #>> '{plan,id}'),"due_date") WHERE purpose = 'purchase' and state in ('waiting', 'unknown');--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_charge_per_cycle" ON "orders" USING btree ("membership_id","due_date") WHERE purpose <> 'refund' and state in ('waiting', 'unknown', 'approved');--> statement-breakpoint
+CREATE INDEX "payments_profile_id_seq_index" ON "payments" USING btree ("profile_id","seq");
