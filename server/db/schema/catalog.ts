@@ -24,12 +24,27 @@ const regionId = () =>
     .notNull()
     .references(() => regions.id);
 
-export const regions = pgTable('regions', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull().unique(),
-  centroidLat: doublePrecision().notNull(),
-  centroidLng: doublePrecision().notNull(),
-});
+// The operator may edit these tables by hand, so they refuse what the API could not serve.
+const onEarth = (lat: string, lng: string) =>
+  sql.raw(`${lat} between -90 and 90 and ${lng} between -180 and 180`);
+const withoutNulls = (...lists: string[]) =>
+  sql.raw(lists.map((list) => `array_position(${list}, null) is null`).join(' and '));
+
+export const regions = pgTable(
+  'regions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull().unique(),
+    centroidLat: doublePrecision().notNull(),
+    centroidLng: doublePrecision().notNull(),
+  },
+  () => [check('regions_coordinates', onEarth('centroid_lat', 'centroid_lng'))],
+);
+
+// Matched against jsonb's own spelling, which orders keys by length and then by letter.
+const TIME = '([01][0-9]|2[0-3]):[0-5][0-9]';
+const RANGE = `[{]"open": "${TIME}", "close": "(${TIME}|24:00)"[}]`;
+const WEEK = `^[{]("(mon|tue|wed|thu|fri|sat|sun)": [[](${RANGE}(, )?)*[]](, )?){7}[}]$`;
 
 export const centers = pgTable(
   'centers',
@@ -52,7 +67,12 @@ export const centers = pgTable(
       .default(sql`replace(gen_random_uuid()::text || gen_random_uuid()::text, '-', '')`),
     active: boolean().notNull().default(true),
   },
-  (table) => [unique().on(table.name, table.address)],
+  (table) => [
+    unique().on(table.name, table.address),
+    check('centers_coordinates', onEarth('lat', 'lng')),
+    check('centers_hours_list_all_seven_days', sql.raw(`hours::text ~ '${WEEK}'`)),
+    check('centers_lists', withoutNulls('facilities', 'photos', 'programs', 'accepted_plan_types')),
+  ],
 );
 
 export const plans = pgTable(
@@ -85,6 +105,7 @@ export const addOns = pgTable(
   (table) => [
     unique().on(table.kind, table.name),
     check('add_ons_price', sql`monthly_price_krw between 0 and 1000000`),
+    check('add_ons_lists', withoutNulls('center_ids')),
   ],
 );
 

@@ -1,0 +1,73 @@
+import type { AddOn, Center, Plan, Region } from '@gym-finder/core/contract/catalog';
+import { addOnKind } from '@gym-finder/core/contract/catalog';
+import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
+import { oncePer } from '../db/batched';
+import type { CatalogSnapshot } from './snapshot';
+
+const collator = new Intl.Collator('ko');
+
+export function byName(one: { name: string }, other: { name: string }): number {
+  return collator.compare(one.name, other.name);
+}
+
+export function withoutSecret({ qrSecret, ...center }: Center & { qrSecret: string }): Center {
+  return center;
+}
+
+const activeCenters = oncePer((catalog: CatalogSnapshot) =>
+  [...catalog.centers.values()].filter((center) => center.active),
+);
+
+function boundsOf(centers: readonly Center[]): Region['bounds'] {
+  if (centers.length === 0) return null;
+  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lng } of centers) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.east = Math.max(bounds.east, lng);
+  }
+  return bounds;
+}
+
+function inRegion<Row extends { regionId: string }>(rows: Row[], regionId?: string): Row[] {
+  return rows.filter((row) => regionId === undefined || row.regionId === regionId);
+}
+
+export function listRegions(catalog: CatalogSnapshot): Region[] {
+  return [...catalog.regions.values()].sort(byName).map((region) => {
+    const centers = inRegion(activeCenters(catalog), region.id);
+    return { ...region, centerCount: centers.length, bounds: boundsOf(centers) };
+  });
+}
+
+export function listCenters(catalog: CatalogSnapshot, regionId?: string): Center[] {
+  return inRegion(activeCenters(catalog), regionId).sort(byName).map(withoutSecret);
+}
+
+/** Standard before premium, the subscription before the passes, short before long. */
+export function byPlanOrder(one: Omit<Plan, 'admits'>, other: Omit<Plan, 'admits'>): number {
+  return (
+    other.tier.localeCompare(one.tier) ||
+    one.type.localeCompare(other.type) ||
+    one.months - other.months
+  );
+}
+
+export function listPlans(catalog: CatalogSnapshot, regionId?: string): Plan[] {
+  return inRegion([...catalog.plans.values()], regionId)
+    .filter((plan) => plan.active)
+    .sort(byPlanOrder)
+    .map((plan) => {
+      const admitting = activeCenters(catalog).filter((center) => !coverageGap(plan, center));
+      const regionIds = [...new Set(admitting.map((center) => center.regionId))].sort();
+      return { ...plan, admits: { centerCount: admitting.length, regionIds } };
+    });
+}
+
+export function listAddOns(catalog: CatalogSnapshot, centerId?: string): AddOn[] {
+  const rank = ({ kind }: AddOn): number => addOnKind.options.indexOf(kind);
+  return [...catalog.addOns.values()]
+    .filter((addOn) => centerId === undefined || isOfferedAt(addOn, catalog.centers.get(centerId)))
+    .sort((one, other) => rank(one) - rank(other) || byName(one, other));
+}
