@@ -135,7 +135,8 @@ CREATE TABLE "add_ons" (
 	"monthly_price_krw" integer NOT NULL,
 	"center_ids" uuid[],
 	CONSTRAINT "add_ons_kind_name_unique" UNIQUE("kind","name"),
-	CONSTRAINT "add_ons_price" CHECK (monthly_price_krw between 0 and 1000000)
+	CONSTRAINT "add_ons_price" CHECK (monthly_price_krw between 0 and 1000000),
+	CONSTRAINT "add_ons_lists" CHECK (array_position(center_ids, null) is null)
 );
 --> statement-breakpoint
 CREATE TABLE "catalog_version" (
@@ -157,7 +158,10 @@ CREATE TABLE "centers" (
 	"programs" text[] DEFAULT '{}' NOT NULL,
 	"qr_secret" text DEFAULT replace(gen_random_uuid()::text || gen_random_uuid()::text, '-', '') NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	CONSTRAINT "centers_name_address_unique" UNIQUE("name","address")
+	CONSTRAINT "centers_name_address_unique" UNIQUE("name","address"),
+	CONSTRAINT "centers_coordinates" CHECK (lat between -90 and 90 and lng between -180 and 180),
+	CONSTRAINT "centers_hours_list_all_seven_days" CHECK (hours::text ~ '^[{]("(mon|tue|wed|thu|fri|sat|sun)": [[]([{]"open": "([01][0-9]|2[0-3]):[0-5][0-9]", "close": "(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)"[}](, )?)*[]](, )?){7}[}]$'),
+	CONSTRAINT "centers_lists" CHECK (array_position(facilities, null) is null and array_position(photos, null) is null and array_position(programs, null) is null and array_position(accepted_plan_types, null) is null)
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -178,7 +182,14 @@ CREATE TABLE "regions" (
 	"name" text NOT NULL,
 	"centroid_lat" double precision NOT NULL,
 	"centroid_lng" double precision NOT NULL,
-	CONSTRAINT "regions_name_unique" UNIQUE("name")
+	CONSTRAINT "regions_name_unique" UNIQUE("name"),
+	CONSTRAINT "regions_coordinates" CHECK (centroid_lat between -90 and 90 and centroid_lng between -180 and 180)
+);
+--> statement-breakpoint
+CREATE TABLE "deployment" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"mode" text NOT NULL,
+	CONSTRAINT "deployment_one_row" CHECK ("only")
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
