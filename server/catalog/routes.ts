@@ -10,7 +10,7 @@ import { oncePer } from '../db/batched';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { listAddOns, listCenters, listPlans, listRegions, withoutSecret } from './lists';
-import { DRAWINGS, DRAWINGS_PATH } from './sample/drawings';
+import { DRAWINGS, DRAWINGS_PATH } from './samples/drawings';
 import type { CatalogSnapshot } from './snapshot';
 
 interface ReadyBody {

@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import type { PlanType } from '@gym-finder/core/contract/catalog';
 import type { Database } from '../db/open';
 import { addOns, centers, plans, regions } from '../db/schema/catalog';
-import { SAMPLE_HOURS, SAMPLE_REGIONS } from './sample/centers';
-import { drawingUrl, type Scene } from './sample/drawings';
+import { SAMPLE_HOURS, SAMPLE_REGIONS } from './samples/centers';
+import { drawingUrl, type Scene } from './samples/drawings';
 
 const PRICES: [type: PlanType, months: number, standardKrw: number, premiumKrw: number][] = [
   ['monthly', 1, 69_000, 139_000],
