@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'com.example.gymfinder';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Gym Finder',
+  slug: 'gym-finder',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en/system.json', ko: './locales/ko/system.json' },
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark-white.png',
+      monochromeImage: './assets/mark-white.png',
+      backgroundColor: '#000000',
+    },
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACTIVITY_RECOGNITION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/icon.png', output: 'single' },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  plugins: [
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/mark-white.png', color: '#000000' }],
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark-black.png',
+        imageWidth: 200,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/mark-white.png', backgroundColor: '#121212' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { moderateScale } from 'react-native-size-matters';
+import { usePalette } from '../context/AppearanceContext';
+
+export type Tone = 'text' | 'muted' | 'danger';
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = usePalette()[tone];
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      // Text that is large already grows less, as in the system's own apps.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'figure' ? 1.4 : 2}
+      style={[WHOLE_WORDS, VARIANTS[variant], { color }, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+/** A centred note under whatever it explains. */
+export function Hint({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <AppText variant="caption" tone="muted" centered style={styles.hint}>
+      {children}
+    </AppText>
+  );
+}
+
+const TITLE_SIZE = Math.min(34, Math.max(28, Math.round(moderateScale(29))));
+
+// Browsers break Korean between any two syllables unless told otherwise.
+const WHOLE_WORDS = Platform.OS === 'web' && ({ wordBreak: 'keep-all' } as TextStyle);
+
+const VARIANTS = StyleSheet.create({
+  title: { fontSize: TITLE_SIZE, lineHeight: TITLE_SIZE + 6, fontWeight: '900' },
+  figure: { fontSize: 26, lineHeight: 32, fontWeight: '900' },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '900' },
+  label: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22 },
+  caption: { fontSize: 14, lineHeight: 20 },
+  tag: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+});
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  hint: { fontStyle: 'italic' },
+});

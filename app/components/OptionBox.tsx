@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Inverted, usePalette } from '../context/AppearanceContext';
+import { RADIUS, SPACE } from '../utils/look';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Opposite the title, such as a price. */
+  value?: string;
+  children?: ReactNode;
+  chosen: boolean;
+  /** One of several (`radio`), or on and off by itself (`checkbox`). */
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const TICKS = {
+  radio: ['ellipse-outline', 'checkmark-circle'],
+  checkbox: ['square-outline', 'checkbox'],
+} as const;
+
+/** Outlined; filled and ticked when chosen. */
+export function OptionBox(props: Props): ReactNode {
+  const {
+    title,
+    subtitle,
+    value,
+    children,
+    chosen,
+    role = 'radio',
+    disabled,
+    onPress,
+    style,
+  } = props;
+  const palette = usePalette();
+  const tone = disabled ? 'muted' : 'text';
+  const look: ViewStyle = chosen
+    ? { borderColor: palette.text, backgroundColor: palette.text }
+    : { borderColor: palette.outline, borderStyle: disabled ? 'dashed' : 'solid' };
+  return (
+    <Touchable
+      role={role}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.box, look, style]}
+    >
+      <Inverted when={chosen}>
+        <Icon
+          name={disabled && !chosen ? 'ban-outline' : TICKS[role][chosen ? 1 : 0]}
+          size={22}
+          tone={chosen ? 'text' : 'muted'}
+        />
+        <View style={styles.words}>
+          <View style={styles.headline}>
+            <AppText variant="strong" tone={tone} style={styles.title}>
+              {title}
+            </AppText>
+            {value ? (
+              <AppText variant="strong" tone={tone}>
+                {value}
+              </AppText>
+            ) : null}
+          </View>
+          {subtitle ? (
+            <AppText variant="caption" tone="muted">
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+      </Inverted>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    gap: 10,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.option,
+  },
+  words: { flex: 1, gap: 2 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  title: { flexShrink: 1 },
+});

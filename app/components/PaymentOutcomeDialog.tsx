@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { outcomeSeen } from '../store/payment';
+import { useJourneys } from '../utils/routes';
+import { useWording } from '../utils/wording';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FailureNotice } from './Notice';
+
+/** Tells how a payment ended when the member had closed the app or left its screen meanwhile. */
+export function PaymentOutcomeDialog(): ReactNode {
+  const { t, plan } = useWording();
+  const dispatch = useAppDispatch();
+  const { showMemberships } = useJourneys();
+  const outcome = useAppSelector((state) => state.payment.unseen);
+  if (!outcome) return null;
+
+  const { membership, failure } = outcome;
+  const close = (): void => void dispatch(outcomeSeen());
+  if (!membership) {
+    return (
+      <Dialog
+        title={t('confirming.failed')}
+        onClose={close}
+        actions={<Button label={t('common.close')} onPress={close} />}
+      >
+        <FailureNotice error={failure} />
+        <AppText centered>{t('confirming.notCharged')}</AppText>
+      </Dialog>
+    );
+  }
+  const show = (): void => {
+    close();
+    showMemberships(membership.id);
+  };
+  return (
+    <Dialog
+      title={t('confirming.done')}
+      onClose={close}
+      actions={<Button label={t('confirming.view')} onPress={show} />}
+    >
+      <AppText centered>{`${plan(membership.plan)} · ${membership.homeCenterName}`}</AppText>
+    </Dialog>
+  );
+}

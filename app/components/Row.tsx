@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { usePalette } from '../context/AppearanceContext';
+import { RADIUS, SPACE } from '../utils/look';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+function useCardStyle(): StyleProp<ViewStyle> {
+  const { card, border } = usePalette();
+  return [styles.card, { backgroundColor: card, borderColor: border }];
+}
+
+/** The bordered card that rows are made of, for any content. */
+export function Panel({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[useCardStyle(), style]} {...rest} />;
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Beside the chevron: a badge, an amount, a distance. */
+  trailing?: ReactNode;
+  /** Under the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Row(props: Props): ReactNode {
+  const { title, subtitle, icon, trailing, children, onPress, style, testID } = props;
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      testID={testID}
+      {...(onPress && { onPress: () => onPress() })}
+      style={[useCardStyle(), styles.row, style]}
+    >
+      {icon && <Icon name={icon} />}
+      <View style={styles.words}>
+        <AppText variant="label">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {onPress && <Icon name="chevron-forward" size={20} />}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.row, borderWidth: 1, padding: SPACE.lg, gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,44 @@
+import type { Language } from '@gym-finder/core/contract/common';
+import { useLocales } from 'expo-localization';
+import { createContext, type ReactNode, use, useLayoutEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
+import { i18n } from '../utils/i18n';
+import { usePreference } from '../utils/preference';
+
+export type LanguageChoice = 'device' | Language;
+
+interface LanguageSetting {
+  language: Language;
+  choice: LanguageChoice;
+  choose(choice: LanguageChoice): void;
+}
+
+const LanguageContext = createContext<LanguageSetting>({
+  language: 'en',
+  choice: 'device',
+  choose: () => {},
+});
+
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  const device: Language = useLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en';
+  const [choice, choose] = usePreference<LanguageChoice>('language', 'device');
+  const language = !choice || choice === 'device' ? device : choice;
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  const setting = useMemo(() => choice && { language, choice, choose }, [language, choice, choose]);
+  if (!setting) return null;
+  return (
+    <LanguageContext value={setting}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
+}
+
+export function useLanguage(): LanguageSetting {
+  return use(LanguageContext);
+}

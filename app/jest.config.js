@@ -1,0 +1,24 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@reduxjs',
+  'react-redux',
+  'standard-navigation',
+  'immer',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  })),
+};

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../components/Screen';
+
+import { useWording } from '../utils/wording';
+
+export function CheckIn(): ReactNode {
+  const words = useWording();
+
+  return (
+    <Screen title={words.t('titles.checkIn')} tab>
+      {null}
+    </Screen>
+  );
+}

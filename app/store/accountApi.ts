@@ -1,0 +1,85 @@
+import type {
+  CodeSent,
+  Me,
+  Profile,
+  ResetConfirmRequest,
+  SignedIn,
+  SignInRequest,
+  SignUpRequest,
+  VerifyRequest,
+} from '@gym-finder/core/contract/accounts';
+import type { CheckIn, CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
+import type { Language, List } from '@gym-finder/core/contract/common';
+import type { DeletionQuote } from '@gym-finder/core/contract/memberships';
+import { api, BY_CURSOR, type Services } from './api';
+
+const get =
+  (path: string, query?: Record<string, string | undefined>) =>
+  ({ http }: Services) =>
+    http('GET', path, { query });
+const post =
+  (path: string, body?: object) =>
+  ({ http }: Services) =>
+    http('POST', path, { body });
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    signIn: build.mutation<SignedIn, SignInRequest>({
+      query: (body) => post('/auth/sign-in', body),
+    }),
+    signUp: build.mutation<SignedIn, SignUpRequest>({
+      query: (body) => post('/auth/sign-up', body),
+    }),
+    requestReset: build.mutation<CodeSent, { email: string }>({
+      query: (body) => post('/auth/reset', body),
+    }),
+    confirmReset: build.mutation<null, ResetConfirmRequest>({
+      query: (body) => post('/auth/reset/confirm', body),
+    }),
+    sendSms: build.mutation<CodeSent, VerifyRequest>({
+      query: (body) => post('/verify/sms', body),
+    }),
+    confirmSms: build.mutation<{ profile: Profile }, { code: string }>({
+      query: (body) => post('/verify/confirm', body),
+    }),
+    me: build.query<Me, void>({ query: () => get('/me'), providesTags: ['Profile'] }),
+    setLanguage: build.mutation<unknown, Language>({
+      query:
+        (language) =>
+        ({ http }) =>
+          http('PUT', '/me/language', { body: { language } }),
+      invalidatesTags: ['Profile'],
+    }),
+    deletionQuote: build.query<DeletionQuote, void>({
+      query: () => get('/account/delete-quote'),
+      keepUnusedDataFor: 0,
+    }),
+    deleteAccount: build.mutation<null, void>({ query: () => post('/account/delete') }),
+
+    checkIn: build.mutation<CheckInResult, CheckInRequest>({
+      query: (body) => post('/checkin', body),
+      invalidatesTags: ['CheckIns'],
+    }),
+    checkIns: build.infiniteQuery<List<CheckIn>, { membershipId?: string }, string>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg, pageParam }) =>
+        get('/checkins', { ...queryArg, cursor: pageParam || undefined }),
+      providesTags: ['CheckIns'],
+    }),
+  }),
+});
+
+export const {
+  useSignInMutation,
+  useSignUpMutation,
+  useRequestResetMutation,
+  useConfirmResetMutation,
+  useSendSmsMutation,
+  useConfirmSmsMutation,
+  useMeQuery,
+  useSetLanguageMutation,
+  useDeletionQuoteQuery,
+  useDeleteAccountMutation,
+  useCheckInMutation,
+  useCheckInsInfiniteQuery,
+} = accountApi;

@@ -1,0 +1,25 @@
+import type { Day } from '@gym-finder/core/contract/common';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** What the member has picked so far. Whatever is missing takes its default. */
+export interface Choices {
+  planId?: string;
+  addOnIds?: string[];
+  startDate?: Day;
+}
+
+/** Keyed by the center being bought at, or by the membership being changed. */
+type Cart = Record<string, Choices>;
+
+export const cart = createSlice({
+  name: 'cart',
+  initialState: {} as Cart,
+  reducers: {
+    chose(state, { payload: { key, ...choices } }: PayloadAction<Choices & { key: string }>) {
+      state[key] = { ...state[key], ...choices };
+    },
+    cartEmptied: () => ({}),
+  },
+});
+
+export const { chose, cartEmptied } = cart.actions;

@@ -1,0 +1,104 @@
+import type { Day } from '@gym-finder/core/contract/common';
+import {
+  type NavigatorScreenParams,
+  type RouteProp,
+  useFocusEffect,
+  useNavigation,
+} from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useCallback, useMemo, useRef } from 'react';
+import { useProfile } from '../store/hooks';
+
+export interface PlanPickerParams {
+  centerId: string;
+  startDate?: Day;
+  /** Change this membership's plan, rather than buy another. */
+  changeMembershipId?: string;
+}
+
+/** The screens inside the tabs. Each tab's stack has its own first screen and all the others. */
+export type TabStackRoutes = {
+  Home: undefined;
+  CheckIn: undefined;
+  MyMemberships: { focusMembershipId?: string } | undefined;
+  CenterDetail: { centerId: string; startDate?: Day };
+  MembershipDetail: { membershipId: string };
+  Account: undefined;
+  Payments: undefined;
+  Receipt: { paymentId: string };
+  Cards: undefined;
+};
+
+export type TabRoutes = Record<
+  'CentersTab' | 'CheckInTab' | 'MembershipsTab',
+  NavigatorScreenParams<TabStackRoutes> | undefined
+>;
+
+/** Forms and the steps of a purchase cover the tab bar. */
+export type RootRoutes = {
+  SignIn: undefined;
+  SignUp: { email: string } | undefined;
+  ResetPassword: { email: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  VerifyIdentity: { thenPick?: PlanPickerParams } | undefined;
+  AddCard: { thenPick?: PlanPickerParams } | undefined;
+  PlanPicker: PlanPickerParams;
+  Checkout: { centerId: string };
+};
+
+export type Routes = RootRoutes & TabStackRoutes;
+export type AppNavigation = NativeStackNavigationProp<Routes>;
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: RouteProp<Routes, Name>;
+  navigation: AppNavigation;
+}
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+interface Journeys {
+  /** Opens Plan Picker, by way of Identity Verification if that is still to do. */
+  buy(params: PlanPickerParams): void;
+  findCenter(): void;
+  /** Closes whatever covers the tabs and shows My Memberships. */
+  showMemberships(focusMembershipId?: string): void;
+}
+
+/** Moves that cross tabs or pass a gate, from any screen. */
+export function useJourneys(): Journeys {
+  const navigation = useAppNavigation();
+  const verified = Boolean(useProfile()?.verifiedAt);
+  return useMemo(() => {
+    const openTab = (tab: NavigatorScreenParams<TabRoutes>): void =>
+      navigation.navigate('Tabs', tab, { pop: true });
+    return {
+      buy: (params) =>
+        verified
+          ? navigation.navigate('PlanPicker', params)
+          : navigation.navigate('VerifyIdentity', { thenPick: params }),
+      findCenter: () => openTab({ screen: 'CentersTab', params: { screen: 'Home', pop: true } }),
+      showMemberships: (focusMembershipId) =>
+        openTab({
+          screen: 'MembershipsTab',
+          params: {
+            screen: 'MyMemberships',
+            params: { focusMembershipId },
+            pop: true,
+          },
+        }),
+    };
+  }, [navigation, verified]);
+}
+
+/** A screen stays mounted under others, so it asks again when the member comes back to it. */
+export function useRefetchOnReturn(refetch: () => unknown): void {
+  const seen = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (seen.current) refetch();
+      seen.current = true;
+    }, [refetch]),
+  );
+}

@@ -1,0 +1,96 @@
+import type { CardFace, CardLabel } from '@gym-finder/core/contract/cards';
+import type { PlanTerms } from '@gym-finder/core/contract/catalog';
+import type { Day, Instant } from '@gym-finder/core/contract/common';
+import type { LineItem, Period } from '@gym-finder/core/contract/payments';
+import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../store/hooks';
+import { failureOf } from './failure';
+
+/** Amounts, dates and names in the member's language. Dates and times are Seoul's. */
+export interface Wording {
+  t: TFunction;
+  /** 3,141 */
+  number(value: number): string;
+  /** ₩61,000 or 61,000원 */
+  won(amountKrw: number): string;
+  /** 6 Feb, with the year when it is not this one. */
+  day(day: Day): string;
+  /** 6 Feb 2027 */
+  fullDay(day: Day): string;
+  /** Sat 6 Feb */
+  weekdayAndDay(day: Day): string;
+  /** 6 Feb – 5 Mar */
+  period(period: Period): string;
+  /** 6 Feb, 14:05 */
+  instant(at: Instant): string;
+  plan(plan: Pick<PlanTerms, 'type' | 'tier' | 'months'>): string;
+  /** A region, add-on, program or facility: translated if it is a common one, else as published. */
+  name(published: string): string;
+  line(item: LineItem): string;
+  /** Visa •••• 4242 */
+  card(card: CardLabel): string;
+  /** 09/31 */
+  expiry(card: CardFace): string;
+  /** The translation of an error's code, or else the server's message. */
+  failure(error: unknown): string;
+}
+
+const number = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export function createWording(t: TFunction, today: Day): Wording {
+  const months = t('date.months', { returnObjects: true });
+  const names = new Map(Object.entries(t('names', { returnObjects: true })));
+  const failures = new Map(Object.entries(t('failure', { returnObjects: true })));
+
+  const date = (day: Day, withYear: boolean): string =>
+    t(withYear ? 'date.withYear' : 'date.short', {
+      year: day.slice(0, 4),
+      month: months[Number(day.slice(5, 7)) - 1],
+      day: Number(day.slice(8)),
+    });
+  const day: Wording['day'] = (value) => date(value, value.slice(0, 4) !== today.slice(0, 4));
+  const name: Wording['name'] = (published) => names.get(published.toLowerCase()) ?? published;
+  const plan: Wording['plan'] = ({ type, tier, months }) =>
+    t(`planName.${type}`, { tier: t(`tier.${tier}`), months });
+
+  return {
+    t,
+    number,
+    day,
+    name,
+    plan,
+    won: (amount) => (amount < 0 ? '−' : '') + t('won', { amount: number(Math.abs(amount)) }),
+    fullDay: (value) => date(value, true),
+    weekdayAndDay: (value) =>
+      t('date.withWeekday', { date: day(value), weekday: t(`weekday.${weekdayOf(value)}`) }),
+    period: ({ start, end }) => t('date.period', { start: day(start), end: day(end) }),
+    instant: (at) => t('date.withTime', { date: day(seoulDay(at)), time: seoulTime(at) }),
+    card: ({ brand, last4 }) => `${name(brand)} ••••\u00a0${last4}`,
+    expiry: ({ expMonth, expYear }) =>
+      `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(2)}`,
+    line(item) {
+      if (item.kind === 'plan') return plan(item);
+      if (item.kind === 'add_on') {
+        return item.months === 1
+          ? name(item.name)
+          : t('line.add_on', { name: name(item.name), months: item.months });
+      }
+      if (item.kind !== 'unused_days') return t(`line.${item.kind}`);
+      return t('line.unused_days', { unused: item.unusedDays, total: item.totalDays });
+    },
+    failure(error) {
+      const { code, message, retryAfterSeconds } = failureOf(error);
+      if (retryAfterSeconds) return t('retryAfter', { count: Math.ceil(retryAfterSeconds / 60) });
+      return failures.get(code) ?? message;
+    },
+  };
+}
+
+export function useWording(): Wording {
+  const { t } = useTranslation();
+  const today = useToday();
+  return useMemo(() => createWording(t, today), [t, today]);
+}
