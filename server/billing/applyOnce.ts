@@ -1,0 +1,26 @@
+import { hash } from 'node:crypto';
+import type { Books } from '@gym-finder/core/rules/books';
+import {
+  type Acted,
+  actOnce,
+  answerTo,
+  type KeyedAnswer,
+} from '@gym-finder/core/rules/keyedRequest';
+import type { Services } from '../services';
+import { applyRule } from './moneyPath';
+import type { Focus } from './store';
+
+/** As `applyRule`, but a repeat of the same key and request only reports the first one's outcome. */
+export async function applyOnce(
+  services: Services,
+  focus: Focus & { key: string },
+  request: { action: string; body: object },
+  rule: (books: Books) => Acted,
+): Promise<KeyedAnswer> {
+  // A parsed body has its fields in the schema's order, so equal requests give equal text.
+  const fingerprint = hash('sha256', JSON.stringify([focus.membershipIds, request]), 'base64url');
+  const { books } = await applyRule(services, focus, (open) =>
+    actOnce(open, { key: focus.key, fingerprint }, () => rule(open)),
+  );
+  return answerTo(books, focus.key);
+}

@@ -1,0 +1,50 @@
+import { card, cardInput } from '@gym-finder/core/contract/cards';
+import { idParams, listOf } from '@gym-finder/core/contract/common';
+import { makeDefault, removeCard, savedCards } from '@gym-finder/core/rules/cards';
+import { cardView } from '@gym-finder/core/rules/views';
+import { takeAttempt } from '../accounts/attempts';
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { addCard } from './addCard';
+import { applyRule } from './moneyPath';
+import { readBooks } from './store';
+
+/** Stolen numbers are tried by the hundred; a member adds a handful. */
+const CARD_ATTEMPTS = { max: 20, windowSeconds: 3600 };
+
+export function cardRoutes(api: Api, services: Services): void {
+  api.get('/cards', { schema: { response: { 200: listOf(card) } } }, async ({ profileId }) => {
+    const books = await readBooks(services, profileId);
+    const items = savedCards(books).map((saved) => cardView(books, saved));
+    return { items: items.reverse(), nextCursor: null };
+  });
+
+  api.post(
+    '/cards',
+    { schema: { body: cardInput, response: { 201: card } } },
+    async ({ profileId, body }, reply) => {
+      await takeAttempt(services, `card:${profileId}`, CARD_ATTEMPTS);
+      return reply.code(201).send(await addCard(services, profileId, body));
+    },
+  );
+
+  api.post(
+    '/cards/:id/default',
+    { schema: { params: idParams, response: { 200: card } } },
+    async ({ profileId, params }) => {
+      const { books, result } = await applyRule(services, { profileId }, (open) =>
+        makeDefault(open, params.id),
+      );
+      return cardView(books, result);
+    },
+  );
+
+  api.delete(
+    '/cards/:id',
+    { schema: { params: idParams } },
+    async ({ profileId, params }, reply) => {
+      await applyRule(services, { profileId }, (books) => removeCard(books, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,51 @@
+import { and, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import type { Day } from '@gym-finder/core/contract/common';
+import type { Database } from '../db/open';
+import { billingAccounts } from '../db/schema/billing';
+import { LEASE_END } from './leases';
+
+const { profileId, dueOn, leaseHolder, leaseUntil, version } = billingAccounts;
+
+/** A place in the order in which a run walks the due accounts. */
+export interface Place {
+  dueOn: Day | null;
+  profileId: string;
+}
+
+export function after(place: Place | undefined): SQL | undefined {
+  return place && sql`(${dueOn}, ${profileId}) > (${place.dueOn}::date, ${place.profileId}::uuid)`;
+}
+
+export function among(ids: string[]): SQL {
+  return sql`${profileId} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Takes the lease on up to `limit` due accounts that nobody is working on, in walking order. */
+export async function claimDue(
+  db: Database,
+  claim: { today: Day; holder: string; limit: number; where: SQL | undefined },
+): Promise<Place[]> {
+  const free = db
+    .select({ profileId })
+    .from(billingAccounts)
+    .where(and(lte(dueOn, claim.today), claim.where, sql`coalesce(${leaseUntil} <= now(), true)`))
+    .orderBy(dueOn, profileId)
+    .limit(claim.limit)
+    .for('update', { skipLocked: true });
+  const places = await db
+    .update(billingAccounts)
+    .set({ version: sql`${version} + 1`, leaseHolder: claim.holder, leaseUntil: LEASE_END })
+    .where(sql`${profileId} = any(array${free})`)
+    .returning({ dueOn, profileId });
+  const rank = (place: Place): string => `${place.dueOn}${place.profileId}`;
+  return places.sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
+}
+
+/** The due accounts that somebody holds, or held when they died. */
+export async function leasedDue(db: Database, today: Day, where?: SQL): Promise<string[]> {
+  const rows = await db
+    .select({ profileId })
+    .from(billingAccounts)
+    .where(and(lte(dueOn, today), isNotNull(leaseHolder), where));
+  return rows.map((row) => row.profileId);
+}

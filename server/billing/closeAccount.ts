@@ -1,0 +1,8 @@
+import { closeAccount as closeAccountRule } from '@gym-finder/core/rules/cancellation';
+import type { Services } from '../services';
+import { applyRule } from './moneyPath';
+
+/** One write sets `deletionRequestedAt` and ends every membership; refunds and revocations follow. */
+export async function closeAccount(services: Services, profileId: string): Promise<void> {
+  await applyRule(services, { profileId }, closeAccountRule);
+}
