@@ -44,6 +44,7 @@ export function passGate(account: Account): void {
 }
 
 export function checkNewCard(books: Books, card: Pick<CardFace, 'expMonth' | 'expYear'>): void {
+  if (books.closed) throw new Refusal('session_required');
   if (isExpired(card, books.today)) throw new Refusal('card_expired');
   if (savedCards(books).length >= MAX_CARDS) throw new Refusal('too_many_cards');
 }

@@ -29,6 +29,8 @@ export type CallOutcome =
 export interface Visit {
   /** Only a billing run starts and sends renewals. */
   bills: boolean;
+  /** False while the gateway is down or the process is stopping: work is recorded, and waits. */
+  calls: boolean;
   /** Orders and cards that have had their turn, and wait for the next visit. */
   deferred: readonly string[];
 }
@@ -130,6 +132,7 @@ export function nextCall(books: Books, visit: Visit): GatewayCall | null {
     }
   }
   if (visit.bills) startDueWork(books);
+  if (!visit.calls) return null;
 
   const isReady = ({ state, purpose, dueDate }: OrderRecord): boolean =>
     state === 'unknown' ||

@@ -77,7 +77,7 @@ function setPendingChange(
   updateMembership(books, membership.id, {
     pendingChange: next,
     // The member has just seen the add-ons priced afresh.
-    reminder: membership.reminder && { ...membership.reminder, droppedAddOnIds: [] },
+    reminder: membership.reminder && { droppedAddOnIds: [] },
   });
 }
 

@@ -33,8 +33,8 @@ export interface MembershipRecord {
   /** The plan and start date as first ordered; unique among a member's live memberships. */
   purchaseKey: string | null;
   dunning: { declines: number; since: Day; retryOn: Day } | null;
-  /** The last reminder. The add-ons that it called dropped stay dropped. */
-  reminder: { billingDate: Day; droppedAddOnIds: string[] } | null;
+  /** Set once the next renewal's reminder is queued. Add-ons that it called dropped stay dropped. */
+  reminder: { droppedAddOnIds: string[] } | null;
   /** What a cancel returned, so that a repeat gives the same answer. */
   cancelRefundKrw: number | null;
   createdAt: Instant;

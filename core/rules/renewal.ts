@@ -77,7 +77,7 @@ function remind(books: Books, membership: MembershipRecord): void {
   if (!charge) return;
   const { agreement, dropped } = nextAgreement(books, membership);
   updateMembership(books, membership.id, {
-    reminder: { billingDate: charge.date, droppedAddOnIds: dropped.map(({ id }) => id) },
+    reminder: { droppedAddOnIds: dropped.map(({ id }) => id) },
   });
   const { items, ...facts } = charge;
   notify(
