@@ -26,7 +26,9 @@ export function PaymentOutcomeDialog(): ReactNode {
         actions={<Button label={t('common.close')} onPress={close} />}
       >
         <FailureNotice error={failure} />
-        <AppText centered>{t('confirming.notCharged')}</AppText>
+        <AppText centered>
+          {t(failure.code === 'membership_ended' ? 'confirming.refunded' : 'confirming.notCharged')}
+        </AppText>
       </Dialog>
     );
   }

@@ -90,7 +90,7 @@ export function Screen(props: Props): ReactNode {
         </View>
         {sandbox && <Badge kind="grey" label={t('common.sandbox')} />}
         <View style={[styles.corner, styles.right]}>
-          {action}
+          {action ? <View style={styles.action}>{action}</View> : null}
           {tab && (
             <IconButton
               icon="person-circle-outline"
@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   corner: { flex: 1, flexDirection: 'row', minWidth: TOUCH_TARGET },
+  action: { marginRight: SPACE.sm },
   right: { justifyContent: 'flex-end' },
   strip: {
     flexDirection: 'row',

@@ -1,10 +1,178 @@
-import type { ReactNode } from 'react';
+import type { Plan } from '@gym-finder/core/contract/catalog';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import { totalOf } from '@gym-finder/core/rules/price';
+import { termOf } from '@gym-finder/core/rules/term';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
+import { Button } from '../components/Button';
+import { ChangePlanDialog } from '../components/ChangePlanDialog';
+import { Lead } from '../components/FormParts';
+import { AddOnSection, StartDateSection } from '../components/PlanExtras';
+import { PlanOptions } from '../components/PlanOptions';
 import { Screen } from '../components/Screen';
-
+import { EmptyState, ErrorState, Loading } from '../components/States';
+import { TierTiles } from '../components/TierTiles';
+import { TotalBar } from '../components/TotalBar';
+import { useMembershipQuery } from '../store/billingApi';
+import { cartEmptied, type Choices, chose } from '../store/cart';
+import { useAddOnsQuery, usePlansQuery } from '../store/catalogApi';
+import { useAppDispatch, useAppSelector, useCenter, useToday } from '../store/hooks';
+import {
+  changesNothing,
+  choicesOf,
+  fixedStartOf,
+  type Offer,
+  offerAt,
+  type PlanChoice,
+  resolveChoice,
+} from '../utils/planChoice';
+import { type ScreenProps, useAppNavigation, useJourneys } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function PlanPicker(): ReactNode {
-  const words = useWording();
+interface PickerProps {
+  title: string;
+  offer: Offer;
+  choice: PlanChoice;
+  /** The membership whose plan is being changed. */
+  changing?: Membership;
+  choose(choices: Choices): void;
+}
 
-  return <Screen title={words.t('titles.planPicker')}>{null}</Screen>;
+function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactNode {
+  const { t, day, period } = useWording();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { showMemberships } = useJourneys();
+  const today = useToday();
+  const [reviewing, setReviewing] = useState(false);
+
+  const { plan, startDate } = choice;
+  const totalKrw = totalOf(choice);
+  const fixedStart = changing && fixedStartOf(changing, today);
+  const picked = { planId: plan.id, addOnIds: choice.addOns.map(({ id }) => id) };
+  const choosePlan = ({ id }: Plan): void => choose({ planId: id });
+
+  function dates(): string {
+    if (fixedStart) return t('picker.startsOn', { date: day(fixedStart) });
+    const { endDate, billingDates } = termOf(plan, startDate);
+    if (endDate) return period({ start: startDate, end: endDate });
+    return t('picker.renewsOn', { start: day(startDate), date: day(billingDates[0] ?? startDate) });
+  }
+
+  function checkOut(): void {
+    // Checkout buys exactly what was on screen, even if the date or the catalogue then moves.
+    choose({ ...picked, startDate });
+    navigation.navigate('Checkout', { centerId: offer.center.id, seenTotalKrw: totalKrw });
+  }
+
+  function finishChange({ id }: Membership): void {
+    setReviewing(false);
+    dispatch(cartEmptied());
+    showMemberships(id);
+  }
+
+  const button = changing
+    ? {
+        label: t('picker.review'),
+        disabled: changesNothing(choice, changing),
+        onPress: () => setReviewing(true),
+      }
+    : { label: t('common.buy'), onPress: checkOut };
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <TotalBar
+          totalKrw={totalKrw}
+          monthly={plan.type === 'monthly'}
+          dates={dates()}
+          button={button}
+        />
+      }
+    >
+      <Lead>{offer.center.name}</Lead>
+      <TierTiles offer={offer} chosen={plan} onChoose={choosePlan} />
+      <PlanOptions offer={offer} chosen={plan} currentId={changing?.planId} onChoose={choosePlan} />
+      {!fixedStart && (
+        <StartDateSection value={startDate} onChange={(date) => choose({ startDate: date })} />
+      )}
+      <AddOnSection
+        offered={offer.addOns}
+        choice={choice}
+        onChange={(addOnIds) => choose({ addOnIds })}
+      />
+      {changing && reviewing && (
+        <ChangePlanDialog
+          membership={changing}
+          choice={{ ...picked, homeCenterId: offer.center.id, ...(!fixedStart && { startDate }) }}
+          onClose={() => setReviewing(false)}
+          onChanged={finishChange}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
+  const { centerId, startDate, changeMembershipId } = route.params;
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const { findCenter } = useJourneys();
+  const today = useToday();
+  const key = changeMembershipId ?? centerId;
+  const choices = useAppSelector((state) => state.cart[key]);
+
+  const center = useCenter(centerId);
+  const plans = usePlansQuery(center.data?.regionId ?? skipToken);
+  const addOns = useAddOnsQuery();
+  const membership = useMembershipQuery(changeMembershipId ?? skipToken);
+  const offer = useMemo(
+    () => center.data && plans.data && addOns.data && offerAt(center.data, plans.data, addOns.data),
+    [center.data, plans.data, addOns.data],
+  );
+
+  useLayoutEffect(() => {
+    if (startDate) dispatch(chose({ key, startDate }));
+  }, [dispatch, key, startDate]);
+
+  const title = t(changeMembershipId ? 'titles.changePlan' : 'titles.planPicker');
+  const changing = membership.data;
+  if (!offer || (changeMembershipId && !changing)) {
+    const failed = [center, plans, addOns, membership].filter(
+      (query) => query.error && !query.data && !query.isFetching,
+    );
+    return (
+      <Screen title={title}>
+        {failed[0] ? (
+          <ErrorState
+            error={failed[0].error}
+            onRetry={() => failed.map((query) => query.refetch())}
+          />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  const choice = resolveChoice(offer, { ...(changing && choicesOf(changing)), ...choices }, today);
+  if (!choice) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="pricetags-outline" title={t('picker.nothing')} text={offer.center.name}>
+          <Button label={t('common.findCenter')} onPress={findCenter} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Picker
+      title={title}
+      offer={offer}
+      choice={choice}
+      changing={changing}
+      choose={(made) => dispatch(chose({ key, ...made }))}
+    />
+  );
 }

@@ -38,9 +38,12 @@ export const accountApi = api.injectEndpoints({
     }),
     sendSms: build.mutation<CodeSent, VerifyRequest>({
       query: (body) => post('/verify/sms', body),
+      invalidatesTags: (_, error) => (error?.code === 'already_verified' ? ['Profile'] : []),
     }),
     confirmSms: build.mutation<{ profile: Profile }, { code: string }>({
       query: (body) => post('/verify/confirm', body),
+      // The reply may be lost after the server has verified the member.
+      invalidatesTags: ['Profile'],
     }),
     me: build.query<Me, void>({ query: () => get('/me'), providesTags: ['Profile'] }),
     setLanguage: build.mutation<unknown, Language>({

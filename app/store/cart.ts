@@ -6,6 +6,7 @@ export interface Choices {
   planId?: string;
   addOnIds?: string[];
   startDate?: Day;
+  cardId?: string;
 }
 
 /** Keyed by the center being bought at, or by the membership being changed. */

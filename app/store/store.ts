@@ -14,6 +14,7 @@ import { API_URL } from '../utils/settings';
 import { api, type Services } from './api';
 import { cart } from './cart';
 import { createEffects } from './effects';
+import { withOfflineCache } from './offlineCache';
 import { payment } from './payment';
 import { session, sessionExpired } from './session';
 
@@ -33,11 +34,12 @@ const reducer: Reducer<AppState> = (state, action) => {
 
 /** `billing` takes the place of the server's, as the local version does in tests. */
 export function createStore(billing?: BillingService): AppStore {
-  const http = createHttp({
+  const server = createHttp({
     address: API_URL,
     token: () => store.getState().session.member?.token,
     onSessionOver: () => store.dispatch(sessionExpired()),
   });
+  const http = withOfflineCache(server, () => store.getState().session.member?.profile.id);
   const services: Services = { http, billing: billing ?? createServerBilling(http) };
   const store: AppStore = configureStore({
     reducer,

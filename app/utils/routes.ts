@@ -41,9 +41,11 @@ export type RootRoutes = {
   ResetPassword: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   VerifyIdentity: { thenPick?: PlanPickerParams } | undefined;
-  AddCard: { thenPick?: PlanPickerParams } | undefined;
+  /** `cartKey` names the purchase that the new card is to pay for. */
+  AddCard: { thenPick?: PlanPickerParams; cartKey?: string } | undefined;
   PlanPicker: PlanPickerParams;
-  Checkout: { centerId: string };
+  /** `seenTotalKrw` is the total that Plan Picker showed. */
+  Checkout: { centerId: string; seenTotalKrw: number };
 };
 
 export type Routes = RootRoutes & TabStackRoutes;
@@ -56,6 +58,13 @@ export interface ScreenProps<Name extends keyof Routes> {
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** Leaves Identity Verification or Add Card for wherever the member was, or was going. */
+export function endDetour(navigation: AppNavigation, thenPick?: PlanPickerParams): void {
+  if (thenPick) navigation.replace('PlanPicker', thenPick);
+  else if (navigation.canGoBack()) navigation.goBack();
+  else navigation.replace('Tabs');
 }
 
 interface Journeys {

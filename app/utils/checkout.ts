@@ -1,0 +1,96 @@
+import type { Card } from '@gym-finder/core/contract/cards';
+import type { Quote, QuoteRequest } from '@gym-finder/core/contract/memberships';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { api } from '../store/api';
+import { useQuoteQuery } from '../store/billingApi';
+import { cartEmptied, type Choices, chose } from '../store/cart';
+import { useAppDispatch, useAppSelector, useOnline, usePayment } from '../store/hooks';
+import { type Failure, failureOf } from './failure';
+import { type RootRoutes, useJourneys } from './routes';
+
+interface Checkout {
+  request: QuoteRequest | undefined;
+  wantedCardId: string | undefined;
+  /** Never an outdated one, except offline, where nothing can be confirmed. */
+  quote: Quote | undefined;
+  quoteFailure: Failure | undefined;
+  requote(): void;
+  /** The total that the member last saw for these choices. */
+  seenKrw: number | undefined;
+  /** From Confirm until the payment is refused, or this screen is gone. */
+  paying: { amountKrw: number; card: Card } | undefined;
+  refused: { failure: Failure; card: Card } | undefined;
+  choose(choices: Choices): void;
+  confirm(quote: Quote, card: Card): Promise<void>;
+}
+
+/** The state of buying what is in the cart for one center. */
+export function useCheckout({ centerId, seenTotalKrw }: RootRoutes['Checkout']): Checkout {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const { submit } = usePayment();
+  const { showMemberships } = useJourneys();
+  const {
+    planId,
+    addOnIds = [],
+    startDate,
+    cardId,
+  } = useAppSelector((state) => state.cart[centerId]) ?? {};
+  const [seenKrw, setSeenKrw] = useState<number | undefined>(seenTotalKrw);
+  const [paying, setPaying] = useState<Checkout['paying']>();
+  const [refused, setRefused] = useState<Checkout['refused']>();
+
+  const request =
+    planId && startDate ? { planId, homeCenterId: centerId, addOnIds, startDate } : undefined;
+  // No quote is held during a payment, so whatever follows a refusal is priced afresh.
+  const { currentData, error, isFetching, refetch } = useQuoteQuery(
+    request && !paying ? request : skipToken,
+  );
+  const quoteFailure =
+    error && !isFetching && (online || !currentData) ? failureOf(error) : undefined;
+  const quote = quoteFailure ? undefined : currentData;
+
+  // Plan Picker, underneath, must not go on showing what the server has just contradicted.
+  const contradicted = quoteFailure?.status === 422 || (quote && quote.totalKrw !== seenKrw);
+  useEffect(() => {
+    if (contradicted) dispatch(api.util.invalidateTags(['Catalog', 'Today']));
+  }, [contradicted, dispatch]);
+
+  function choose(choices: Choices): void {
+    if (choices.addOnIds) setSeenKrw(undefined);
+    setRefused(undefined);
+    dispatch(chose({ key: centerId, ...choices }));
+  }
+
+  async function confirm({ totalKrw, endDate }: Quote, card: Card): Promise<void> {
+    if (!request) return;
+    setSeenKrw(totalKrw);
+    setRefused(undefined);
+    setPaying({ amountKrw: totalKrw, card });
+    const body = { ...request, cardId: card.id, expectedTotalKrw: totalKrw };
+    const outcome = await submit({ kind: endDate ? 'pass' : 'subscription', body });
+    if (outcome?.membership) {
+      dispatch(cartEmptied());
+      showMemberships(outcome.membership.id);
+    } else if (outcome) {
+      dispatch(chose({ key: centerId, cardId: card.id }));
+      setRefused({ failure: outcome.failure, card });
+      setPaying(undefined);
+    }
+  }
+
+  return {
+    request,
+    wantedCardId: cardId,
+    quote,
+    quoteFailure,
+    requote: () => void refetch(),
+    seenKrw,
+    paying,
+    // Once another card is chosen, the refusal of this one is old news.
+    refused: refused?.card.id === cardId ? refused : undefined,
+    choose,
+    confirm,
+  };
+}
