@@ -1,6 +1,21 @@
 CREATE TYPE "public"."add_on_kind" AS ENUM('program', 'locker', 'uniform', 'towel');--> statement-breakpoint
 CREATE TYPE "public"."plan_type" AS ENUM('monthly', 'period');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('standard', 'premium');--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"profile_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"identity" jsonb,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_profile_id_purpose_pk" PRIMARY KEY("profile_id","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -11,6 +26,7 @@ CREATE TABLE "profiles" (
 	"language" text DEFAULT 'en' NOT NULL,
 	"verified_at" timestamp with time zone,
 	"deletion_requested_at" timestamp with time zone,
+	"erased" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "profiles_email_unique" UNIQUE("email")
 );
@@ -186,6 +202,18 @@ CREATE TABLE "regions" (
 	CONSTRAINT "regions_coordinates" CHECK (centroid_lat between -90 and 90 and centroid_lng between -180 and 180)
 );
 --> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "check_ins_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"center_id" uuid,
+	"center_name" text,
+	"at" timestamp with time zone NOT NULL,
+	"method" text NOT NULL,
+	"reason_code" text
+);
+--> statement-breakpoint
 CREATE TABLE "deployment" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
@@ -203,6 +231,40 @@ CREATE TABLE "notices" (
 	"not_before" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "sandbox_ledger" (
+	"order_id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sandbox_ledger_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"result" text NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"last4" text NOT NULL,
+	"amount_krw" integer NOT NULL,
+	"refunded_krw" integer DEFAULT 0 NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_outbox" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sandbox_outbox_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"profile_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"to" text NOT NULL,
+	"kind" text NOT NULL,
+	"subject" text,
+	"text" text NOT NULL,
+	"code" text
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_revoked_tokens" (
+	"token" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sandbox_state" (
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"mode" text DEFAULT 'approve' NOT NULL,
+	"latency_ms" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "billing_accounts" ADD CONSTRAINT "billing_accounts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -213,7 +275,13 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_profile_id_profiles_id_fk" FOREI
 ALTER TABLE "timeline_events" ADD CONSTRAINT "timeline_events_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "centers" ADD CONSTRAINT "centers_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_region_id_regions_id_fk" FOREIGN KEY ("region_id") REFERENCES "public"."regions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attempts_expires_at_index" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "one_time_codes_expires_at_index" ON "one_time_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "profiles_being_erased" ON "profiles" USING btree ("id") WHERE deletion_requested_at is not null and not erased;--> statement-breakpoint
+CREATE INDEX "profiles_erased" ON "profiles" USING btree ("deletion_requested_at") WHERE erased;--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "billing_accounts_due_on_profile_id_index" ON "billing_accounts" USING btree ("due_on","profile_id") WHERE due_on is not null;--> statement-breakpoint
 CREATE INDEX "cards_profile_id_index" ON "cards" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_one_default" ON "cards" USING btree ("profile_id") WHERE is_default;--> statement-breakpoint
@@ -224,4 +292,8 @@ CREATE UNIQUE INDEX "memberships_one_renewing" ON "memberships" USING btree ("pr
 CREATE INDEX "orders_profile_id_state_index" ON "orders" USING btree ("profile_id","state");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_open_purchase" ON "orders" USING btree ("profile_id",(agreement #>> '{plan,id}'),"due_date") WHERE purpose = 'purchase' and state in ('waiting', 'unknown');--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_one_charge_per_cycle" ON "orders" USING btree ("membership_id","due_date") WHERE purpose <> 'refund' and state in ('waiting', 'unknown', 'approved');--> statement-breakpoint
-CREATE INDEX "payments_profile_id_seq_index" ON "payments" USING btree ("profile_id","seq");
+CREATE INDEX "payments_profile_id_seq_index" ON "payments" USING btree ("profile_id","seq");--> statement-breakpoint
+CREATE INDEX "check_ins_profile_id_seq_index" ON "check_ins" USING btree ("profile_id","seq");--> statement-breakpoint
+CREATE INDEX "sandbox_ledger_profile_id_index" ON "sandbox_ledger" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sandbox_outbox_profile_id_index" ON "sandbox_outbox" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "sandbox_outbox_to_index" ON "sandbox_outbox" USING btree ("to");

@@ -30,3 +30,13 @@ end $$;
 create trigger append_only before update on payments for each statement execute function refuse_update();
 --> statement-breakpoint
 create trigger append_only before update on timeline_events for each statement execute function refuse_update();
+--> statement-breakpoint
+insert into sandbox_state default values;
+--> statement-breakpoint
+create extension if not exists btree_gist;
+--> statement-breakpoint
+alter table check_ins add constraint check_ins_two_hours_apart exclude using gist (
+  profile_id with =,
+  center_id with =,
+  tsrange(at at time zone 'UTC', (at at time zone 'UTC') + interval '2 hours') with &&
+) where (reason_code is null);
