@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import type { PlanType } from '@gym-finder/core/contract/catalog';
 import type { Database } from '../db/open';
 import { addOns, centers, plans, regions } from '../db/schema/catalog';
 import { SAMPLE_HOURS, SAMPLE_REGIONS } from './samples/centers';
 import { drawingUrl, type Scene } from './samples/drawings';
+import { lockCatalog } from './snapshot';
 
 const PRICES: [type: PlanType, months: number, standardKrw: number, premiumKrw: number][] = [
   ['monthly', 1, 69_000, 139_000],
@@ -77,7 +77,7 @@ function addOnsFor(all: NewCenter[]): (typeof addOns.$inferInsert)[] {
 export function loadSampleCatalog(db: Database): Promise<boolean> {
   return db.transaction(async (tx) => {
     // Two servers may start on one empty database together.
-    await tx.execute(sql`select from catalog_version for update`);
+    await lockCatalog(tx);
     if ((await tx.$count(regions)) > 0) return false;
     const sample = sampleRegions();
     const sampleCenters = sample.flatMap(centersOf);

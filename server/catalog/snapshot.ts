@@ -15,16 +15,25 @@ function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-function readSnapshot(db: Database): Promise<CatalogSnapshot> {
-  return db.transaction(
-    async (tx) => ({
-      regions: byId(await tx.select().from(regions)),
-      centers: byId(await tx.select().from(centers)),
-      plans: byId(await tx.select().from(plans)),
-      addOns: byId(await tx.select().from(addOns)),
-    }),
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+export async function readCatalog(tx: Database): Promise<CatalogSnapshot> {
+  return {
+    regions: byId(await tx.select().from(regions)),
+    centers: byId(await tx.select().from(centers)),
+    plans: byId(await tx.select().from(plans)),
+    addOns: byId(await tx.select().from(addOns)),
+  };
+}
+
+export function readSnapshot(db: Database): Promise<CatalogSnapshot> {
+  return db.transaction(readCatalog, {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}
+
+/** Holds off every other catalogue edit until the transaction ends. */
+export async function lockCatalog(tx: Database): Promise<void> {
+  await tx.select().from(catalogVersion).for('update');
 }
 
 /** Checks the version on every use, so an edit made straight in the database shows at once. */

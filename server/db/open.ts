@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
@@ -6,7 +5,8 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { lock } from 'proper-lockfile';
+import { oncePer } from './batched';
+import { lockFolder } from './folderLock';
 
 export type Database = PgDatabase<PgQueryResultHKT>;
 
@@ -20,13 +20,36 @@ const casing = 'snake_case';
 const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
 const MIGRATION_LOCK = 4000;
 
+/** Drizzle never gives back a connection that breaks at `begin`, so restarts would drain the pool. */
+function pooledDatabase(pool: pg.Pool): Database {
+  const on = oncePer((client: pg.PoolClient): Database => drizzle(client, { casing }));
+  const db: Database = drizzle(pool, { casing });
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await on(client).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<OpenDatabase> {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // Unheard, a connection that breaks would end the process. The pool opens a new one by itself.
-  pool.on('error', (error) => log.warn({ err: error }, 'a database connection was lost'));
+  pool.on('error', ({ message }) => log.warn({ cause: message }, 'a database connection was lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));
 
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`);
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client, { casing }), { migrationsFolder });
@@ -34,25 +57,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     // Closing the connection frees the lock.
     client.release(true);
   }
-  return { db: drizzle(pool, { casing }), engine: 'postgres', close: () => pool.end() };
-}
-
-/** Two processes on one folder would silently lose rows, so the second is refused. */
-async function lockFolder(dataDir: string): Promise<() => Promise<void>> {
-  await mkdir(dataDir, { recursive: true });
-  try {
-    return await lock(dataDir, {
-      lockfilePath: join(dataDir, 'lock'),
-      stale: 12_000,
-      update: 2_000,
-    });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
-    throw new Error(
-      `Another process is using the embedded database in ${dataDir}. Stop it first. ` +
-        'After a crash, the lock frees itself within 15 seconds.',
-    );
-  }
+  return { db: pooledDatabase(pool), engine: 'postgres', close: () => pool.end() };
 }
 
 /** Without a folder, the database lives in memory. */

@@ -1,0 +1,32 @@
+// Builds what the package ships: the web app, the command as a bundle, and the adapters' types.
+import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { ensureWebBuilt, npm, ROOT } from './checkout.js';
+
+// As deep as server/cli, so that the web app has the same relative path from both.
+const outdir = join(ROOT, 'dist/server');
+rmSync(join(ROOT, 'dist'), { recursive: true, force: true });
+
+// Bundled, so that an install runs the very versions that were tested. npm would ignore our
+// lockfile and overrides there. Only packages with binary files stay outside.
+await build({
+  absWorkingDir: ROOT,
+  entryPoints: ['server/cli/main.ts'],
+  outdir,
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  external: ['@electric-sql/pglite', '@node-rs/argon2'],
+  banner: {
+    js: "const require = (await import('node:module')).createRequire(import.meta.url);",
+  },
+});
+cpSync(join(ROOT, 'server/db/migrations'), join(outdir, 'migrations'), { recursive: true });
+
+const declare = ['--declaration', '--emitDeclarationOnly', '--outDir', 'dist', '--lib', 'es2023'];
+process.exitCode = npm(['exec', '--', 'tsc', 'server/ports.ts', ...declare]);
+
+ensureWebBuilt();

@@ -1,0 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '@gym-finder/core/rules/calendar';
+import { runBilling } from '../billing/run';
+import type { Services } from '../services';
+
+/** One run now and one a minute, never two at once, until the signal. A failed run is logged. */
+export async function billEveryMinute(
+  services: Services,
+  options: { signal: AbortSignal; maxInFlight?: number },
+): Promise<void> {
+  const { signal } = options;
+  while (!signal.aborted) {
+    const nextMinute = sleep(MINUTE_MS, undefined, { signal }).catch(() => undefined);
+    try {
+      const summary = await runBilling(services, options);
+      services.log[summary.accounts > 0 ? 'info' : 'debug'](summary, 'billing run ended');
+    } catch (error) {
+      services.log.error({ err: error }, 'billing run failed');
+    }
+    await nextMinute;
+  }
+}

@@ -1,0 +1,23 @@
+import { readMode } from '../live/mode';
+import { liveServices } from '../live/services';
+import { loadLiveSetup } from '../live/setup';
+import { sandboxServices } from '../sandbox/services';
+import type { Services } from '../services';
+import { withExistingDatabase } from './database';
+import type { Settings } from './settings';
+
+/** Runs `work` on the sandbox's stand-ins or on the live adapters, as the database is marked. */
+export function withServices<Result>(
+  work: (services: Services, settings: Settings) => Promise<Result>,
+): Promise<Result> {
+  return withExistingDatabase(async ({ db, settings, log }) => {
+    const mode = await readMode(db);
+    if (!mode)
+      throw new Error('This database has never been served. Run "gym-finder serve" first.');
+    const services =
+      mode === 'sandbox'
+        ? sandboxServices(db, log)
+        : liveServices(db, log, await loadLiveSetup(settings));
+    return work(services, settings);
+  });
+}

@@ -1,0 +1,17 @@
+/** A gateway call may take 60 s, and hanging up would not cancel it. */
+const DRAIN_LIMIT_MS = 75_000;
+
+/** Aborts on SIGTERM or Ctrl-C. Repeats are ignored, since npm passes one Ctrl-C on as two. */
+export function stopSignal(): AbortSignal {
+  const stop = new AbortController();
+  for (const name of ['SIGTERM', 'SIGINT']) process.on(name, () => stop.abort());
+  stop.signal.addEventListener('abort', () => {
+    setTimeout(() => {
+      process.stderr.write(
+        'Gave up waiting for work under way. The next billing run settles it.\n',
+      );
+      process.exit(1);
+    }, DRAIN_LIMIT_MS).unref();
+  });
+  return stop.signal;
+}
