@@ -1,20 +1,45 @@
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { VerifyRequest } from '@gym-finder/core/contract/accounts';
 import type { Language } from '@gym-finder/core/contract/common';
 import { instant } from './columns';
 
+export const IS_BEING_ERASED = sql`deletion_requested_at is not null and not erased`;
+
 /** Personal fields are null once a deletion has erased them. */
-export const profiles = pgTable('profiles', {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().unique(),
-  passwordHash: text(),
-  legalName: text(),
-  birthDate: date(),
-  phone: text(),
-  language: text().$type<Language>().notNull().default('en'),
-  verifiedAt: instant(),
-  deletionRequestedAt: instant(),
-  createdAt: instant().notNull(),
-});
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    passwordHash: text(),
+    legalName: text(),
+    birthDate: date(),
+    phone: text(),
+    language: text().$type<Language>().notNull().default('en'),
+    verifiedAt: instant(),
+    deletionRequestedAt: instant(),
+    /** The deletion is complete: no payment or e-mail is left that could leave a new trace. */
+    erased: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('profiles_being_erased').on(table.id).where(IS_BEING_ERASED),
+    index('profiles_erased')
+      .on(table.deletionRequestedAt)
+      .where(sql`erased`),
+  ],
+);
 
 export const memberId = () =>
   uuid()
@@ -28,5 +53,32 @@ export const sessions = pgTable(
     profileId: memberId(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.profileId)],
+  (table) => [index().on(table.profileId), index().on(table.expiresAt)],
+);
+
+/** The latest six-digit code that a member was sent for each purpose. */
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    profileId: memberId(),
+    purpose: text().$type<'verify' | 'reset'>().notNull(),
+    codeHash: text().notNull(),
+    /** The identity that the code would confirm. */
+    identity: jsonb().$type<VerifyRequest>(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.profileId, table.purpose] }),
+    index().on(table.expiresAt),
+  ],
+);
+
+export const attempts = pgTable(
+  'attempts',
+  {
+    keyHash: text().primaryKey(),
+    count: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
 );

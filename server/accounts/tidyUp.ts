@@ -1,0 +1,73 @@
+import { and, eq, gt, inArray, lt, notExists, type SQL, sql } from 'drizzle-orm';
+import { plusMonths, seoulDay, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
+import type { Database } from '../db/open';
+import { attempts, IS_BEING_ERASED, oneTimeCodes, profiles, sessions } from '../db/schema/accounts';
+import { IS_OPEN, orders, payments } from '../db/schema/billing';
+import { notices } from '../db/schema/notices';
+import type { Services } from '../services';
+import { eraseMembers } from './deleteAccount';
+
+const RETENTION_MONTHS = 5 * 12;
+const ERASURES_AT_ONCE = 200;
+
+function hasNone(
+  db: Database,
+  table: typeof orders | typeof payments | typeof notices,
+  condition?: SQL,
+): SQL {
+  return notExists(
+    db
+      .select({ one: sql`1` })
+      .from(table)
+      .where(and(eq(table.profileId, profiles.id), condition)),
+  );
+}
+
+/**
+ * Erases again on every run until a member has no open order and no queued e-mail. That finishes
+ * what a crash cut short, and removes what a late payment or a sent e-mail left behind.
+ */
+async function finishErasures(db: Database, afterId?: string): Promise<void> {
+  const members = await db
+    .select({
+      id: profiles.id,
+      isQuiet: sql<boolean>`${and(hasNone(db, orders, IS_OPEN), hasNone(db, notices))}`,
+    })
+    .from(profiles)
+    .where(and(IS_BEING_ERASED, afterId === undefined ? undefined : gt(profiles.id, afterId)))
+    .orderBy(profiles.id)
+    .limit(ERASURES_AT_ONCE);
+  if (members.length === 0) return;
+
+  const ids = members.map(({ id }) => id);
+  await eraseMembers(db, ids);
+  const finished = members.filter(({ isQuiet }) => isQuiet).map(({ id }) => id);
+  await db.update(profiles).set({ erased: true }).where(inArray(profiles.id, finished));
+  if (ids.length === ERASURES_AT_ONCE) await finishErasures(db, ids.at(-1));
+}
+
+/** Five years count from the deletion, or from a refund that came after it. */
+async function purgePaymentRecords({ db, clock }: Services): Promise<void> {
+  const today = seoulDay(await clock.now());
+  const cutoff = startOfSeoulDay(plusMonths(today, -RETENTION_MONTHS)).toISOString();
+  await db
+    .delete(profiles)
+    .where(
+      and(
+        sql`erased`,
+        lt(profiles.deletionRequestedAt, cutoff),
+        hasNone(db, payments, gt(payments.paidAt, cutoff)),
+        hasNone(db, orders, IS_OPEN),
+      ),
+    );
+}
+
+/** Each step reads an index that holds only its own work, so an idle run costs next to nothing. */
+export async function tidyUp(services: Services): Promise<void> {
+  const { db } = services;
+  await finishErasures(db);
+  await purgePaymentRecords(services);
+  for (const table of [sessions, oneTimeCodes, attempts]) {
+    await db.delete(table).where(lt(table.expiresAt, sql`now()`));
+  }
+}

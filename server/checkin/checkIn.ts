@@ -1,0 +1,49 @@
+import type { CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
+import { ENTRY_REJECTIONS } from '@gym-finder/core/contract/refusals';
+import { decideEntry } from '@gym-finder/core/rules/entry';
+import { refuseIfSpent, takeAttempt } from '../accounts/attempts';
+import { readBooks } from '../billing/store';
+import type { Database } from '../db/open';
+import { checkIns } from '../db/schema/checkins';
+import type { Services } from '../services';
+import { matchCode } from './matchCode';
+
+export const WRONG_CODES = { max: 10, windowSeconds: 10 * 60 };
+
+type Attempt = typeof checkIns.$inferInsert;
+
+/** The constraint refuses a second success within two hours, which is then kept as a rejection. */
+async function record(db: Database, attempt: Attempt): Promise<Attempt> {
+  const [row] = await db.insert(checkIns).values(attempt).onConflictDoNothing().returning();
+  return row ?? record(db, { ...attempt, reasonCode: 'too_soon' });
+}
+
+export async function checkIn(
+  services: Services,
+  profileId: string,
+  request: CheckInRequest,
+): Promise<CheckInResult> {
+  const guesses = `entry-code:${profileId}`;
+  const [books, catalog] = await Promise.all([
+    readBooks(services, profileId),
+    services.catalog(),
+    refuseIfSpent(services, guesses, WRONG_CODES),
+  ]);
+  const at = books.now;
+  const matches = await matchCode(catalog, request, at);
+  if (matches.length === 0) await takeAttempt(services, guesses, WRONG_CODES);
+
+  const { rejection, center, membership } = decideEntry(books, matches);
+  const centerName = center?.name ?? null;
+  const { reasonCode } = await record(services.db, {
+    profileId,
+    membershipId: membership?.id,
+    centerId: center?.id,
+    centerName,
+    at,
+    method: request.method,
+    reasonCode: rejection,
+  });
+  if (!reasonCode) return { result: 'ok', centerName, at };
+  return { result: 'rejected', reason: ENTRY_REJECTIONS[reasonCode], reasonCode, centerName, at };
+}

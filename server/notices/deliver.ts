@@ -1,0 +1,87 @@
+import { eq, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { secondsFromNow } from '../accounts/secrets';
+import { notices } from '../db/schema/notices';
+import type { Services } from '../services';
+import { claimNotices, LEASE_SECONDS, type Notice, settleNotices } from './queue';
+import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
+import { writeNotice } from './writeNotice';
+
+const BATCH = 250;
+/** This many failures in a row are taken for an outage, and the rest waits for the next run. */
+const OUTAGE_AFTER = 5;
+const MAX_WAIT_SECONDS = 60 * 60;
+/** About three days of tries, in case it was the mail server that was set up wrongly. */
+const MAX_REJECTIONS = 78;
+
+export interface Delivery {
+  sent: number;
+  failed: number;
+}
+
+async function putOff({ db, log }: Services, notice: Notice, error: unknown): Promise<void> {
+  const { seq, failures, profileId } = notice;
+  if (error instanceof AddressRejected && failures >= MAX_REJECTIONS) {
+    log.error({ err: error, profileId }, 'an e-mail was given up');
+    await db.delete(notices).where(eq(notices.seq, seq));
+    return;
+  }
+  log.warn({ err: error, profileId }, 'an e-mail was not sent and will be tried again');
+  const notBefore = secondsFromNow(Math.min(30 * 2 ** failures, MAX_WAIT_SECONDS));
+  await db
+    .update(notices)
+    .set({ failures: sql`${notices.failures} + 1`, notBefore })
+    .where(eq(notices.seq, seq));
+}
+
+/**
+ * Sends the queued e-mails. Any number of processes may do so at once. A crash between sending one
+ * and recording that repeats it, which is better than losing it.
+ */
+export async function deliverNotices(services: Services, signal?: AbortSignal): Promise<Delivery> {
+  const { db, messenger, sandbox } = services;
+  // The sandbox's outbox writes all that it is handed together in one statement.
+  const inTurn = pLimit(sandbox ? BATCH : MAIL_CONNECTIONS);
+  const delivery = { sent: 0, failed: 0 };
+  let failuresInARow = 0;
+  const mustStop = (): boolean => failuresInARow >= OUTAGE_AFTER || signal?.aborted === true;
+
+  async function send(notice: Notice): Promise<'sent' | 'failed'> {
+    const { recipient: to, profileId, facts, language } = notice;
+    try {
+      const message = {
+        to,
+        profileId,
+        kind: facts.happening.kind,
+        ...writeNotice(facts, language),
+      };
+      await messenger.send({ channel: 'email', ...message });
+      failuresInARow = 0;
+      return 'sent';
+    } catch (error) {
+      if (!(error instanceof AddressRejected)) failuresInARow++;
+      await putOff(services, notice, error);
+      return 'failed';
+    }
+  }
+
+  for (let after = 0; !mustStop();) {
+    // Half of the lease is left for the sends that are under way.
+    const lastStart = performance.now() + (LEASE_SECONDS / 2) * 1000;
+    const claimed = await claimNotices(db, after, BATCH);
+    const seqs = { sent: [] as number[], failed: [] as number[], untried: [] as number[] };
+    const tryInTurn = (notice: Notice): Promise<void> =>
+      inTurn(async () => {
+        const outcome =
+          mustStop() || performance.now() > lastStart ? 'untried' : await send(notice);
+        seqs[outcome].push(notice.seq);
+      });
+    await Promise.all(claimed.map(tryInTurn));
+    await settleNotices(db, seqs);
+    delivery.sent += seqs.sent.length;
+    delivery.failed += seqs.failed.length;
+    if (claimed.length < BATCH && seqs.untried.length === 0) break;
+    after = Math.max(after, ...seqs.sent, ...seqs.failed);
+  }
+  return delivery;
+}
