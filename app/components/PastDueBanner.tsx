@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { allItems } from '../store/api';
-import { useMembershipsInfiniteQuery } from '../store/billingApi';
-import { Notice } from './Notice';
+import { useMemberships, useWatchSettling } from '../store/membershipHooks';
+import { useRefetchOnReturn } from '../utils/routes';
+import { PastDueNotice } from './PastDueNotice';
 
-/** Under the title of every tab. */
+/** Under the title of every tab. It also keeps the list of memberships fresh for them all. */
 export function PastDueBanner(): ReactNode {
-  const { t } = useTranslation();
-  const { data } = useMembershipsInfiniteQuery({ status: 'past_due' });
-  return allItems(data).length > 0 && <Notice danger title={t('status.past_due')} />;
+  const { data = [], refetch } = useMemberships();
+  useRefetchOnReturn(refetch);
+  useWatchSettling(data, refetch);
+  return <PastDueNotice memberships={data} />;
 }

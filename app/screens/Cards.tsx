@@ -1,20 +1,119 @@
-import type { ReactNode } from 'react';
+import type { Card } from '@gym-finder/core/contract/cards';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import { subscriptionsOn } from '@gym-finder/core/rules/cards';
+import { isRenewing } from '@gym-finder/core/rules/statuses';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Button } from '../components/Button';
+import { DefaultCardDialog, RemoveCardDialog } from '../components/CardDialogs';
+import { OnlineButton } from '../components/OnlineButton';
+import { Panel } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { Row } from '../components/Row';
-import { Loaded } from '../components/States';
+import { EmptyState, Loaded } from '../components/States';
 import { useCardsQuery } from '../store/billingApi';
+import { useMemberships } from '../store/membershipHooks';
+import { SPACE } from '../utils/look';
+import { type ScreenProps, useRefetchOnReturn } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function Cards(): ReactNode {
+const DIALOGS = { default: DefaultCardDialog, remove: RemoveCardDialog };
+type DialogName = keyof typeof DIALOGS;
+
+interface SavedCardProps {
+  card: Card;
+  memberships: Membership[];
+  onAsk(dialog: DialogName): void;
+}
+
+function SavedCard({ card, memberships, onAsk }: SavedCardProps): ReactNode {
   const words = useWording();
-  const query = useCardsQuery();
+  const { t } = words;
+  const users = subscriptionsOn(memberships, card.id).filter(isRenewing);
+  const missed = users.find(({ nextCharge }) => nextCharge?.cardWillHaveExpired)?.nextCharge;
   return (
-    <Screen title={words.t('titles.cards')}>
+    <Panel testID="card" style={styles.card}>
+      <View style={styles.line}>
+        <AppText variant="label" style={styles.name}>
+          {words.card(card)}
+        </AppText>
+        {card.isDefault && <Badge kind="filled" label={t('card.default')} />}
+        {card.expired && <Badge kind="danger" label={t('cards.expired')} />}
+      </View>
+      <AppText variant="caption" tone="muted">
+        {t(card.expired ? 'card.expiredOn' : 'card.expires', { expiry: words.expiry(card) })}
+      </AppText>
+      {users.length > 0 && (
+        <AppText variant="caption">
+          {t('cards.pays', { plans: users.map(({ plan }) => words.plan(plan)).join(', ') })}
+        </AppText>
+      )}
+      {missed && !card.expired && (
+        <AppText variant="tag" tone="danger">
+          {t('cards.expiresFirst', { date: words.day(missed.date) })}
+        </AppText>
+      )}
+      <View style={[styles.line, styles.actions]}>
+        {!card.isDefault && !card.expired && (
+          <Button kind="link" label={t('cards.makeDefault')} onPress={() => onAsk('default')} />
+        )}
+        <Button kind="link" label={t('cards.remove')} onPress={() => onAsk('remove')} />
+      </View>
+    </Panel>
+  );
+}
+
+export function Cards({ navigation }: ScreenProps<'Cards'>): ReactNode {
+  const { t } = useWording();
+  const query = useCardsQuery();
+  const { data: memberships = [] } = useMemberships();
+  const [asking, setAsking] = useState<{ dialog: DialogName; card: Card }>();
+  useRefetchOnReturn(query.refetch);
+  const Question = asking && DIALOGS[asking.dialog];
+  return (
+    <Screen
+      title={t('titles.cards')}
+      icon="card-outline"
+      footer={
+        <OnlineButton
+          icon="add"
+          label={t('card.add')}
+          onPress={() => navigation.navigate('AddCard')}
+        />
+      }
+    >
       <Loaded query={query}>
-        {(cards) =>
-          cards.map((it) => <Row key={it.id} title={words.card(it)} subtitle={words.expiry(it)} />)
-        }
+        {(cards) => (
+          <>
+            {cards.length === 0 && (
+              <EmptyState
+                icon="card-outline"
+                title={t('cards.empty')}
+                text={t('cards.emptyText')}
+              />
+            )}
+            {cards.map((card) => (
+              <SavedCard
+                key={card.id}
+                card={card}
+                memberships={memberships}
+                onAsk={(dialog) => setAsking({ dialog, card })}
+              />
+            ))}
+            {Question && (
+              <Question card={asking.card} cards={cards} onClose={() => setAsking(undefined)} />
+            )}
+          </>
+        )}
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, paddingBottom: SPACE.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  name: { flexGrow: 1 },
+  actions: { columnGap: SPACE.xl, rowGap: 0 },
+});

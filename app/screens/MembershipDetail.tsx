@@ -1,19 +1,141 @@
-import type { ReactNode } from 'react';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import { isLive } from '@gym-finder/core/rules/statuses';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Hint } from '../components/AppText';
+import { Button } from '../components/Button';
+import { CancelDialog } from '../components/CancelDialog';
+import { MembershipNotices, NextCharge, PlanFacts } from '../components/MembershipSections';
+import { MembershipTile } from '../components/MembershipSummary';
+import { MembershipTimeline } from '../components/MembershipTimeline';
+import { Notice } from '../components/Notice';
+import { PastDueNotice } from '../components/PastDueNotice';
 import { Screen } from '../components/Screen';
-import { Row } from '../components/Row';
 import { Loaded } from '../components/States';
+import { KeepDialog, SwitchCardDialog, WithdrawDialog } from '../components/SubscriptionDialogs';
+import { UsageHistory } from '../components/UsageHistory';
 import { useMembershipQuery } from '../store/billingApi';
-import type { ScreenProps } from '../utils/routes';
+import { useOnline } from '../store/hooks';
+import { useMemberships, useWatchSettling } from '../store/membershipHooks';
+import { SPACE } from '../utils/look';
+import { type ScreenProps, useJourneys, useRefetchOnReturn } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function MembershipDetail({ route }: ScreenProps<'MembershipDetail'>): ReactNode {
-  const words = useWording();
-  const query = useMembershipQuery(route.params.membershipId);
+const DIALOGS = {
+  cancel: CancelDialog,
+  keep: KeepDialog,
+  card: SwitchCardDialog,
+  withdraw: WithdrawDialog,
+};
+type DialogName = keyof typeof DIALOGS;
+
+/** A dialog closes by itself if midnight or another phone has made its question moot. */
+function canAsk(dialog: DialogName, membership: Membership): boolean {
+  const leaving = membership.status === 'cancel_pending';
+  return {
+    cancel: isLive(membership) && !leaving,
+    keep: leaving,
+    card: membership.nextCharge !== null,
+    withdraw: membership.pendingChange !== null,
+  }[dialog];
+}
+
+function Actions(props: { membership: Membership; onAsk(dialog: DialogName): void }): ReactNode {
+  const { membership, onAsk } = props;
+  const { t } = useWording();
+  const { buy } = useJourneys();
+  const offline = !useOnline();
+  const centerId = membership.homeCenterId;
+  if (!isLive(membership)) {
+    return <Button label={t('detail.buyAgain')} onPress={() => buy({ centerId })} />;
+  }
+  const pill = { small: true, disabled: offline, style: styles.action };
   return (
-    <Screen title={words.t('titles.membership')}>
-      <Loaded query={query}>
-        {(it) => <Row title={words.plan(it.plan)} subtitle={words.period(it.period)} />}
+    <>
+      <View style={styles.actions}>
+        <Button
+          {...pill}
+          kind="outline"
+          label={t('titles.changePlan')}
+          onPress={() => buy({ centerId, changeMembershipId: membership.id })}
+        />
+        {membership.status === 'cancel_pending' ? (
+          <Button {...pill} label={t('keep.action')} onPress={() => onAsk('keep')} />
+        ) : (
+          <Button
+            {...pill}
+            kind="danger"
+            label={t('detail.cancel')}
+            onPress={() => onAsk('cancel')}
+          />
+        )}
+      </View>
+      {offline && <Hint>{t('common.needsConnection')}</Hint>}
+    </>
+  );
+}
+
+export function MembershipDetail(props: ScreenProps<'MembershipDetail'>): ReactNode {
+  const { route, navigation } = props;
+  const { membershipId } = route.params;
+  const { t } = useWording();
+  const online = useOnline();
+  const query = useMembershipQuery(membershipId);
+  // The list's copy shows at once, and offline.
+  const listed = useMemberships().data?.find(({ id }) => id === membershipId);
+  const membership = query.currentData ?? listed;
+  const scroller = useRef<ScrollView>(null);
+  const [dialog, setDialog] = useState<DialogName>();
+  const [done, setDone] = useState<{ title: string; text?: string }>();
+  useRefetchOnReturn(query.refetch);
+  useWatchSettling(membership ? [membership] : [], query.refetch);
+  useEffect(() => navigation.addListener('blur', () => setDone(undefined)), [navigation]);
+  if (dialog && membership && !canAsk(dialog, membership)) setDialog(undefined);
+
+  function ask(name: DialogName): void {
+    void query.refetch();
+    setDone(undefined);
+    setDialog(name);
+  }
+  function finish(title: string, text?: string): void {
+    setDialog(undefined);
+    setDone({ title, text });
+    scroller.current?.scrollTo({ y: 0 });
+  }
+
+  const Question = dialog && DIALOGS[dialog];
+  return (
+    <Screen
+      title={t('titles.membership')}
+      scrollRef={scroller}
+      footer={membership && <Actions membership={membership} onAsk={ask} />}
+    >
+      {done && <Notice icon="checkmark-circle" {...done} />}
+      {membership && (
+        <>
+          <PastDueNotice memberships={[membership]} />
+          <MembershipTile membership={membership} />
+          <MembershipNotices membership={membership} onAsk={ask} />
+          <NextCharge membership={membership} onAsk={ask} />
+          <PlanFacts membership={membership} />
+          {online && <UsageHistory membershipId={membershipId} />}
+          {Question && (
+            <Question
+              membership={membership}
+              onClose={() => setDialog(undefined)}
+              onDone={finish}
+            />
+          )}
+        </>
+      )}
+      <Loaded query={{ ...query, data: query.currentData }}>
+        {({ timeline }) => <MembershipTimeline entries={timeline} />}
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  action: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACE.md },
+});

@@ -1,29 +1,123 @@
-import type { ReactNode } from 'react';
+import type { Membership, MembershipStatus } from '@gym-finder/core/contract/memberships';
+import { isLive, isUsable } from '@gym-finder/core/rules/statuses';
+import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import type { MembershipFilter } from '../billing/BillingService';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { MembershipFilters } from '../components/MembershipFilters';
+import { MembershipRow, MembershipTile } from '../components/MembershipSummary';
+import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { Row } from '../components/Row';
-import { Loaded } from '../components/States';
-import { allItems } from '../store/api';
-import { useMembershipsInfiniteQuery } from '../store/billingApi';
-import type { ScreenProps } from '../utils/routes';
+import { EmptyState, Loaded } from '../components/States';
+import { useMemberships } from '../store/membershipHooks';
+import { SPACE } from '../utils/look';
+import { type ScreenProps, useJourneys } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function MyMemberships({ navigation }: ScreenProps<'MyMemberships'>): ReactNode {
-  const words = useWording();
-  const query = useMembershipsInfiniteQuery({});
-  return (
-    <Screen title={words.t('titles.memberships')} tab>
-      <Loaded query={query}>
-        {(data) =>
-          allItems(data).map((it) => (
-            <Row
-              key={it.id}
-              title={words.plan(it.plan)}
-              subtitle={words.t(`status.${it.status}`)}
-              onPress={() => navigation.navigate('MembershipDetail', { membershipId: it.id })}
+const PLACE: Record<MembershipStatus, number> = {
+  active: 0,
+  cancel_pending: 1,
+  past_due: 2,
+  scheduled: 3,
+  ended: 4,
+  canceled: 4,
+};
+
+// All of a member's memberships are on the phone, so the filters work at once, and offline.
+function shown(all: Membership[], { status, startDate }: MembershipFilter): Membership[] {
+  return all
+    .filter((held) => !status || held.status === status)
+    .filter((held) => !startDate || held.startDate === startDate)
+    .sort((one, other) => PLACE[one.status] - PLACE[other.status]);
+}
+
+/** How much of what is above a new membership stays in view. */
+const HEADROOM = 160;
+
+export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'>): ReactNode {
+  const { t } = useWording();
+  const { findCenter } = useJourneys();
+  const query = useMemberships();
+  const scroller = useRef<ScrollView>(null);
+  const [filter, setFilter] = useState<MembershipFilter>({});
+
+  const focusId = route.params?.focusMembershipId;
+  const [lastFocusId, setLastFocusId] = useState(focusId);
+  if (focusId !== lastFocusId) {
+    setLastFocusId(focusId);
+    if (focusId) setFilter({});
+  }
+  useEffect(() => {
+    if (!focusId) return;
+    return navigation.addListener('blur', () =>
+      navigation.setParams({ focusMembershipId: undefined }),
+    );
+  }, [navigation, focusId]);
+
+  function entry(membership: Membership, index: number, list: Membership[]): ReactNode {
+    const { id } = membership;
+    const Summary = index === 0 && isUsable(membership) ? MembershipTile : MembershipRow;
+    const before = list[index - 1];
+    return (
+      <Fragment key={id}>
+        {before && isLive(before) && !isLive(membership) && (
+          <AppText role="heading" variant="heading" style={styles.earlier}>
+            {t('memberships.earlier')}
+          </AppText>
+        )}
+        {id === focusId && (
+          <View
+            onLayout={({ nativeEvent }) =>
+              scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - HEADROOM) })
+            }
+          >
+            <Notice
+              icon="checkmark-circle"
+              title={t('memberships.confirmed')}
+              text={t('memberships.confirmedText')}
             />
-          ))
-        }
-      </Loaded>
+          </View>
+        )}
+        <Summary
+          membership={membership}
+          onPress={() => navigation.navigate('MembershipDetail', { membershipId: id })}
+        />
+      </Fragment>
+    );
+  }
+
+  function content(all: Membership[]): ReactNode {
+    if (all.length === 0) {
+      return (
+        <EmptyState
+          icon="ticket-outline"
+          title={t('memberships.empty')}
+          text={t('memberships.emptyText')}
+        >
+          <Button label={t('common.findCenter')} onPress={findCenter} />
+        </EmptyState>
+      );
+    }
+    const list = shown(all, filter);
+    return (
+      <>
+        <MembershipFilters filter={filter} onChange={setFilter} />
+        {list.map(entry)}
+        {list.length === 0 && (
+          <EmptyState icon="funnel-outline" title={t('memberships.noMatch')}>
+            <Button kind="outline" label={t('memberships.clear')} onPress={() => setFilter({})} />
+          </EmptyState>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('titles.memberships')} tab scrollRef={scroller}>
+      <Loaded query={query}>{content}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ earlier: { marginTop: SPACE.md } });

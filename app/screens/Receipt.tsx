@@ -1,17 +1,106 @@
+import type { Payment } from '@gym-finder/core/contract/payments';
+import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AmountLines, Fact } from '../components/AmountLines';
+import { AppText, Hint } from '../components/AppText';
+import { Notice } from '../components/Notice';
+import { PaymentBadge } from '../components/PaymentBadge';
+import { Panel, Row } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { AmountLines } from '../components/AmountLines';
 import { Loaded } from '../components/States';
-import { usePaymentQuery } from '../store/billingApi';
-import type { ScreenProps } from '../utils/routes';
+import { Tile } from '../components/Tile';
+import { allItems } from '../store/api';
+import { usePaymentQuery, usePaymentsInfiniteQuery } from '../store/billingApi';
+import { useMorePages } from '../store/membershipHooks';
+import { type ScreenProps, useAppNavigation } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
+/** A charge's refunds are newer than it, so they are on the pages up to its own. */
+function useRefundsOf({ id, status }: Payment): Payment[] {
+  const refundable = status === 'succeeded';
+  const query = usePaymentsInfiniteQuery(undefined, { skip: !refundable });
+  const newer = allItems(query.data);
+  useMorePages(query, refundable && !newer.some((payment) => payment.id === id));
+  return newer.filter(({ refundOf }) => refundOf === id);
+}
+
+function Links({ payment }: { payment: Payment }): ReactNode {
+  const { t, won, instant } = useWording();
+  const navigation = useAppNavigation();
+  const { refundOf, membershipId } = payment;
+  const open = (paymentId: string): void => navigation.push('Receipt', { paymentId });
+  return (
+    <>
+      {useRefundsOf(payment).map(({ id, amountKrw, paidAt }) => (
+        <Row
+          key={id}
+          icon="arrow-undo-outline"
+          title={t('receipt.refund', { amount: won(amountKrw) })}
+          subtitle={instant(paidAt)}
+          onPress={() => open(id)}
+        />
+      ))}
+      {refundOf && (
+        <Row icon="receipt-outline" title={t('receipt.original')} onPress={() => open(refundOf)} />
+      )}
+      {membershipId && (
+        <Row
+          icon="ticket-outline"
+          title={t('receipt.membership')}
+          onPress={() => navigation.navigate('MembershipDetail', { membershipId }, { pop: true })}
+        />
+      )}
+    </>
+  );
+}
+
+function Paper({ payment }: { payment: Payment }): ReactNode {
   const words = useWording();
+  const { t, fullDay } = words;
+  const { status, period, declineReason, paidAt } = payment;
+  const failure = declineReason === 'card_expired' ? 'card_expired' : 'card_declined';
+  return (
+    <>
+      <Tile shade="card" style={styles.head}>
+        <PaymentBadge status={status} />
+        <AppText variant="figure">{words.won(payment.amountKrw)}</AppText>
+        <AppText tone="muted" centered>
+          {`${words.plan(payment.plan)} · ${payment.centerName}`}
+        </AppText>
+      </Tile>
+      {status === 'failed' && (
+        <Notice danger title={t(`failure.${failure}`)} text={t('receipt.notCharged')} />
+      )}
+      <Panel>
+        <AmountLines items={payment.items} vatKrw={payment.vatKrw} />
+      </Panel>
+      <Panel>
+        <Fact
+          label={t('receipt.date')}
+          value={t('date.withTime', { date: fullDay(seoulDay(paidAt)), time: seoulTime(paidAt) })}
+        />
+        <Fact label={t('receipt.kind')} value={t(`payments.purpose.${payment.purpose}`)} />
+        {period && <Fact label={t('receipt.period')} value={words.period(period)} />}
+        <Fact label={t('receipt.card')} value={words.card(payment.card)} />
+        <AppText variant="caption" tone="muted" selectable>
+          {`${t('receipt.order')}\n${payment.orderId}`}
+        </AppText>
+      </Panel>
+      {status === 'refunded' && <Hint>{t('receipt.refundText')}</Hint>}
+      <Links payment={payment} />
+    </>
+  );
+}
+
+export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
+  const { t } = useWording();
   const query = usePaymentQuery(route.params.paymentId);
   return (
-    <Screen title={words.t('titles.receipt')}>
-      <Loaded query={query}>{(it) => <AmountLines items={it.items} vatKrw={it.vatKrw} />}</Loaded>
+    <Screen title={t('titles.receipt')}>
+      <Loaded query={query}>{(payment) => <Paper payment={payment} />}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ head: { alignItems: 'center' } });

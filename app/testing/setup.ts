@@ -31,3 +31,39 @@ beforeEach(async () => {
   jest.useFakeTimers();
   await AsyncStorage.clear();
 });
+
+// The phone's notification centre: `phone.scheduled` holds what it would show later.
+jest.mock('expo-notifications', () => {
+  const phone = { granted: true, scheduled: [] as unknown[], tapped: null };
+  const permission = async () => ({ granted: phone.granted });
+  return {
+    phone,
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: () => {},
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: jest.fn(permission),
+    scheduleNotificationAsync: async (request) => String(phone.scheduled.push(request)),
+    cancelAllScheduledNotificationsAsync: async () => void (phone.scheduled = []),
+    dismissAllNotificationsAsync: async () => {},
+    useLastNotificationResponse: () => phone.tapped,
+    clearLastNotificationResponse: () => void (phone.tapped = null),
+  };
+});
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion = jest.fn();
+    render = () => createElement('MapView', this.props);
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker' };
+});
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-location', () => jest.requireActual('./sensors').location);
+jest.mock('expo-camera', () => jest.requireActual('./sensors').camera);

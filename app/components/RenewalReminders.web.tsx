@@ -1,0 +1,4 @@
+/** A browser cannot schedule a notification. */
+export function RenewalReminders(): null {
+  return null;
+}
