@@ -8,7 +8,7 @@ export const clockMove = z.object({
   }),
   runBilling: z.boolean().default(true),
 });
-export const clockReading = z.object({ now: instant, today: day });
+export const clockReading = z.object({ now: instant, today: day, monthAhead: day });
 
 export const gatewayMode = z.enum(['approve', 'decline', 'unavailable', 'lose_reply']);
 export const gatewaySwitch = z.object({
