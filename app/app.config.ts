@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.gymfinder';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -57,4 +58,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android's default of 6 MB is less than the offline cache can take when its text is Korean.
+export default withGradleProperties(config, (mod) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    mod.modResults,
+    'AsyncStorage_db_size_in_MB',
+    '32',
+  );
+  return mod;
+});

@@ -1,24 +1,145 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../components/Screen';
+import type { Profile } from '@gym-finder/core/contract/accounts';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Fact } from '../components/AmountLines';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
-import { Row } from '../components/Row';
-import { useAppDispatch } from '../store/hooks';
+import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
+import { OnlineButton } from '../components/OnlineButton';
+import { OptionBox } from '../components/OptionBox';
+import { ReminderSwitch } from '../components/ReminderSwitch';
+import { Panel, Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { SettingsLink } from '../components/SettingsLink';
+import { Tile } from '../components/Tile';
+import { useAppearance } from '../context/AppearanceContext';
+import { useLanguage } from '../context/LanguageContext';
+import { useAppDispatch, useProfile } from '../store/hooks';
 import { signOut } from '../store/session';
-import type { ScreenProps } from '../utils/routes';
+import { SPACE } from '../utils/look';
+import { type PermissionKind, usePermission } from '../utils/permissions';
+import { type ScreenProps, useAppNavigation } from '../utils/routes';
 import { useWording } from '../utils/wording';
 
-export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
-  const words = useWording();
-  const dispatch = useAppDispatch();
+function ProfileTile({ profile }: { profile: Profile }): ReactNode {
+  const { t, fullDay } = useWording();
+  const navigation = useAppNavigation();
+  const { legalName, email, phone, birthDate, verifiedAt } = profile;
   return (
-    <Screen title={words.t('titles.account')}>
-      <Row title={words.t('titles.payments')} onPress={() => navigation.navigate('Payments')} />
-      <Row title={words.t('titles.cards')} onPress={() => navigation.navigate('Cards')} />
-      <Button
-        kind="outline"
-        label={words.t('common.signOut')}
-        onPress={() => dispatch(signOut())}
+    <Tile>
+      <View style={styles.name}>
+        {legalName && (
+          <AppText variant="figure" style={styles.shrinks}>
+            {legalName}
+          </AppText>
+        )}
+        <Badge label={t(verifiedAt ? 'account.verified' : 'account.unverified')} />
+      </View>
+      <Fact label={t('account.email')} value={email} />
+      {phone && (
+        <Fact
+          label={t('account.phone')}
+          value={phone.replace(/^(\d{3})(\d+)(\d{4})$/, '$1-$2-$3')}
+        />
+      )}
+      {birthDate && <Fact label={t('account.birthDate')} value={fullDay(birthDate)} />}
+      {!verifiedAt && (
+        <Button
+          small
+          label={t('checkIn.verify')}
+          onPress={() => navigation.navigate('VerifyIdentity')}
+        />
+      )}
+    </Tile>
+  );
+}
+
+function PermissionFact({ kind }: { kind: PermissionKind }): ReactNode {
+  const { t } = useWording();
+  const state = usePermission(kind);
+  return <Fact label={t(`permission.${kind}`)} value={state ? t(`permission.${state}`) : ''} />;
+}
+
+interface SettingProps<Choice> {
+  title: string;
+  names: Record<Choice & string, string>;
+  choice: Choice;
+  choose(choice: Choice): void;
+}
+
+function Setting<Choice extends string>(props: SettingProps<Choice>): ReactNode {
+  const { title, names, choice, choose } = props;
+  return (
+    <Section title={title}>
+      <View role="radiogroup" aria-label={title} style={styles.choices}>
+        {(Object.keys(names) as Choice[]).map((it, index) => (
+          <OptionBox
+            key={it}
+            title={names[it]}
+            chosen={it === choice}
+            onPress={() => choose(it)}
+            style={index === 0 ? styles.whole : styles.half}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
+  const { t } = useWording();
+  const dispatch = useAppDispatch();
+  const profile = useProfile();
+  const appearance = useAppearance();
+  const language = useLanguage();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Screen title={t('titles.account')}>
+      {profile && <ProfileTile profile={profile} />}
+      <Row
+        icon="receipt-outline"
+        title={t('titles.payments')}
+        onPress={() => navigation.navigate('Payments')}
       />
+      <Row
+        icon="card-outline"
+        title={t('titles.cards')}
+        onPress={() => navigation.navigate('Cards')}
+      />
+      <Section title={t('permission.title')}>
+        <Panel>
+          <PermissionFact kind="location" />
+          <PermissionFact kind="camera" />
+        </Panel>
+        <SettingsLink />
+      </Section>
+      <ReminderSwitch />
+      <Setting
+        title={t('account.theme')}
+        names={t('account.themes', { returnObjects: true })}
+        {...appearance}
+      />
+      <Setting
+        title={t('account.language')}
+        names={t('account.languages', { returnObjects: true })}
+        {...language}
+      />
+      <View style={styles.leaving}>
+        <Button kind="outline" label={t('common.signOut')} onPress={() => dispatch(signOut())} />
+        <OnlineButton kind="danger" label={t('account.delete')} onPress={() => setDeleting(true)} />
+      </View>
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  shrinks: { flexShrink: 1 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  whole: { flexBasis: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  leaving: { marginTop: SPACE.xl, gap: SPACE.md },
+});

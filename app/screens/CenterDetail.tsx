@@ -1,22 +1,144 @@
+import type { Center, Hours, PlanType } from '@gym-finder/core/contract/catalog';
+import { seoulDay, weekdayOf, WEEKDAYS } from '@gym-finder/core/rules/calendar';
+import { isOpenAt } from '@gym-finder/core/rules/hours';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { Screen } from '../components/Screen';
+import { StyleSheet, View } from 'react-native';
+import { Fact } from '../components/AmountLines';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
-import { Row } from '../components/Row';
+import { CenterPhotos } from '../components/CenterPhotos';
+import { Icon, type IconName } from '../components/Icon';
+import { Notice } from '../components/Notice';
+import { Panel } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
 import { Loaded } from '../components/States';
 import { useCenter } from '../store/hooks';
+import { distanceText, metresBetween } from '../utils/distance';
+import { SPACE } from '../utils/look';
+import { usePosition } from '../utils/position';
 import { type ScreenProps, useJourneys } from '../utils/routes';
+import { useServerNow } from '../utils/serverNow';
 import { useWording } from '../utils/wording';
 
+const EVERY_PLAN_TYPE: PlanType[] = ['monthly', 'period'];
+
+function hoursText(spans: Hours['mon'], t: TFunction): string {
+  if (spans.length === 0) return t('center.closedAllDay');
+  return spans
+    .map(({ open, close }) => {
+      const toMidnight = close === '24:00' || close === '00:00';
+      if (open === '00:00' && toMidnight) return t('center.allDay');
+      if (toMidnight) return t('center.span', { open, close: '24:00' });
+      return t(close <= open ? 'center.overnight' : 'center.span', { open, close });
+    })
+    .join('\n');
+}
+
+function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={20} />
+      <AppText selectable style={styles.lineText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function Tags({ title, names }: { title: string; names: string[] }): ReactNode {
+  const { name } = useWording();
+  if (names.length === 0) return null;
+  return (
+    <Section title={title}>
+      <View style={styles.tags}>
+        {names.map((it) => (
+          <Badge key={it} kind="grey" label={name(it)} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function About({ center }: { center: Center }): ReactNode {
+  const { t } = useWording();
+  const position = usePosition();
+  const now = useServerNow();
+  const open = center.active && isOpenAt(center.hours, now);
+  const premium = center.tier === 'premium';
+  // Only premium plans admit to a premium center, and those work whatever their type.
+  const planTypes = premium ? EVERY_PLAN_TYPE : center.acceptedPlanTypes;
+  return (
+    <>
+      <View style={[styles.tags, styles.centered]}>
+        <Badge kind={premium ? 'filled' : 'outlined'} label={t(`tier.${center.tier}`)} />
+        <Badge kind={open ? 'filled' : 'grey'} label={t(open ? 'center.open' : 'center.closed')} />
+      </View>
+      {!center.active && <Notice title={t('center.gone')} />}
+      <CenterPhotos photos={center.photos} />
+      <Panel style={styles.lines}>
+        <Line icon="location-outline" text={center.address} />
+        {position && (
+          <Line
+            icon="navigate-outline"
+            text={t('center.away', { distance: distanceText(metresBetween(position, center)) })}
+          />
+        )}
+      </Panel>
+      <Section title={t('center.plans')}>
+        <Panel style={styles.lines}>
+          {planTypes.map((type) => (
+            <Line key={type} icon="checkmark" text={t(`planType.${type}`)} />
+          ))}
+          <AppText variant="caption" tone="muted">
+            {t(premium ? 'center.premiumOnly' : 'center.premiumToo')}
+          </AppText>
+        </Panel>
+      </Section>
+      <Section title={t('center.hours')}>
+        <Panel style={styles.lines}>
+          {WEEKDAYS.map((day) => {
+            const weekday = t(`weekday.${day}`);
+            const isToday = day === weekdayOf(seoulDay(now));
+            return (
+              <Fact
+                key={day}
+                variant={isToday ? 'strong' : 'body'}
+                label={isToday ? t('center.today', { weekday }) : weekday}
+                value={hoursText(center.hours[day], t)}
+              />
+            );
+          })}
+        </Panel>
+      </Section>
+      <Tags title={t('center.programs')} names={center.programs} />
+      <Tags title={t('center.facilities')} names={center.facilities} />
+    </>
+  );
+}
+
 export function CenterDetail({ route }: ScreenProps<'CenterDetail'>): ReactNode {
-  const words = useWording();
+  const { t } = useWording();
   const center = useCenter(route.params.centerId);
   const { buy } = useJourneys();
   return (
     <Screen
-      title={words.t('titles.centers')}
-      footer={<Button label={words.t('common.buy')} onPress={() => buy(route.params)} />}
+      title={center.data?.name ?? t('center.title')}
+      footer={
+        center.data?.active && <Button label={t('common.buy')} onPress={() => buy(route.params)} />
+      }
     >
-      <Loaded query={center}>{(it) => <Row title={it.name} subtitle={it.address} />}</Loaded>
+      <Loaded query={center}>{(loaded) => <About center={loaded} />}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  centered: { justifyContent: 'center' },
+  lines: { gap: SPACE.sm },
+  line: { flexDirection: 'row', gap: SPACE.sm },
+  lineText: { flex: 1 },
+});

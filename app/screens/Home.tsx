@@ -1,37 +1,130 @@
-import type { ReactNode } from 'react';
+import type { Region } from '@gym-finder/core/contract/catalog';
+import { laterOf } from '@gym-finder/core/rules/calendar';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { CenterFilterBar } from '../components/CenterFilterBar';
+import { CenterResults } from '../components/CenterResults';
+import { Notice } from '../components/Notice';
+import { NEAR_ME, RegionPicker, type RegionPickerProps } from '../components/RegionPicker';
 import { Screen } from '../components/Screen';
-import { useState } from 'react';
-import { Chip, ChipRow } from '../components/Chip';
-import { Row } from '../components/Row';
-import { useCentersQuery, useRegionsQuery } from '../store/catalogApi';
-import type { ScreenProps } from '../utils/routes';
+import { Loaded, Loading } from '../components/States';
+import { Tile } from '../components/Tile';
+import { useMembershipsInfiniteQuery } from '../store/billingApi';
+import { useAddOnsQuery, useRegionsQuery } from '../store/catalogApi';
+import { useToday } from '../store/hooks';
+import { useRegionCatalog } from '../store/regionCatalog';
+import type { CenterFilters } from '../utils/centerSearch';
+import { regionsNear } from '../utils/distance';
+import { SPACE } from '../utils/look';
+import { type Locating, useLocating, usePosition } from '../utils/position';
+import { usePreference } from '../utils/preference';
 import { useWording } from '../utils/wording';
 
-export function Home({ navigation }: ScreenProps<'Home'>): ReactNode {
-  const words = useWording();
-  const [regionId, setRegionId] = useState('');
-  const regions = useRegionsQuery();
-  const centers = useCentersQuery(regionId, { skip: !regionId });
+const UNREAD = { selectFromResult: () => ({}) };
+
+interface PickerPageProps {
+  title: string;
+  text: string;
+  picker: RegionPickerProps;
+}
+
+function PickerPage({ title, text, picker }: PickerPageProps): ReactNode {
   return (
-    <Screen title={words.t('titles.centers')} tab>
-      <ChipRow>
-        {regions.data?.map((it) => (
-          <Chip
-            key={it.id}
-            label={words.name(it.name)}
-            chosen={it.id === regionId}
-            onPress={() => setRegionId(it.id)}
-          />
-        ))}
-      </ChipRow>
-      {centers.data?.map((it) => (
-        <Row
-          key={it.id}
-          title={it.name}
-          subtitle={it.address}
-          onPress={() => navigation.navigate('CenterDetail', { centerId: it.id })}
-        />
-      ))}
+    <ScrollView contentContainerStyle={styles.page}>
+      <Tile>
+        <AppText role="heading" variant="figure">
+          {title}
+        </AppText>
+        <AppText tone="muted">{text}</AppText>
+      </Tile>
+      <RegionPicker {...picker} />
+    </ScrollView>
+  );
+}
+
+function Finder({ regions, locating }: { regions: Region[]; locating: Locating }): ReactNode {
+  const { t, failure } = useWording();
+  const today = useToday();
+  const position = usePosition();
+  const [lastRegion, rememberRegion] = usePreference<string>('region', '');
+  const [chosenArea, setChosenArea] = useState(NEAR_ME);
+  const [chosen, setChosen] = useState<CenterFilters>({});
+  // A start date of today becomes tomorrow's at midnight.
+  const filters = useMemo(
+    () => ({ ...chosen, startDate: chosen.startDate && laterOf(chosen.startDate, today) }),
+    [chosen, today],
+  );
+
+  const nearMe = chosenArea === NEAR_ME && (locating === 'found' || locating === 'searching');
+  const regionId = chosenArea === NEAR_ME ? lastRegion : chosenArea;
+  const region = nearMe ? undefined : regions.find(({ id }) => id === regionId);
+  const shown = region ? [region] : nearMe && position ? regionsNear(position, regions) : [];
+  const catalog = useRegionCatalog(shown.map(({ id }) => id));
+  const picker: RegionPickerProps = {
+    regions,
+    locating,
+    area: nearMe ? NEAR_ME : region?.id,
+    onChoose(area) {
+      setChosenArea(area);
+      if (area !== NEAR_ME) rememberRegion(area);
+    },
+  };
+
+  if (lastRegion === undefined) return <Loading />;
+  if (!picker.area) {
+    return <PickerPage title={t('home.choose.region')} text={t('home.welcome')} picker={picker} />;
+  }
+  const searching = nearMe && !position;
+  if (!searching && catalog.data?.centers.length === 0) {
+    return <PickerPage title={t('home.empty')} text={t('home.tryAnother')} picker={picker} />;
+  }
+  const notice = catalog.error ? (
+    <Notice title={t('home.partial')} text={failure(catalog.error)}>
+      <Button small kind="outline" label={t('common.retry')} onPress={catalog.refetch} />
+    </Notice>
+  ) : undefined;
+  return (
+    <>
+      <CenterFilterBar
+        picker={picker}
+        centers={catalog.data?.centers ?? []}
+        filters={filters}
+        onChange={setChosen}
+      />
+      {searching ? (
+        <Loading />
+      ) : (
+        <Loaded query={catalog}>
+          {(data) => (
+            <CenterResults
+              key={picker.area}
+              {...data}
+              {...{ nearMe, filters, notice }}
+              onClearFilters={() => setChosen({})}
+            />
+          )}
+        </Loaded>
+      )}
+    </>
+  );
+}
+
+export function Home(): ReactNode {
+  const { t } = useWording();
+  const regions = useRegionsQuery();
+  const locating = useLocating();
+  // Fetched here, on the first screen, so that they are saved before the connection goes.
+  useAddOnsQuery(undefined, UNREAD);
+  useMembershipsInfiniteQuery({}, UNREAD);
+  return (
+    <Screen title={t('titles.centers')} tab layout="fixed">
+      <Loaded query={regions}>{(all) => <Finder regions={all} locating={locating} />}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, gap: SPACE.md },
+});

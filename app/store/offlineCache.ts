@@ -85,7 +85,7 @@ function timelineIfUnchanged(
 }
 
 function keeperFor(path: string, query: Query, memberId: string | undefined): Keeper | undefined {
-  const name = `catalog${path}/${query?.regionId ?? 'all'}`;
+  const name = ['catalog' + path, ...Object.values(query ?? {})].join('/');
   if (path === '/centers') return listKeeper<Center>(name, packCenters, unpackCenters);
   if (PLAIN_LISTS.includes(path)) return listKeeper(name, JSON.stringify, JSON.parse);
   const match = MEMBERSHIPS_PATH.exec(path);

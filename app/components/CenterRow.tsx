@@ -1,0 +1,52 @@
+import type { Center } from '@gym-finder/core/contract/catalog';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { distanceText, metresBetween, type Place } from '../utils/distance';
+import { SPACE } from '../utils/look';
+import { useWording } from '../utils/wording';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Row } from './Row';
+
+interface Props {
+  center: Center;
+  position: Place | undefined;
+  onOpen(center: Center): void;
+}
+
+export const CenterRow = memo(function CenterRow({ center, position, onOpen }: Props): ReactNode {
+  const { t, name } = useWording();
+  const { tier, programs } = center;
+  return (
+    <Row
+      testID="center-row"
+      title={center.name}
+      subtitle={center.address}
+      onPress={() => onOpen(center)}
+    >
+      <View style={styles.facts}>
+        {position && (
+          <AppText variant="strong">{distanceText(metresBetween(position, center))}</AppText>
+        )}
+        <Badge kind={tier === 'premium' ? 'filled' : 'outlined'} label={t(`tier.${tier}`)} />
+        {programs.length > 0 && (
+          <AppText variant="caption" tone="muted" style={styles.programs}>
+            {programs.map(name).join(' · ')}
+          </AppText>
+        )}
+      </View>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+    marginTop: 2,
+  },
+  programs: { flexShrink: 1 },
+});

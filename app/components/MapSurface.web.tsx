@@ -1,0 +1,1 @@
+export { PlainMap as MapSurface } from './PlainMap';

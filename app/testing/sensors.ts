@@ -1,0 +1,48 @@
+/** The phone's location and camera. Both start each test denied. */
+export const sensors = {
+  permissions: { location: 'denied', camera: 'denied' },
+  /** What the member taps when the system asks. */
+  answer: 'denied',
+  asked: [] as string[],
+  position: undefined as { lat: number; lng: number } | undefined,
+  moveTo(position) {
+    sensors.position = position;
+    watchers.forEach(report);
+  },
+};
+
+const watchers = new Set<any>();
+const report = (watcher) =>
+  sensors.position &&
+  watcher({ coords: { latitude: sensors.position.lat, longitude: sensors.position.lng } });
+
+const read = (kind) => async () => ({ status: sensors.permissions[kind] });
+const ask = (kind) => () => {
+  sensors.asked.push(kind);
+  sensors.permissions[kind] = sensors.answer;
+  return read(kind)();
+};
+
+export const location = {
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: read('location'),
+  requestForegroundPermissionsAsync: ask('location'),
+  async watchPositionAsync(_, watcher) {
+    watchers.add(watcher);
+    report(watcher);
+    return { remove: () => watchers.delete(watcher) };
+  },
+};
+
+export const camera = {
+  CameraView: 'CameraView',
+  Camera: {
+    getCameraPermissionsAsync: read('camera'),
+    requestCameraPermissionsAsync: ask('camera'),
+  },
+};
+
+beforeEach(() => {
+  sensors.permissions = { location: 'denied', camera: 'denied' };
+  Object.assign(sensors, { answer: 'denied', asked: [], position: undefined });
+});
