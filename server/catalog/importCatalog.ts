@@ -131,8 +131,8 @@ export async function importCatalog(
     if (nothingGood && counts.filteredOut > 0) throw new Error('No row matches --only.');
     if (options.dryRun) return { outcome: 'dry_run', ...report };
     for (let done = 0; done < changes.length; done += ROWS_PER_STATEMENT) {
-      options.onProgress?.(done, changes.length);
       await upsert(tx, kind.table, changes.slice(done, done + ROWS_PER_STATEMENT));
+      options.onProgress?.(Math.min(done + ROWS_PER_STATEMENT, changes.length), changes.length);
     }
     return { outcome: 'published', ...report };
   });

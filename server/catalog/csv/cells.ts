@@ -26,8 +26,8 @@ export function guardFormula(cell: string): string {
 
 /** The cell without stray spaces or an export's formula guard, its Hangul composed. */
 export function tidy(cell: string): string {
-  const plain = cell.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim().normalize('NFC');
-  return plain.startsWith("'") && FORMULA.test(plain) ? plain.slice(1) : plain;
+  const neat = cell.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  return neat.startsWith("'") && FORMULA.test(neat) ? neat.slice(1) : neat;
 }
 
 /** The form in which names are compared. */
@@ -40,7 +40,17 @@ export function quoted(cell: string): string {
   return JSON.stringify(cell.length > 60 ? `${cell.slice(0, 60)}…` : cell);
 }
 
+/** A Korean keyboard also types full-width letters and digits. */
+function plain(cell: string): string {
+  return cell.normalize('NFKC').toLowerCase();
+}
+
 export function refuse(cell: string, expected: string): never {
+  if (/^[\d.,]+e[+-]?\d+$/i.test(cell)) {
+    throw new BadCell(
+      `${quoted(cell)} is in scientific notation, which may be rounded. Format the column as a plain number`,
+    );
+  }
   throw new BadCell(cell ? `${quoted(cell)} is not ${expected}` : `is empty; expected ${expected}`);
 }
 
@@ -53,7 +63,7 @@ export const text: CellReader<string> = (cell) => {
 
 export function oneOf<Choice extends string>(choices: readonly Choice[]): CellReader<Choice> {
   return (cell) =>
-    choices.find((choice) => choice === cell.toLowerCase()) ?? refuse(cell, choices.join(' or '));
+    choices.find((choice) => choice === plain(cell)) ?? refuse(cell, choices.join(' or '));
 }
 
 export function listOf<Item>(item: CellReader<Item>, most = MAX_LIST): CellReader<Item[]> {
@@ -66,8 +76,8 @@ export function listOf<Item>(item: CellReader<Item>, most = MAX_LIST): CellReade
 }
 
 export const yesOrNo: CellReader<boolean> = (cell) => {
-  if (/^(y|yes|t|true|1|예|네)$/i.test(cell)) return true;
-  if (/^(n|no|f|false|0|아니오|아니요)$/i.test(cell)) return false;
+  if (/^(y|yes|t|true|1|예|네)$/.test(plain(cell))) return true;
+  if (/^(n|no|f|false|0|아니오|아니요)$/.test(plain(cell))) return false;
   return refuse(cell, 'yes or no (Y, N, TRUE, FALSE, 1 or 0)');
 };
 
@@ -79,7 +89,7 @@ export const uuid: CellReader<string> = (cell) =>
 export function won(least: number, most: number): CellReader<number> {
   return (cell) => {
     // Korean Windows saves the won sign as a backslash.
-    const amount = cell.normalize('NFKC').replace(/^([₩\\]|krw) ?| ?([원₩]|krw|won)$/gi, '');
+    const amount = plain(cell).replace(/^([₩\\]|krw) ?| ?([원₩]|krw|won)$/g, '');
     // There are no fractions of a won, so three digits after any separator are thousands.
     const [, digits] = /^(\d+|[1-9]\d{0,2}(?:[,.' ]\d{3})+)(?:[.,]00?)?$/.exec(amount) ?? [];
     const value = Number(digits?.replace(/\D/g, ''));
@@ -90,11 +100,13 @@ export function won(least: number, most: number): CellReader<number> {
 }
 
 export const months: CellReader<number> = (cell) =>
-  Number(/^0?([136])(?:[.,]0+)? ?(?:개월|months?)?$/i.exec(cell)?.[1] ?? refuse(cell, '1, 3 or 6'));
+  Number(
+    /^0?([136])(?:[.,]0+)? ?(?:개월|months?)?$/.exec(plain(cell))?.[1] ?? refuse(cell, '1, 3 or 6'),
+  );
 
 export const degrees: CellReader<number> = (cell) => {
-  if (/^\+?\d{1,3}([.,]\d+)?°?$|^-?\d+([.,]\d+)?$/.test(cell)) {
-    return Number.parseFloat(cell.replace(',', '.'));
+  if (/^[+-]?\d+([.,]\d+)?°?$/.test(plain(cell))) {
+    return Number.parseFloat(plain(cell).replace(',', '.'));
   }
   return refuse(cell, 'a WGS84 coordinate in decimal degrees, such as 37.5665');
 };
