@@ -1,6 +1,6 @@
 // Builds what the package ships: the web app, the command as a bundle, and the adapters' types.
 import { cpSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { ensureWebBuilt, npm, ROOT } from './checkout.js';
 
@@ -24,7 +24,9 @@ await build({
     js: "const require = (await import('node:module')).createRequire(import.meta.url);",
   },
 });
-cpSync(join(ROOT, 'server/db/migrations'), join(outdir, 'migrations'), { recursive: true });
+for (const folder of ['server/db/migrations', 'server/sandbox/console']) {
+  cpSync(join(ROOT, folder), join(outdir, basename(folder)), { recursive: true });
+}
 
 const declare = ['--declaration', '--emitDeclarationOnly', '--outDir', 'dist', '--lib', 'es2023'];
 process.exitCode = npm(['exec', '--', 'tsc', 'server/ports.ts', ...declare]);
