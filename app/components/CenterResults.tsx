@@ -23,7 +23,7 @@ interface Props extends RegionCatalog {
 }
 
 const SHEET_SHARE = 0.5;
-const NEAREST_IN_VIEW = 6;
+const NEAREST_IN_VIEW = 4;
 
 /** The map and the list over it, showing the same centers. */
 export function CenterResults(props: Props): ReactNode {

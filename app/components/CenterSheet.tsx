@@ -96,6 +96,7 @@ export function CenterSheet(props: Props): ReactNode {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}
+        onAnimate={(_, to) => setStop(to)}
         onChange={setStop}
       >
         <BottomSheetFlatList

@@ -16,6 +16,9 @@ function Consequences({ memberships, refundKrw }: DeletionQuote): ReactNode {
   const { t, plan, won } = useWording();
   return (
     <>
+      <AppText variant="strong" centered>
+        {t('account.deletion.final')}
+      </AppText>
       {memberships.length > 0 && (
         <>
           <AppText>{t('account.deletion.memberships')}</AppText>
@@ -45,7 +48,6 @@ function Consequences({ memberships, refundKrw }: DeletionQuote): ReactNode {
       )}
       <AppText>{t('account.deletion.erased')}</AppText>
       <AppText>{t('account.deletion.kept')}</AppText>
-      <AppText variant="strong">{t('account.deletion.final')}</AppText>
     </>
   );
 }

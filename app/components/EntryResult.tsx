@@ -1,6 +1,7 @@
 import type { CheckInResult } from '@gym-finder/core/contract/checkins';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Inverted, usePalette } from '../context/AppearanceContext';
 import { SPACE } from '../utils/look';
 import { useJourneys } from '../utils/routes';
 import { useWording } from '../utils/wording';
@@ -22,33 +23,36 @@ export function EntryResult({ entry }: { entry: CheckInResult }): ReactNode {
   const { t, instant } = useWording();
   const { findCenter, showMemberships } = useJourneys();
   const { result, reason, reasonCode, centerName, at } = entry;
+  const { text } = usePalette();
   const admitted = result === 'ok';
   const aboutPlan = ABOUT_THE_PLAN.includes(reasonCode);
   return (
-    <Tile testID="entry-result" shade={admitted ? 'ink' : 'card'}>
-      <View role="alert" aria-live="assertive" style={styles.words}>
-        <Icon
-          name={admitted ? 'checkmark-circle' : 'close-circle'}
-          size={56}
-          tone={admitted ? 'text' : 'danger'}
-        />
-        <AppText variant="figure" tone={admitted ? 'text' : 'danger'} centered>
-          {t(admitted ? 'checkIn.admitted' : 'checkIn.rejected')}
-        </AppText>
-        {!admitted && (
-          <AppText variant="label" centered>
-            {reasonCode ? t(`entryRejection.${reasonCode}`, { defaultValue: reason }) : reason}
+    <Tile testID="entry-result" shade="card" style={admitted && { backgroundColor: text }}>
+      <Inverted when={admitted}>
+        <View role="alert" aria-live="assertive" style={styles.words}>
+          <Icon
+            name={admitted ? 'checkmark-circle' : 'close-circle'}
+            size={56}
+            tone={admitted ? 'text' : 'danger'}
+          />
+          <AppText variant="figure" tone={admitted ? 'text' : 'danger'} centered>
+            {t(admitted ? 'checkIn.admitted' : 'checkIn.rejected')}
           </AppText>
-        )}
-        {centerName && (
-          <AppText variant={admitted ? 'heading' : 'body'} centered>
-            {centerName}
+          {!admitted && (
+            <AppText variant="label" centered>
+              {reasonCode ? t(`entryRejection.${reasonCode}`, { defaultValue: reason }) : reason}
+            </AppText>
+          )}
+          {centerName && (
+            <AppText variant={admitted ? 'heading' : 'body'} centered>
+              {centerName}
+            </AppText>
+          )}
+          <AppText tone="muted" centered>
+            {instant(at)}
           </AppText>
-        )}
-        <AppText tone="muted" centered>
-          {instant(at)}
-        </AppText>
-      </View>
+        </View>
+      </Inverted>
       {reasonCode === 'no_membership' && (
         <Button small label={t('common.findCenter')} onPress={findCenter} />
       )}

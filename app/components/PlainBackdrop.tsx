@@ -26,7 +26,7 @@ function linesAcross(length: number, start: number, cell: number): number[] {
 
 /** In place of streets: a grid to scale, and rings of distance around the member. */
 export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
-  const { grey, border, text, page, card } = usePalette();
+  const { grey, border, text, page } = usePalette();
   const corner = cornerOf(viewpoint, size);
   // By the whole degree, or the grid would shimmer as the scale drifts with every drag.
   const scale = metresPerPoint({ ...viewpoint, lat: position?.lat ?? Math.round(viewpoint.lat) });
@@ -58,7 +58,7 @@ export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
           <View style={[styles.me, { backgroundColor: text, borderColor: page }]} />
         </View>
       )}
-      <View style={[styles.scale, { top: size.height - size.covered - 34, backgroundColor: card }]}>
+      <View style={[styles.scale, { top: size.height - size.covered - 34 }]}>
         <AppText variant="tag" tone="muted" allowFontScaling={false} style={styles.scaleText}>
           {lengthText(metres)}
         </AppText>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   ring: { position: 'absolute', borderWidth: 1, borderRadius: 1000 },
   halo: { position: 'absolute', width: 36, height: 36, borderRadius: 18 },
   me: { position: 'absolute', width: 18, height: 18, borderRadius: 9, borderWidth: 3 },
-  scale: { position: 'absolute', left: SPACE.lg },
+  scale: { position: 'absolute', right: SPACE.md, alignItems: 'flex-end' },
   scaleText: { fontSize: 11, lineHeight: 14 },
   ruler: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -37,7 +37,7 @@ function ProfileTile({ profile }: { profile: Profile }): ReactNode {
         )}
         <Badge label={t(verifiedAt ? 'account.verified' : 'account.unverified')} />
       </View>
-      <Fact label={t('account.email')} value={email} />
+      <AppText tone="muted">{email}</AppText>
       {phone && (
         <Fact
           label={t('account.phone')}

@@ -7,11 +7,12 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Hint } from '../components/AppText';
+import { AppText, Hint } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EntryResult } from '../components/EntryResult';
 import { Notice } from '../components/Notice';
 import { OnlineButton } from '../components/OnlineButton';
+import { Panel } from '../components/Row';
 import { Scanner } from '../components/Scanner';
 import { Screen } from '../components/Screen';
 import { SettingsLink } from '../components/SettingsLink';
@@ -129,7 +130,13 @@ export function CheckIn({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
           <SettingsLink />
         </View>
       )}
-      {sandbox && <Hint>{t('checkIn.sandbox')}</Hint>}
+      {sandbox && (
+        <Panel>
+          <AppText variant="caption" tone="muted">
+            {t('checkIn.sandbox')}
+          </AppText>
+        </Panel>
+      )}
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ export const TILE_SIZE = 256;
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 18;
 /** Room for a pin, its name and the map's buttons. */
-const FRAME = { x: 64, y: 36 };
+const FRAME = { x: 72, y: 52 };
 
 const worldSize = (zoom: number): number => TILE_SIZE * 2 ** zoom;
 
@@ -71,9 +71,10 @@ export function framing(places: Place[], size: MapSize, maxZoom: number): Viewpo
   }
   const first = project({ lat: box.north, lng: box.west }, 0);
   const last = project({ lat: box.south, lng: box.east }, 0);
+  const tall = size.height - size.covered;
   const scale = Math.min(
     Math.max(1, size.width - 2 * FRAME.x) / (last.x - first.x),
-    Math.max(1, size.height - size.covered - 2 * FRAME.y) / (last.y - first.y),
+    Math.max(tall / 2, tall - 2 * FRAME.y) / (last.y - first.y),
   );
   return {
     ...unproject({ x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 }, 0),

@@ -14,7 +14,7 @@ export interface Pin extends Place {
 
 export type PinFinder = (viewpoint: Viewpoint, size: MapSize, margin: number) => Pin[];
 
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 48;
 
 /** Clusters for one zoom only, since all fourteen would be built again at every filter change. */
 export function clusterAt(centers: Center[], zoom: number): PinFinder {
