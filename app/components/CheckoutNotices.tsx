@@ -90,12 +90,13 @@ export function RefusedNotice({
 }: RefusedProps): ReactNode {
   const words = useWording();
   const { t } = words;
-  if (failure.code === 'card_declined' || failure.code === 'card_expired') {
+  const removed = failure.code === 'not_found' || failure.code === 'card_required';
+  if (removed || failure.code === 'card_declined' || failure.code === 'card_expired') {
     const others = cards.filter((other) => other.id !== card.id && !other.expired).slice(0, 3);
     return (
       <Notice
         danger
-        title={words.failure(failure)}
+        title={removed ? t('checkout.cardGone') : words.failure(failure)}
         text={t('checkout.cardFailed', { card: words.card(card) })}
       >
         {others.map((other) => (

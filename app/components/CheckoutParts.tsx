@@ -99,8 +99,8 @@ export function ConfirmingPayment({
   amountKrw,
   card,
 }: {
-  amountKrw: number;
-  card: Card;
+  amountKrw?: number;
+  card?: Card;
 }): ReactNode {
   const words = useWording();
   const { t } = words;
@@ -116,7 +116,9 @@ export function ConfirmingPayment({
       <AppText variant="heading" centered>
         {t('confirming.title')}
       </AppText>
-      <AppText centered>{`${words.won(amountKrw)} · ${words.card(card)}`}</AppText>
+      {card && amountKrw !== undefined && (
+        <AppText centered>{`${words.won(amountKrw)} · ${words.card(card)}`}</AppText>
+      )}
       {(slow || !online) && (
         <AppText tone="muted" centered>
           {t(online ? 'confirming.slow' : 'confirming.offline')}

@@ -48,6 +48,8 @@ export function CancelPreview({ quote }: { quote: Quote }): ReactNode {
 
 interface TermsProps {
   quote: Quote;
+  /** In place of the usual sentence, which says that the card is charged today. */
+  consent?: string;
   agreed: boolean;
   /** The member tried to confirm without agreeing. */
   missed: boolean;
@@ -55,12 +57,12 @@ interface TermsProps {
 }
 
 /** These texts are the terms: change core's TERMS_VERSION with them. */
-export function Terms({ quote, agreed, missed, onToggle }: TermsProps): ReactNode {
+export function Terms({ quote, consent, agreed, missed, onToggle }: TermsProps): ReactNode {
   const { t, won, day } = useWording();
   const [firstRenewal] = quote.billingDates;
   const amount = won(quote.totalKrw);
   const dayOfMonth = Number(quote.startDate.slice(8));
-  const consent = firstRenewal
+  const usual = firstRenewal
     ? t(dayOfMonth > 28 ? 'checkout.consent.monthEnd' : 'checkout.consent.monthly', {
         amount,
         day: t('date.ordinals', { returnObjects: true })[dayOfMonth - 1],
@@ -83,7 +85,7 @@ export function Terms({ quote, agreed, missed, onToggle }: TermsProps): ReactNod
       ))}
       <OptionBox
         role="checkbox"
-        title={consent}
+        title={consent ?? usual}
         chosen={agreed}
         onPress={onToggle}
         style={styles.consent}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePagePalette, PaletteContext } from '../context/AppearanceContext';
@@ -12,10 +12,11 @@ interface Props {
   actions: ReactNode;
   /** Android's back button, and Escape in a browser. */
   onClose(): void;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Open for as long as it is mounted. iOS shows only one at a time. */
-export function Dialog({ title, children, actions, onClose }: Props): ReactNode {
+export function Dialog({ title, children, actions, onClose, scrollRef }: Props): ReactNode {
   const palette = usePagePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -34,7 +35,12 @@ export function Dialog({ title, children, actions, onClose }: Props): ReactNode 
           <View
             style={[styles.dialog, { backgroundColor: palette.page, borderColor: palette.border }]}
           >
-            <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
               <AppText role="heading" variant="heading" centered>
                 {title}
               </AppText>

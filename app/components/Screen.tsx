@@ -1,6 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../context/AppearanceContext';
@@ -16,6 +16,7 @@ import { PastDueBanner } from './PastDueBanner';
 
 interface Props {
   title: string;
+  subtitle?: string;
   icon?: IconName;
   /** A tab's first screen: Account in place of the back arrow, and the past-due banner. */
   tab?: boolean;
@@ -46,7 +47,17 @@ function Strip({ icon, text }: { icon: IconName; text: string }): ReactNode {
 
 /** The frame of every screen. */
 export function Screen(props: Props): ReactNode {
-  const { title, icon, tab, layout = 'scroll', action, footer, scrollRef, children } = props;
+  const {
+    title,
+    subtitle,
+    icon,
+    tab,
+    layout = 'scroll',
+    action,
+    footer,
+    scrollRef,
+    children,
+  } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useAppNavigation();
@@ -55,6 +66,7 @@ export function Screen(props: Props): ReactNode {
   const sandbox = useSandbox();
   const online = useOnline();
   const { confirming } = usePayment();
+  const [scrolled, setScrolled] = useState(false);
   const paddingBottom = insideTabs ? 0 : insets.bottom;
 
   const heading = (
@@ -65,15 +77,22 @@ export function Screen(props: Props): ReactNode {
           {title}
         </AppText>
       </View>
+      {subtitle ? (
+        <AppText tone="muted" centered style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
       {tab && <PastDueBanner />}
     </View>
   );
-  const scrolling = {
+  const scrolling: ScrollViewProps = {
+    scrollEventThrottle: 100,
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 4),
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
-    style: styles.scroller,
-  } as const;
+    style: [styles.scroller, { borderColor: scrolled ? palette.border : 'transparent' }],
+  };
 
   return (
     <View
@@ -157,7 +176,8 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.xs,
   },
   fixedHeading: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
-  scroller: { flex: 1, outlineWidth: 0 },
+  subtitle: { marginBottom: SPACE.xs },
+  scroller: { flex: 1, borderTopWidth: 1, outlineWidth: 0 },
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, gap: SPACE.md },
   footer: {
     borderTopWidth: 1,

@@ -75,7 +75,7 @@ export function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: SPACE.sm },
+  tiles: { flexDirection: 'row', marginBottom: SPACE.xs, gap: SPACE.sm },
   stacked: { flexDirection: 'column' },
   tile: {
     justifyContent: 'flex-start',

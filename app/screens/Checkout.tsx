@@ -11,7 +11,7 @@ import {
 } from '../components/CheckoutNotices';
 import { CardSection, ConfirmingPayment, OrderTile } from '../components/CheckoutParts';
 import { CancelPreview, Terms } from '../components/CheckoutTerms';
-import { PayButton } from '../components/OnlineButton';
+import { OnlineButton } from '../components/OnlineButton';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { ErrorState, Loaded, Loading } from '../components/States';
@@ -64,9 +64,11 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
 
   function footer(): ReactNode {
     if (paying || !quote || !cards.data) return null;
+    if (quote.duplicate)
+      return <Button kind="outline" label={t('checkout.otherPlan')} onPress={navigation.goBack} />;
     if (!card) return <Button icon="add" label={t('card.add')} onPress={addCard} />;
     const label = t('checkout.confirm', { amount: won(quote.totalKrw) });
-    return <PayButton label={label} disabled={quote.duplicate} onPress={confirm} />;
+    return <OnlineButton label={label} onPress={confirm} />;
   }
 
   function content(): ReactNode {
@@ -76,9 +78,11 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
     }
     if (quoteFailure) return <ErrorState error={quoteFailure} onRetry={checkout.requote} />;
     if (!quote) return <Loading />;
+    const notices = <QuoteNotices quote={quote} seenKrw={checkout.seenKrw} choose={choose} />;
+    if (quote.duplicate) return notices;
     return (
       <>
-        <QuoteNotices quote={quote} seenKrw={checkout.seenKrw} choose={choose} />
+        {notices}
         <OrderTile quote={quote} centerName={center.data?.name} />
         <Loaded query={cards}>
           {(saved) => (
@@ -106,7 +110,7 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
   }
 
   return (
-    <Screen title={t('titles.checkout')} scrollRef={scroller} footer={footer()}>
+    <Screen title={t('titles.checkout')} icon="bag-check" scrollRef={scroller} footer={footer()}>
       {refused && (
         <RefusedNotice
           {...refused}

@@ -6,7 +6,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { Button } from '../components/Button';
 import { ChangePlanDialog } from '../components/ChangePlanDialog';
-import { Lead } from '../components/FormParts';
 import { AddOnSection, StartDateSection } from '../components/PlanExtras';
 import { PlanOptions } from '../components/PlanOptions';
 import { Screen } from '../components/Screen';
@@ -82,6 +81,8 @@ function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactN
   return (
     <Screen
       title={title}
+      subtitle={offer.center.name}
+      icon="pricetags"
       footer={
         <TotalBar
           totalKrw={totalKrw}
@@ -91,7 +92,6 @@ function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactN
         />
       }
     >
-      <Lead>{offer.center.name}</Lead>
       <TierTiles offer={offer} chosen={plan} onChoose={choosePlan} />
       <PlanOptions offer={offer} chosen={plan} currentId={changing?.planId} onChoose={choosePlan} />
       {!fixedStart && (
@@ -143,7 +143,7 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
       (query) => query.error && !query.data && !query.isFetching,
     );
     return (
-      <Screen title={title}>
+      <Screen title={title} icon="pricetags">
         {failed[0] ? (
           <ErrorState
             error={failed[0].error}
@@ -159,7 +159,7 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
   const choice = resolveChoice(offer, { ...(changing && choicesOf(changing)), ...choices }, today);
   if (!choice) {
     return (
-      <Screen title={title}>
+      <Screen title={title} icon="pricetags">
         <EmptyState icon="pricetags-outline" title={t('picker.nothing')} text={offer.center.name}>
           <Button label={t('common.findCenter')} onPress={findCenter} />
         </EmptyState>

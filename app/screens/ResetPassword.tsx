@@ -64,7 +64,7 @@ export function ResetPassword({ route }: ScreenProps<'ResetPassword'>): ReactNod
     setSent({ email: email.trim(), ...(await request({ email }).unwrap()) }),
   );
   return (
-    <Screen title={t('titles.reset')} layout="form">
+    <Screen title={t('titles.reset')} icon="key" layout="form">
       {sent ? (
         <>
           <NewPassword {...sent} />

@@ -18,7 +18,7 @@ export function SignUp({ route }: ScreenProps<'SignUp'>): ReactNode {
     { email_taken: 'email' },
   );
   return (
-    <Screen title={t('titles.signUp')} layout="form">
+    <Screen title={t('titles.signUp')} icon="person-add" layout="form">
       <Lead>{t('auth.signUpLead')}</Lead>
       <FormField control={form.control} name="email" kind="email" {...form.leadsTo('password')} />
       <FormField

@@ -61,6 +61,7 @@ export function VerifyIdentity({ route, navigation }: ScreenProps<'VerifyIdentit
   return (
     <Screen
       title={t('titles.verify')}
+      icon="shield-checkmark"
       layout="form"
       action={
         <Button kind="link" label={t('common.later')} onPress={() => endDetour(navigation)} />

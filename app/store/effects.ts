@@ -42,7 +42,12 @@ export function createEffects(): Middleware {
       const left = memberId(getOriginalState());
       const arrived = memberId(getState());
       setReportedMember(arrived);
-      if (left) dispatch(api.util.resetApiState());
+      if (left) {
+        const { online } = getState().api.config;
+        dispatch(api.util.resetApiState());
+        // The reset forgets the connection too.
+        if (!online) dispatch(api.internalActions.onOffline());
+      }
       if (left && accountApi.endpoints.deleteAccount.matchFulfilled(action))
         await forgetPayment(left);
       if (arrived) await dispatch(resumePayment(arrived));

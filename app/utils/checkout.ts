@@ -18,8 +18,8 @@ interface Checkout {
   requote(): void;
   /** The total that the member last saw for these choices. */
   seenKrw: number | undefined;
-  /** From Confirm until the payment is refused, or this screen is gone. */
-  paying: { amountKrw: number; card: Card } | undefined;
+  /** Set while a payment is unconfirmed; empty if that is one from an earlier checkout. */
+  paying: { amountKrw?: number; card?: Card } | undefined;
   refused: { failure: Failure; card: Card } | undefined;
   choose(choices: Choices): void;
   confirm(quote: Quote, card: Card): Promise<void>;
@@ -29,7 +29,7 @@ interface Checkout {
 export function useCheckout({ centerId, seenTotalKrw }: RootRoutes['Checkout']): Checkout {
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const { submit } = usePayment();
+  const { submit, confirming } = usePayment();
   const { showMemberships } = useJourneys();
   const {
     planId,
@@ -38,7 +38,8 @@ export function useCheckout({ centerId, seenTotalKrw }: RootRoutes['Checkout']):
     cardId,
   } = useAppSelector((state) => state.cart[centerId]) ?? {};
   const [seenKrw, setSeenKrw] = useState<number | undefined>(seenTotalKrw);
-  const [paying, setPaying] = useState<Checkout['paying']>();
+  const [ownPayment, setPaying] = useState<Checkout['paying']>();
+  const paying = ownPayment ?? (confirming ? {} : undefined);
   const [refused, setRefused] = useState<Checkout['refused']>();
 
   const request =
