@@ -5,11 +5,17 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { eq } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { DAY_MS } from '@gym-finder/core/rules/calendar';
+import { LIMITS } from '../accounts/limits';
+import { digestOf } from '../accounts/secrets';
 import { runCommand, type RunningServer, startServer } from '../cli/testing/command';
 import { asMember, caller, subscribe } from '../cli/testing/http';
+import { openPostgres } from '../db/open';
+import { attempts } from '../db/schema/accounts';
+import { createLogger } from '../http/logger';
 import { ok } from '../testing/client';
 import { createTestDatabase } from '../testing/database';
 import { IDENTITY, PASSWORD } from '../testing/member';
@@ -144,6 +150,22 @@ test('wrong passwords are counted across servers', async () => {
   }
   expect(status).toBe(429);
   expect((await caller(two.url)('POST', '/auth/sign-in', guess)).status).toBe(429);
+});
+
+test('a forwarded address is believed only from a trusted proxy', async () => {
+  const forwarded = { 'x-forwarded-for': '192.0.2.7' };
+  const { db, close } = await openPostgres(database.url, createLogger('silent'));
+  onTestFinished(close);
+  const signIn = ({ url }: RunningServer) =>
+    caller(url, forwarded)('POST', '/auth/sign-in', { email: EMAIL, password: PASSWORD });
+  expect((await signIn(one)).status).toBe(200);
+  await db
+    .update(attempts)
+    .set({ count: LIMITS.networkAddress.max })
+    .where(eq(attempts.keyHash, digestOf('address:192.0.2.7')));
+
+  expect((await signIn(one)).status).toBe(429);
+  expect((await signIn(two)).status).toBe(200);
 });
 
 test('both servers stop cleanly, with logs that are JSON and free of personal data', async () => {
