@@ -51,14 +51,12 @@ function Consequences(props: { membership: Membership; quote: CancelQuote }): Re
           </AppText>
         )}
       </Tile>
-      {items.length > 0 ? (
+      {items.length > 0 && (
         <View>
           <Fact variant="caption" label={t('cancel.paid')} value={won(paidKrw)} />
           <Divider />
           <AmountLines items={items} totalLabel={t('cancel.refund')} />
         </View>
-      ) : (
-        <Fact variant="strong" label={t('cancel.refund')} value={won(refundKrw)} />
       )}
       {refundKrw > 0 && <Hint>{t('cancel.refundTo')}</Hint>}
       {ending === 'runsOut' && <Hint>{t('cancel.noRefund', { date })}</Hint>}
@@ -74,7 +72,7 @@ export interface MembershipDialogProps {
 }
 
 export function CancelDialog({ membership, onClose, onDone }: MembershipDialogProps): ReactNode {
-  const { t, won, plan } = useWording();
+  const { t, day, won, plan } = useWording();
   const { id: membershipId, plan: terms, homeCenterName } = membership;
   const quote = useCancelQuoteQuery(membershipId);
   const [cancel, { isLoading, error }] = useCancelMutation();
@@ -83,11 +81,14 @@ export function CancelDialog({ membership, onClose, onDone }: MembershipDialogPr
   async function confirm(): Promise<void> {
     const { data } = await cancel({ membershipId, expectedRefundKrw: seenKrw });
     if (!data) return;
-    const amount = won(data.refundKrw);
-    onDone(
-      t('cancel.done'),
-      t(data.refundKrw ? 'cancel.doneRefund' : 'cancel.doneText', { amount }),
-    );
+    const { status, endDate } = data.membership;
+    const text =
+      status === 'cancel_pending' && endDate
+        ? t('timeline.usableThrough', { date: day(endDate) })
+        : t(data.refundKrw ? 'cancel.doneRefund' : 'cancel.doneText', {
+            amount: won(data.refundKrw),
+          });
+    onDone(t('cancel.done'), text);
   }
 
   // If the new quote cannot be had, the refusal itself must say that nothing was done.
@@ -114,7 +115,11 @@ export function CancelDialog({ membership, onClose, onDone }: MembershipDialogPr
         </>
       }
     >
-      <AppText tone="muted" centered>{`${plan(terms)} · ${homeCenterName}`}</AppText>
+      <AppText
+        variant="caption"
+        tone="muted"
+        centered
+      >{`${plan(terms)} · ${homeCenterName}`}</AppText>
       <Loaded query={quote}>
         {(quoted) => <Consequences membership={membership} quote={quoted} />}
       </Loaded>

@@ -11,7 +11,7 @@ import { useAppDispatch, usePayment } from '../store/hooks';
 import { laterConsent, newPlanName } from '../utils/changeSteps';
 import { termsKey } from '../utils/checkoutFacts';
 import { type Failure, failureOf } from '../utils/failure';
-import { useWording } from '../utils/wording';
+import { useWording, type Wording } from '../utils/wording';
 import { AmountChanged, isAboutAmount } from './AmountChanged';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,12 +19,11 @@ import { CardChoiceField, ScreenDialog, useCardChoice } from './CardChoice';
 import { ChangeSummary } from './ChangeSummary';
 import { isOutdated } from './CheckoutNotices';
 import { Terms } from './CheckoutTerms';
-import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 import { NotNow } from './NotNow';
 import { PayButton } from './OnlineButton';
 import { OptionBox } from './OptionBox';
-import { ErrorState, Loading } from './States';
+import { Loaded } from './States';
 
 interface Props {
   membership: Membership;
@@ -34,65 +33,87 @@ interface Props {
   onChanged(membership: Membership): void;
 }
 
-/** The change cannot be made as chosen, so the only way on is back. */
-function Impossible(props: { title: string; text?: string; onClose(): void }): ReactNode {
-  const { title, text, onClose } = props;
-  const { t } = useWording();
-  const dispatch = useAppDispatch();
-  const close = (): void => {
-    dispatch(api.util.invalidateTags(['Catalog', 'Today', 'Billing']));
-    onClose();
-  };
-  return (
-    <Dialog
-      title={t('titles.changePlan')}
-      onClose={close}
-      actions={<Button label={t('change.chooseAgain')} onPress={close} />}
-    >
-      <Notice title={title} text={text} />
-    </Dialog>
-  );
+/** Why the change cannot be made as chosen, so that the only way on is back. */
+function obstacleOf(
+  { t, failure }: Wording,
+  quote: ChangeQuote | undefined,
+  refusal: Failure | undefined,
+): { title: string; text?: string } | undefined {
+  if (refusal?.code === 'membership_ended') return { title: failure(refusal) };
+  if (refusal && isOutdated(refusal))
+    return { title: failure(refusal), text: t('change.untouched') };
+  if (!quote?.duplicate) return undefined;
+  return { title: t('failure.duplicate_purchase'), text: t('change.duplicateText') };
 }
 
-interface ReviewProps extends Props {
-  quote: ChangeQuote;
-  /** A newer quote is on its way. */
-  stale: boolean;
-  onSending(sending: boolean): void;
-}
-
-function Review(props: ReviewProps): ReactNode {
-  const { membership, choice, quote, stale, onSending, onClose, onChanged } = props;
+/** Every branch returns the same kind of dialog, since iOS cannot open one while another closes. */
+export function ChangePlanDialog({ membership, choice, onClose, onChanged }: Props): ReactNode {
   const words = useWording();
   const { t } = words;
-  const { submit, confirming } = usePayment();
+  const dispatch = useAppDispatch();
+  const { submit } = usePayment();
   const cardChoice = useCardChoice(membership.cardId);
   const scroller = useRef<ScrollView>(null);
   const [agreedTo, setAgreedTo] = useState<string>();
   const [resume, setResume] = useState(false);
   const [missed, setMissed] = useState(false);
   const [refused, setRefused] = useState<Failure>();
+  // While the change is being made, a new quote would describe a membership that is going.
+  const [sent, setSent] = useState<ChangeQuote>();
+  const query = useChangeQuoteQuery({ membershipId: membership.id, ...choice }, { skip: !!sent });
+  const quote = sent ?? query.data;
+
+  const obstacle = obstacleOf(words, quote, query.error && failureOf(query.error));
+  if (obstacle) {
+    const chooseAgain = (): void => {
+      dispatch(api.util.invalidateTags(['Catalog', 'Today', 'Billing']));
+      onClose();
+    };
+    return (
+      <ScreenDialog
+        title={t('titles.changePlan')}
+        onClose={chooseAgain}
+        actions={<Button label={t('change.chooseAgain')} onPress={chooseAgain} />}
+      >
+        <Notice {...obstacle} />
+      </ScreenDialog>
+    );
+  }
+  if (!quote) {
+    return (
+      <ScreenDialog
+        title={t('titles.changePlan')}
+        onClose={onClose}
+        actions={<NotNow onPress={onClose} />}
+      >
+        <Loaded query={query}>{() => null}</Loaded>
+      </ScreenDialog>
+    );
+  }
 
   const { card } = cardChoice;
   const buysNow = quote.applies === 'new_purchase';
   const agreed = agreedTo === termsKey(quote);
   const cardFailed = refused?.code === 'card_declined' || refused?.code === 'card_expired';
+  const cardFirst = cardFailed || (!card && !cardChoice.cards.isFetching);
+  const resumeMissing = quote.needsResume && !resume;
+  const showTop = (): void => scroller.current?.scrollTo({ y: 0, animated: false });
 
-  async function confirm(): Promise<void> {
-    if (!card || !agreed || (quote.needsResume && !resume)) {
+  const confirm = async (): Promise<void> => {
+    if (!card || !agreed || resumeMissing) {
       setMissed(true);
-      requestAnimationFrame(() => scroller.current?.scrollToEnd());
+      requestAnimationFrame(resumeMissing ? showTop : () => scroller.current?.scrollToEnd());
       return;
     }
     const seen = { expectedTotalKrw: quote.totalKrw, expectedRefundKrw: quote.refundKrw };
     const body = { ...choice, ...seen, cardId: card.id, resume };
-    onSending(true);
+    setSent(quote);
     const outcome = await submit({ kind: 'change', membershipId: membership.id, body });
     if (outcome?.membership) return onChanged(outcome.membership);
-    onSending(false);
+    setSent(undefined);
     setRefused(outcome?.failure);
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }
+    showTop();
+  };
 
   const cardField = (
     <CardChoiceField
@@ -111,12 +132,12 @@ function Review(props: ReviewProps): ReactNode {
       onClose={onClose}
       actions={
         <>
-          <PayButton label={label} disabled={stale} onPress={() => void confirm()} />
-          {confirming ? (
-            <Button kind="link" label={t('common.close')} onPress={onClose} />
-          ) : (
-            <NotNow onPress={onClose} />
-          )}
+          <PayButton
+            label={label}
+            disabled={query.isFetching || !card}
+            onPress={() => void confirm()}
+          />
+          <NotNow onPress={onClose} />
         </>
       }
     >
@@ -129,16 +150,7 @@ function Review(props: ReviewProps): ReactNode {
           text={t(cardFailed ? 'change.declinedText' : 'change.untouched')}
         />
       )}
-      {cardFailed && cardField}
-      <ChangeSummary membership={membership} quote={quote} />
-      {!cardFailed && cardField}
-      <Terms
-        quote={quote}
-        consent={laterConsent(words, quote)}
-        agreed={agreed}
-        missed={missed}
-        onToggle={() => setAgreedTo(agreed ? undefined : termsKey(quote))}
-      />
+      {cardFirst && cardField}
       {quote.needsResume && (
         <OptionBox
           role="checkbox"
@@ -148,53 +160,20 @@ function Review(props: ReviewProps): ReactNode {
           onPress={() => setResume(!resume)}
         />
       )}
-      {quote.needsResume && missed && !resume && (
+      {missed && resumeMissing && (
         <AppText role="alert" variant="caption" tone="danger">
           {t('failure.resume_required')}
         </AppText>
       )}
+      <ChangeSummary membership={membership} quote={quote} />
+      {!cardFirst && cardField}
+      <Terms
+        quote={quote}
+        consent={laterConsent(words, quote)}
+        agreed={agreed}
+        missed={missed}
+        onToggle={() => setAgreedTo(agreed ? undefined : termsKey(quote))}
+      />
     </ScreenDialog>
-  );
-}
-
-export function ChangePlanDialog(props: Props): ReactNode {
-  const { membership, choice, onClose } = props;
-  const { t, failure } = useWording();
-  // While the change is being made, a new quote would describe a membership that is going.
-  const [sent, setSent] = useState<ChangeQuote>();
-  const query = useChangeQuoteQuery({ membershipId: membership.id, ...choice }, { skip: !!sent });
-  const quote = sent ?? query.data;
-  const refusal = query.error && failureOf(query.error);
-
-  if (refusal && (isOutdated(refusal) || refusal.code === 'membership_ended')) {
-    const text = isOutdated(refusal) ? t('change.untouched') : undefined;
-    return <Impossible title={failure(refusal)} text={text} onClose={onClose} />;
-  }
-  if (quote?.duplicate) {
-    const title = t('failure.duplicate_purchase');
-    return <Impossible title={title} text={t('change.duplicateText')} onClose={onClose} />;
-  }
-  if (!quote) {
-    return (
-      <Dialog
-        title={t('titles.changePlan')}
-        onClose={onClose}
-        actions={<NotNow onPress={onClose} />}
-      >
-        {refusal && !query.isFetching ? (
-          <ErrorState error={refusal} onRetry={query.refetch} />
-        ) : (
-          <Loading />
-        )}
-      </Dialog>
-    );
-  }
-  return (
-    <Review
-      {...props}
-      quote={quote}
-      stale={query.isFetching}
-      onSending={(sending) => setSent(sending ? quote : undefined)}
-    />
   );
 }

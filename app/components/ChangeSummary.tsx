@@ -21,7 +21,7 @@ export function ChangeSummary(props: { membership: Membership; quote: ChangeQuot
   const netKrw = quote.totalKrw - quote.refundKrw;
   return (
     <>
-      <Panel style={styles.steps}>
+      <Panel style={styles.panel}>
         <Steps steps={changeSteps(words, membership, quote)} />
         {quote.refundKrw > 0 && (
           <>
@@ -47,12 +47,18 @@ export function ChangeSummary(props: { membership: Membership; quote: ChangeQuot
         seenKrw={undefined}
         choose={() => {}}
       />
-      {quote.items.length > 1 && <AmountLines items={quote.items} vatKrw={quote.vatKrw} />}
+      {quote.items.length > 1 && (
+        <Panel style={styles.panel}>
+          <AmountLines items={quote.items} vatKrw={quote.vatKrw} />
+        </Panel>
+      )}
       {quote.refundItems.length > 1 && (
-        <AmountLines items={quote.refundItems} totalLabel={t('cancel.refund')} />
+        <Panel style={styles.panel}>
+          <AmountLines items={quote.refundItems} totalLabel={t('cancel.refund')} />
+        </Panel>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ steps: { padding: SPACE.md, gap: SPACE.sm } });
+const styles = StyleSheet.create({ panel: { padding: SPACE.md, gap: SPACE.sm } });

@@ -33,7 +33,7 @@ export function CyclePicture({ membership }: { membership: Membership }): ReactN
   const charges = pastDue?.retryDates ?? (nextCharge ? [nextCharge.date] : []);
 
   const filled = { backgroundColor: palette.text };
-  const open = { backgroundColor: palette.outline, opacity: 0.55 };
+  const open = { backgroundColor: palette.outline, opacity: 0.65 };
   const ring = { ...styles.ring, borderColor: pastDue ? palette.danger : palette.text };
   return (
     <View style={styles.picture}>

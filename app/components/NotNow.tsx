@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePayment } from '../store/hooks';
 import { Button } from './Button';
 
-/** The way out of a dialog that changes nothing. It never says "Cancel", which here is an action. */
+/** A dialog's way out. It never says "Cancel", which here is an action. */
 export function NotNow({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  return <Button kind="link" label={t('detail.notNow')} onPress={onPress} />;
+  // Closing does not stop a payment that is under way, so the label must not suggest it.
+  const label = t(usePayment().confirming ? 'common.close' : 'detail.notNow');
+  return <Button kind="link" label={label} onPress={onPress} />;
 }

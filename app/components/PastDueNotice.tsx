@@ -11,97 +11,111 @@ import { useWording } from '../utils/wording';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { PaidDialog, PayDialog } from './PayDialog';
+import { PayDialog } from './PayDialog';
 import { Touchable } from './Touchable';
 
 /** Below this many points of height, at the member's text size, only the headline fits. */
 const ROOM_FOR_ALL = 480;
 
-interface Asking {
-  membershipId: string;
-  failure?: Failure;
+interface BannerProps {
+  membership: Membership;
+  pastDue: NonNullable<Membership['pastDue']>;
+  unpaidCount: number;
+  onPay(): void;
+  onChooseCard(): void;
 }
 
-/** The first of these memberships that is past due, if any, with the ways to pay it. */
-export function PastDueNotice({ memberships }: { memberships: readonly Membership[] }): ReactNode {
+function Banner({ membership, pastDue, unpaidCount, onPay, onChooseCard }: BannerProps): ReactNode {
   const words = useWording();
   const { t } = words;
-  const { danger } = usePalette();
   const { height, fontScale } = useWindowDimensions();
-  const today = useToday();
   const online = useOnline();
-  const { submit, confirming } = usePayment();
-  const [asking, setAsking] = useState<Asking>();
-  const [paid, setPaid] = useState<Membership>();
-
-  const unpaid = memberships.filter(({ pastDue }) => pastDue);
-  const [membership] = unpaid;
-  const paidDialog = paid && <PaidDialog membership={paid} onClose={() => setPaid(undefined)} />;
-  if (asking && asking.membershipId !== membership?.id) setAsking(undefined);
-  if (!membership?.pastDue) return <>{paidDialog}</>;
-
-  const { id: membershipId, pastDue, card } = membership;
-  const ask = (): void => setAsking({ membershipId });
-  async function pay(cardId: string): Promise<void> {
-    const body = { cardId, expectedTotalKrw: pastDue.amountKrw };
-    const outcome = await submit({ kind: 'payNow', membershipId, body });
-    if (!outcome) return;
-    setAsking(outcome.failure && { membershipId, failure: outcome.failure });
-    setPaid(outcome.membership);
-  }
-
+  const { confirming } = usePayment();
+  const frame = [styles.banner, { borderColor: usePalette().danger }];
+  const { pendingChange } = membership;
+  const facts = {
+    amount: words.won(pastDue.amountKrw),
+    plan: words.plan((pendingChange ?? membership).plan),
+    total: unpaidCount,
+  };
   const headline = (
     <>
       <Icon name="alert-circle" size={20} tone="danger" />
       <AppText variant="strong" tone="danger" style={styles.words}>
-        {t('pastDue.title', { amount: words.won(pastDue.amountKrw) })}
+        {t(pendingChange ? 'pastDue.dueFor' : 'pastDue.title', facts)}
       </AppText>
     </>
   );
+  if (height / fontScale < ROOM_FOR_ALL) {
+    return (
+      <Touchable onPress={onChooseCard} style={[frame, styles.headline]}>
+        {headline}
+        <Icon name="chevron-forward" size={20} />
+      </Touchable>
+    );
+  }
   return (
-    <>
-      {paidDialog}
-      <View role="alert" style={[styles.banner, { borderColor: danger }]}>
-        {height / fontScale < ROOM_FOR_ALL ? (
-          <Touchable onPress={ask} style={styles.headline}>
-            {headline}
-            <Icon name="chevron-forward" size={20} />
-          </Touchable>
-        ) : (
-          <>
-            <View style={styles.headline}>{headline}</View>
-            {unpaid.length > 1 && (
-              <AppText variant="tag">
-                {t('pastDue.oneOf', { plan: words.plan(membership.plan), total: unpaid.length })}
-              </AppText>
-            )}
-            <AppText variant="caption">{retrySentence(words, pastDue)}</AppText>
-            <View style={styles.actions}>
-              <Button
-                small
-                label={t('pastDue.payNow')}
-                busy={confirming}
-                disabled={!online}
-                onPress={isExpired(card, today) ? ask : () => void pay(membership.cardId)}
-              />
-              {online ? (
-                !confirming && <Button kind="link" label={t('pastDue.otherCard')} onPress={ask} />
-              ) : (
-                <AppText variant="caption">{t('common.needsConnection')}</AppText>
-              )}
-            </View>
-          </>
+    <View role="alert" style={frame}>
+      <View style={styles.headline}>{headline}</View>
+      {unpaidCount > 1 && <AppText variant="tag">{t('pastDue.oneOf', facts)}</AppText>}
+      <AppText variant="caption">{retrySentence(words, pastDue)}</AppText>
+      <View style={styles.actions}>
+        <Button
+          small
+          label={t('pastDue.payNow')}
+          busy={confirming}
+          disabled={!online}
+          onPress={onPay}
+        />
+        {!online && <AppText variant="caption">{t('common.needsConnection')}</AppText>}
+        {online && !confirming && (
+          <Button kind="link" label={t('pastDue.otherCard')} onPress={onChooseCard} />
         )}
       </View>
-      {asking && (
+    </View>
+  );
+}
+
+interface Asking {
+  membershipId: string;
+  failure?: Failure;
+  paid?: Membership;
+}
+
+/** The first of these memberships that is past due, if any, with the ways to pay it. */
+export function PastDueNotice({ memberships }: { memberships: readonly Membership[] }): ReactNode {
+  const today = useToday();
+  const { submit } = usePayment();
+  const [asking, setAsking] = useState<Asking>();
+  const unpaid = memberships.filter(({ pastDue }) => pastDue);
+  const [first] = unpaid;
+  const asked = asking?.paid ?? unpaid.find(({ id }) => id === asking?.membershipId);
+  if (asking && !asked) setAsking(undefined);
+
+  async function pay({ id: membershipId, pastDue }: Membership, cardId: string): Promise<void> {
+    setAsking((open) => open && { membershipId });
+    const body = { cardId, expectedTotalKrw: pastDue?.amountKrw };
+    const outcome = await submit({ kind: 'payNow', membershipId, body });
+    if (outcome) setAsking({ membershipId, failure: outcome.failure, paid: outcome.membership });
+  }
+
+  const chooseCard = (): void => setAsking(first && { membershipId: first.id });
+  return (
+    <>
+      {first?.pastDue && (
+        <Banner
+          membership={first}
+          pastDue={first.pastDue}
+          unpaidCount={unpaid.length}
+          onPay={isExpired(first.card, today) ? chooseCard : () => void pay(first, first.cardId)}
+          onChooseCard={chooseCard}
+        />
+      )}
+      {asked && (
         <PayDialog
-          membership={membership}
-          pastDue={pastDue}
-          failure={asking.failure}
-          onPay={(cardId) => {
-            ask();
-            void pay(cardId);
-          }}
+          membership={asked}
+          failure={asking?.failure}
+          onPay={(cardId) => void pay(asked, cardId)}
           onClose={() => setAsking(undefined)}
         />
       )}

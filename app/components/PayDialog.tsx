@@ -1,5 +1,6 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useToday } from '../store/hooks';
 import type { Failure } from '../utils/failure';
 import { retrySentence, whatNext } from '../utils/whatNext';
@@ -13,23 +14,45 @@ import { PayButton } from './OnlineButton';
 
 interface Props {
   membership: Membership;
-  pastDue: NonNullable<Membership['pastDue']>;
   /** Why the last try failed. */
   failure?: Failure;
   onPay(cardId: string): void;
   onClose(): void;
 }
 
-/** Pays a past-due subscription with any saved card, or a new one. */
-export function PayDialog({ membership, pastDue, failure, onPay, onClose }: Props): ReactNode {
+/** Pays a past-due subscription with any saved card or a new one, and then says that it is paid. */
+export function PayDialog({ membership, failure, onPay, onClose }: Props): ReactNode {
   const words = useWording();
   const { t } = words;
+  const today = useToday();
   const choice = useCardChoice(membership.cardId, true);
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (failure) scroller.current?.scrollTo({ y: 0 });
+  }, [failure]);
+
+  const { pastDue } = membership;
+  if (!pastDue) {
+    return (
+      <ScreenDialog
+        title={t('confirming.done')}
+        onClose={onClose}
+        actions={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        <AppText centered>{t('pastDue.paidText')}</AppText>
+        <AppText variant="strong" centered>
+          {whatNext(words, membership, today).join('\n')}
+        </AppText>
+      </ScreenDialog>
+    );
+  }
+
   const { card } = choice;
   const { plan, homeCenterName } = membership.pendingChange ?? membership;
   return (
     <ScreenDialog
       title={t('pastDue.payNow')}
+      scrollRef={scroller}
       onClose={onClose}
       actions={
         <>
@@ -42,7 +65,9 @@ export function PayDialog({ membership, pastDue, failure, onPay, onClose }: Prop
         </>
       }
     >
-      <AppText tone="muted" centered>{`${words.plan(plan)} · ${homeCenterName}`}</AppText>
+      <AppText variant="caption" tone="muted" centered>
+        {`${words.plan(plan)} · ${homeCenterName}`}
+      </AppText>
       {failure ? (
         <Notice
           danger
@@ -51,29 +76,11 @@ export function PayDialog({ membership, pastDue, failure, onPay, onClose }: Prop
         />
       ) : (
         <AppText variant="caption" centered>
-          {`${t('pastDue.paused')} ${retrySentence(words, pastDue)}`}
+          {`${t('pastDue.paused')}\n${retrySentence(words, pastDue)}`}
         </AppText>
       )}
       <CardChoiceField choice={choice} open />
       <Hint>{t('pastDue.cardStays')}</Hint>
-    </ScreenDialog>
-  );
-}
-
-export function PaidDialog(props: { membership: Membership; onClose(): void }): ReactNode {
-  const { membership, onClose } = props;
-  const words = useWording();
-  const { t } = words;
-  return (
-    <ScreenDialog
-      title={t('confirming.done')}
-      onClose={onClose}
-      actions={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      <AppText centered>{t('pastDue.paidText')}</AppText>
-      <AppText variant="strong" centered>
-        {whatNext(words, membership, useToday()).join('\n')}
-      </AppText>
     </ScreenDialog>
   );
 }

@@ -21,6 +21,8 @@ import { useWording } from '../utils/wording';
 const DIALOGS = { default: DefaultCardDialog, remove: RemoveCardDialog };
 type DialogName = keyof typeof DIALOGS;
 
+const defaultFirst = (one: Card, other: Card): number => +other.isDefault - +one.isDefault;
+
 interface SavedCardProps {
   card: Card;
   memberships: Membership[];
@@ -58,7 +60,12 @@ function SavedCard({ card, memberships, onAsk }: SavedCardProps): ReactNode {
         {!card.isDefault && !card.expired && (
           <Button kind="link" label={t('cards.makeDefault')} onPress={() => onAsk('default')} />
         )}
-        <Button kind="link" label={t('cards.remove')} onPress={() => onAsk('remove')} />
+        <Button
+          kind="link"
+          style={styles.remove}
+          label={t('cards.remove')}
+          onPress={() => onAsk('remove')}
+        />
       </View>
     </Panel>
   );
@@ -93,7 +100,7 @@ export function Cards({ navigation }: ScreenProps<'Cards'>): ReactNode {
                 text={t('cards.emptyText')}
               />
             )}
-            {cards.map((card) => (
+            {[...cards].sort(defaultFirst).map((card) => (
               <SavedCard
                 key={card.id}
                 card={card}
@@ -114,6 +121,7 @@ export function Cards({ navigation }: ScreenProps<'Cards'>): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, paddingBottom: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  remove: { justifyContent: 'flex-start' },
   name: { flexGrow: 1 },
   actions: { columnGap: SPACE.xl, rowGap: 0 },
 });

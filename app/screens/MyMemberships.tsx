@@ -33,7 +33,7 @@ function shown(all: Membership[], { status, startDate }: MembershipFilter): Memb
 }
 
 /** How much of what is above a new membership stays in view. */
-const HEADROOM = 160;
+const HEADROOM = 120;
 
 export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'>): ReactNode {
   const { t } = useWording();
@@ -109,6 +109,20 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
             <Button kind="outline" label={t('memberships.clear')} onPress={() => setFilter({})} />
           </EmptyState>
         )}
+        <View style={styles.links}>
+          <Button
+            kind="link"
+            icon="receipt-outline"
+            label={t('titles.payments')}
+            onPress={() => navigation.navigate('Payments')}
+          />
+          <Button
+            kind="link"
+            icon="card-outline"
+            label={t('titles.cards')}
+            onPress={() => navigation.navigate('Cards')}
+          />
+        </View>
       </>
     );
   }
@@ -120,4 +134,7 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
   );
 }
 
-const styles = StyleSheet.create({ earlier: { marginTop: SPACE.md } });
+const styles = StyleSheet.create({
+  earlier: { marginTop: SPACE.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

@@ -65,7 +65,7 @@ function Paper({ payment }: { payment: Payment }): ReactNode {
       <Tile shade="card" style={styles.head}>
         <PaymentBadge status={status} />
         <AppText variant="figure">{words.won(payment.amountKrw)}</AppText>
-        <AppText tone="muted" centered>
+        <AppText variant="caption" tone="muted" centered>
           {`${words.plan(payment.plan)} · ${payment.centerName}`}
         </AppText>
       </Tile>
