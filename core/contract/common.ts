@@ -22,7 +22,12 @@ export function listOf<Item extends z.ZodType>(
 }
 
 export const refusalBody = z.looseObject({ code: z.string(), message: z.string() });
-export const health = z.object({ status: z.literal('ok'), sandbox: z.boolean(), today: day });
+export const health = z.object({
+  status: z.literal('ok'),
+  sandbox: z.boolean(),
+  today: day,
+  now: instant,
+});
 
 /** An Asia/Seoul calendar date, `YYYY-MM-DD`. Such strings sort in date order. */
 export type Day = string;

@@ -5,11 +5,12 @@ import type { Finding } from './finding';
 
 export type { Finding };
 
-/** Holds our payments against the gateway's records, then lists the work that is still open. */
+/** Lists the work that is still open, and holds our payments against the gateway's records. */
 export async function* audit(
   services: Services,
   options: AuditOptions = {},
 ): AsyncGenerator<Finding> {
-  yield* differences(services, options);
+  // Open work comes first, since it is most wanted when the gateway is down and the rest fails.
   yield* outstandingWork(services);
+  yield* differences(services, options);
 }

@@ -9,7 +9,7 @@ import { AT_ONCE } from '@gym-finder/core/rules/moneyPath';
 import { isOpen } from '@gym-finder/core/rules/statuses';
 import type { Services } from '../services';
 import { AccountVisit, type RunHooks } from './accountVisit';
-import { after, among, claimDue, leasedDue, type Place } from './claimDue';
+import { after, among, claimDue, leasedDue, leasedUpTo, type Place } from './claimDue';
 import { changed } from './saveBooks';
 
 export const DEFAULT_MAX_IN_FLIGHT = 50;
@@ -17,6 +17,7 @@ const CLAIM_SIZE = 100;
 /** This many "unavailable" answers in a row, and the gateway is left alone until the next run. */
 const OUTAGE_STREAK = 10;
 const POLL_MS = 200;
+const LOOK_BACK_EVERY_MS = 5_000;
 
 export interface BillingCounts {
   accounts: number;
@@ -123,7 +124,13 @@ export async function billDueAccounts(
 
   async function walkDueAccounts(): Promise<void> {
     let place: Place | undefined;
+    let lookedBackAt = performance.now();
     do {
+      // What a dead process left must not wait for the end of a long run.
+      if (place && performance.now() - lookedBackAt > LOOK_BACK_EVERY_MS) {
+        const rescued = await claimAndVisit(leasedUpTo(place));
+        if (rescued.length < CLAIM_SIZE) lookedBackAt = performance.now();
+      }
       // With the gateway down, reminders still go out; only accounts that wait for it are skipped.
       if (counts.gatewayDown && place?.dueOn === AT_ONCE) place = { ...place, profileId: LAST_ID };
       place = (await claimAndVisit(after(place))).at(-1);

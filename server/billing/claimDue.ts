@@ -16,6 +16,11 @@ export function after(place: Place | undefined): SQL | undefined {
   return place && sql`(${dueOn}, ${profileId}) > (${place.dueOn}::date, ${place.profileId}::uuid)`;
 }
 
+/** Accounts that a run has already passed, and that somebody has left leased. */
+export function leasedUpTo(place: Place): SQL {
+  return sql`${leaseHolder} is not null and not ${after(place)}`;
+}
+
 export function among(ids: string[]): SQL {
   return sql`${profileId} = any(${sql.param(ids)}::uuid[])`;
 }
