@@ -1,0 +1,333 @@
+import { eq, sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { addOns, centers } from '../db/schema/catalog';
+import { ok } from '../testing/client';
+import {
+  auditFindings,
+  DECLINING_CARD,
+  OTHER_CARD,
+  refusal,
+  useScenario,
+} from '../testing/scenario';
+import { runBilling } from './run';
+
+const scene = useScenario();
+const FIRST = '03-10 succeeded 59000';
+const entries = async (path, kind) =>
+  (await scene.read(path)).timeline.filter((entry) => entry.kind === kind);
+const subscribeMany = async (count) => {
+  const members = await scene.sandbox.newMembers(count);
+  await Promise.all(members.map((member) => member.buy(scene.sub())));
+  return members;
+};
+
+describe('a renewal', () => {
+  it('is announced once, three days before, and charged once', async () => {
+    const path = await scene.buy(scene.sub());
+    await scene.sandbox.moveClock('2027-04-06');
+    expect(await scene.mails()).toHaveLength(1);
+    await scene.sandbox.moveClock('2027-04-07');
+    expect(await scene.mails()).toHaveLength(2);
+    await scene.sandbox.moveClock('2027-04-12');
+    expect(await scene.mails()).toHaveLength(3);
+    expect(await scene.timeline(path)).toEqual([
+      'terms_accepted',
+      'purchased',
+      'renewal_reminder',
+      'renewed',
+    ]);
+    expect(await scene.history()).toEqual([FIRST, '04-10 succeeded 59000']);
+  });
+
+  it('case 5: is charged once by two runs that start together', async () => {
+    await scene.buy(scene.sub());
+    await scene.sandbox.setClock('2027-04-10');
+    await Promise.all([runBilling(scene.sandbox.services), runBilling(scene.sandbox.services)]);
+    expect(await scene.ledger()).toHaveLength(2);
+  });
+
+  it('case 6: returns to the 31st after a short month', async () => {
+    await scene.sandbox.setClock('2027-01-31');
+    await scene.buy(scene.sub());
+    await scene.sandbox.moveClock('2027-05-01');
+    expect((await scene.history()).map((line) => line.slice(0, 5))).toEqual([
+      '01-31',
+      '02-28',
+      '03-31',
+      '04-30',
+    ]);
+  });
+
+  it('case 7: covers 29 February to 29 March in a leap year', async () => {
+    await scene.sandbox.setClock('2028-01-30');
+    await scene.buy(scene.sub());
+    await scene.sandbox.moveClock('2028-02-29');
+    expect((await scene.payments())[1].period).toEqual({ start: '2028-02-29', end: '2028-03-29' });
+  });
+
+  it('first comes a month after a later start', async () => {
+    await scene.buy(scene.sub({ startDate: '2027-03-25' }));
+    await scene.sandbox.moveClock('2027-04-26');
+    expect(await scene.history()).toEqual([FIRST, '04-25 succeeded 59000']);
+  });
+
+  it.each([
+    [
+      'is withdrawn',
+      () => scene.sandbox.db.update(addOns).set({ centerIds: [scene.gym.premiumCenter.id] }),
+    ],
+    ['went with a closed center', () => scene.sandbox.db.update(centers).set({ active: false })],
+  ])('drops an add-on that %s, as its reminder said', async (_, edit) => {
+    const path = await scene.buy(scene.sub({ addOnIds: [scene.gym.towel.id] }));
+    await edit();
+    await scene.sandbox.moveClock('2027-04-07');
+    expect(await entries(path, 'renewal_reminder')).toMatchObject([
+      { amountKrw: 59_000, droppedAddOns: [scene.gym.towel.name] },
+    ]);
+    await scene.sandbox.db.update(addOns).set({ centerIds: null });
+    await scene.sandbox.db
+      .update(centers)
+      .set({ active: true })
+      .where(eq(centers.id, scene.gym.center.id));
+    await scene.sandbox.moveClock('2027-04-10');
+    expect(await scene.history()).toEqual(['03-10 succeeded 64000', '04-10 succeeded 59000']);
+    expect((await scene.read(path)).addOnIds).toEqual([]);
+  });
+
+  it('warns of a card that will have expired, and counts it as a decline', async () => {
+    const card = await scene.member.addCard(OTHER_CARD, { expMonth: 3, expYear: 2027 });
+    const path = await scene.buy(scene.sub({ cardId: card.id }));
+    expect((await scene.read(path)).nextCharge.cardWillHaveExpired).toBe(true);
+    await scene.sandbox.moveClock('2027-04-10');
+    expect((await scene.read(path)).status).toBe('past_due');
+    expect((await scene.payments())[1]).toMatchObject({
+      status: 'failed',
+      declineReason: 'card_expired',
+    });
+    expect(await scene.ledger()).toHaveLength(1);
+  });
+});
+
+describe('a declined renewal', () => {
+  it('case 9: is tried on days 0, 1 and 3 only, however often billing runs', async () => {
+    const path = await scene.pastDue();
+    expect((await scene.read(path)).pastDue).toEqual({
+      amountKrw: 59_000,
+      retryDates: ['2027-04-11', '2027-04-13'],
+      cancelsOn: '2027-04-13',
+    });
+    for (let hours = 0; hours < 240; hours += 5) {
+      await scene.sandbox.moveClock(
+        new Date(Date.parse('2027-04-10T11:00+09:00') + hours * 3.6e6).toISOString(),
+      );
+    }
+    expect(await scene.history()).toEqual([
+      FIRST,
+      '04-10 failed 59000',
+      '04-11 failed 59000',
+      '04-13 failed 59000',
+    ]);
+    expect(await scene.read(path)).toMatchObject({
+      status: 'canceled',
+      nextBillingDate: null,
+      pastDue: null,
+    });
+  });
+
+  it('case 10: is settled by Pay now, which starts a full cycle on that card', async () => {
+    const path = await scene.pastDue();
+    await scene.sandbox.moveClock('2027-04-12');
+    const paid = await ok(scene.member.pay(`${path}/pay`, { cardId: scene.member.cardId }));
+    expect(paid.membership).toMatchObject({
+      status: 'active',
+      nextBillingDate: '2027-05-12',
+      cardId: scene.member.cardId,
+    });
+    expect(await scene.member.pay(`${path}/pay`)).toMatchObject(refusal(409, 'nothing_due'));
+    await scene.sandbox.moveClock('2027-05-12');
+    expect((await scene.history()).slice(3)).toEqual([
+      '04-12 succeeded 59000',
+      '05-12 succeeded 59000',
+    ]);
+  });
+
+  it('keeps its billing day if it is paid on the day of the decline', async () => {
+    const path = await scene.pastDue();
+    await ok(scene.member.pay(`${path}/pay`, { cardId: scene.member.cardId }));
+    expect((await scene.read(path)).nextBillingDate).toBe('2027-05-10');
+    expect(await scene.timeline(path)).not.toContain('billing_day_moved');
+  });
+
+  it('does not count the declines of Pay now, nor take its declined card', async () => {
+    const path = await scene.pastDue();
+    const before = await scene.read(path);
+    const { id: cardId } = await scene.member.addCard(DECLINING_CARD);
+    for (let tries = 0; tries < 3; tries++) {
+      expect(await scene.member.pay(`${path}/pay`, { cardId })).toMatchObject(
+        refusal(402, 'card_declined'),
+      );
+    }
+    expect(await scene.read(path)).toMatchObject({
+      status: 'past_due',
+      pastDue: before.pastDue,
+      cardId: before.cardId,
+    });
+  });
+
+  it('case 11: is retried on the new card, under a new order id', async () => {
+    const path = await scene.pastDue();
+    await scene.switchCard(path, OTHER_CARD);
+    await scene.sandbox.moveClock('2027-04-11');
+    const [, declined, retried] = await scene.ledger();
+    expect(retried).toMatchObject({ result: 'approved', last4: '4444' });
+    expect(retried.orderId).not.toBe(declined.orderId);
+    expect((await scene.read(path)).nextBillingDate).toBe('2027-05-11');
+  });
+
+  it('case 13: spaces its attempts after an outage', async () => {
+    await scene.switchCard(await scene.buy(scene.sub()), DECLINING_CARD);
+    await scene.sandbox.moveClock('2027-04-08');
+    await scene.sandbox.moveClock('2027-04-14', { runBilling: false });
+    await scene.sandbox.runBilling();
+    await scene.sandbox.moveClock('2027-04-25');
+    expect(await scene.history()).toEqual([
+      FIRST,
+      '04-14 failed 59000',
+      '04-15 failed 59000',
+      '04-17 failed 59000',
+    ]);
+  });
+
+  it('case 15: has the same retries when a look-up finds the decline', async () => {
+    const path = await scene.buy(scene.sub());
+    await scene.switchCard(path, DECLINING_CARD);
+    await scene.sandbox.setGateway('lose_reply');
+    await scene.sandbox.setClock('2027-04-10');
+    await scene.sandbox.runBilling();
+    expect(await scene.read(path)).toMatchObject({ status: 'active', paymentInProgress: true });
+    expect(await scene.change(path, { planId: scene.gym.premium.id })).toMatchObject(
+      refusal(409, 'payment_in_progress'),
+    );
+    await scene.sandbox.runBilling();
+    expect(await scene.read(path)).toMatchObject({
+      status: 'past_due',
+      pastDue: { retryDates: ['2027-04-11', '2027-04-13'] },
+    });
+    expect(await scene.ledger()).toHaveLength(2);
+  });
+
+  it('takes no Pay now while its retry is under way', async () => {
+    const path = await scene.pastDue();
+    await scene.switchCard(path, OTHER_CARD);
+    await scene.sandbox.setClock('2027-04-11');
+    const held = scene.holdNextCharge();
+    const run = scene.sandbox.runBilling();
+    await held.arrived;
+    expect(await scene.member.pay(`${path}/pay`)).toMatchObject(
+      refusal(409, 'payment_in_progress'),
+    );
+    held.release();
+    await run;
+    expect((await scene.history()).slice(2)).toEqual(['04-11 succeeded 59000']);
+  });
+});
+
+describe('an outage', () => {
+  it.each([
+    ['2027-04-17', '2027-05-10', []],
+    ['2027-04-18', '2027-05-18', [{ from: '2027-04-10', to: '2027-04-18', cause: 'outage' }]],
+    ['2027-07-02', '2027-08-02', [{ from: '2027-04-10', to: '2027-07-02', cause: 'outage' }]],
+  ])('until %s costs no retry and one charge, with the next on %s', async (back, next, moved) => {
+    const path = await scene.buy(scene.sub());
+    await scene.sandbox.setGateway('unavailable');
+    await scene.sandbox.moveClock(back);
+    expect((await scene.read(path)).status).toBe('active');
+    await scene.sandbox.setGateway('approve');
+    await scene.sandbox.runBilling();
+    expect(await scene.history()).toEqual([FIRST, `${back.slice(5)} succeeded 59000`]);
+    expect((await scene.read(path)).nextBillingDate).toBe(next);
+    expect(await entries(path, 'billing_day_moved')).toMatchObject(moved);
+    expect(await entries(path, 'charge_delayed')).toHaveLength(1);
+  });
+
+  it('sends a delayed renewal under its first id, but not to a card that was swapped', async () => {
+    const path = await scene.buy(scene.sub());
+    const other = await scene.member.addCard(OTHER_CARD);
+    await scene.sandbox.setClock('2027-04-10');
+    const sent = [];
+    scene.script.charge = async ({ orderId }) => (sent.push(orderId), { result: 'not_attempted' });
+    await scene.sandbox.runBilling();
+    await scene.sandbox.runBilling();
+    expect(sent).toEqual([sent[0], sent[0]]);
+    await ok(scene.member.post(`${path}/card`, { cardId: other.id }));
+    scene.script = {};
+    await scene.sandbox.runBilling();
+    expect((await scene.ledger()).map(({ last4 }) => last4).slice(1)).toEqual(['4444']);
+  });
+
+  it('makes a run leave the gateway alone, while reminders still go out', async () => {
+    await subscribeMany(40);
+    const path = await scene.buy(scene.sub({ startDate: '2027-03-13' }));
+    await scene.sandbox.setClock('2027-04-10');
+    let calls = 0;
+    scene.script.charge = async () => (calls++, { result: 'not_attempted' });
+    const summary = await runBilling(scene.sandbox.services, { maxInFlight: 2 });
+    expect(summary).toMatchObject({ gatewayDown: true, unsettled: 40, declined: 0, reminded: 1 });
+    expect(calls).toBeLessThan(13);
+    expect(await scene.timeline(path)).toContain('renewal_reminder');
+    scene.script = {};
+    expect(await runBilling(scene.sandbox.services)).toMatchObject({ charged: 40, unsettled: 0 });
+  });
+});
+
+describe('a billing run', () => {
+  it('case 20: bills 99 when the gateway throws on one, and shows that one to the operator', async () => {
+    const [unlucky] = await subscribeMany(100);
+    await scene.sandbox.setClock('2027-04-10');
+    scene.script.charge = async (order) => {
+      if (order.profileId === unlucky.profileId) throw new Error('bad token');
+      return scene.standIn.charge(order);
+    };
+    expect(await runBilling(scene.sandbox.services)).toMatchObject({
+      charged: 99,
+      declined: 0,
+      unsettled: 1,
+    });
+    expect((await ok(unlucky.get('/memberships'))).items).toMatchObject([
+      { status: 'active', nextBillingDate: '2027-04-10' },
+    ]);
+    expect(await auditFindings(scene.sandbox)).toMatchObject([
+      { kind: 'overdue_renewal', profileId: unlucky.profileId },
+      { kind: 'unknown_outcome', profileId: unlucky.profileId },
+    ]);
+  });
+
+  it("bills the rest when the database refuses one member's rows", async () => {
+    const [broken] = await subscribeMany(20);
+    await scene.sandbox.db.execute(sql`update memberships
+      set agreement = jsonb_set(agreement, '{plan,priceKrw}', '0') where profile_id = ${broken.profileId}`);
+    await scene.sandbox.setClock('2027-04-10');
+    expect(await runBilling(scene.sandbox.services)).toMatchObject({ charged: 19, failed: 1 });
+  });
+
+  it('keeps to its limit of calls, and when stopped settles those under way', async () => {
+    await subscribeMany(30);
+    await scene.sandbox.setClock('2027-04-10');
+    await scene.sandbox.setGateway('approve', 50);
+    const stop = new AbortController();
+    let [calls, inFlight, most] = [0, 0, 0];
+    scene.script.charge = async (order) => {
+      most = Math.max(most, ++inFlight);
+      if (++calls === 10) stop.abort();
+      return scene.standIn.charge(order).finally(() => inFlight--);
+    };
+    expect(
+      await runBilling(scene.sandbox.services, { maxInFlight: 4, signal: stop.signal }),
+    ).toMatchObject({ charged: 10 });
+    expect(most).toBe(4);
+    expect(
+      (await auditFindings(scene.sandbox)).filter(({ kind }) => kind === 'unknown_outcome'),
+    ).toEqual([]);
+    expect(await runBilling(scene.sandbox.services)).toMatchObject({ charged: 20 });
+  });
+});
