@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { moderateScale } from 'react-native-size-matters';
 import { usePalette } from '../context/AppearanceContext';
+import { useLanguage } from '../context/LanguageContext';
 
 export type Tone = 'text' | 'muted' | 'danger';
 
@@ -32,8 +33,10 @@ export function AppText({
 
 /** A centred note under whatever it explains. */
 export function Hint({ children }: { children: ReactNode }): ReactNode {
+  // Hangul has no italic, and a slanted copy of it is hard to read.
+  const slanted = useLanguage().language !== 'ko';
   return (
-    <AppText variant="caption" tone="muted" centered style={styles.hint}>
+    <AppText variant="caption" tone="muted" centered style={slanted && styles.hint}>
       {children}
     </AppText>
   );

@@ -71,7 +71,7 @@ export function DateField({ label, value, min, max, hint, onChange }: DateFieldP
         >
           <DateTimePicker
             {...picker}
-            testID="date-picker"
+            style={styles.calendar}
             display="inline"
             locale={language}
             accentColor={palette.text}
@@ -92,4 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
   },
   text: { flex: 1 },
+  calendar: { alignSelf: 'center' },
 });

@@ -1,39 +1,28 @@
 import { type ReactNode, useState } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FIELD_KINDS, type FieldKind } from '../utils/fieldKinds';
 import { IconButton } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'label'> {
-  control: Control<Values>;
-  name: Path<Values>;
+export interface FormFieldProps extends Omit<TextFieldProps, 'label'> {
   kind: keyof typeof FIELD_KINDS;
+  value: string;
+  onChangeText(typed: string): void;
 }
 
-/** A field of a form, with its kind's label, keypad, rule and error. */
-export function FormField<Values extends FieldValues>(props: Props<Values>): ReactNode {
-  const { control, name, kind, ...input } = props;
+/** A field of a form, with its kind's label and keypad. */
+export function FormField({ kind, value, onChangeText, ...input }: FormFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { read, group, secret, keyboard }: FieldKind = FIELD_KINDS[kind];
+  const { group, secret, keyboard }: FieldKind = FIELD_KINDS[kind];
   const [revealed, setRevealed] = useState(false);
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({
-    control,
-    name,
-    rules: { validate: (typed: string) => read(typed) !== null || t(`field.${kind}.error`) },
-  });
   return (
     <TextField
-      ref={ref}
       label={t(`field.${kind}.label`)}
-      error={error?.message}
       value={value}
       // Only what is added at the end is grouped, so that a correction never moves the caret.
-      onChangeText={(typed) => onChange(group && typed.startsWith(value) ? group(typed) : typed)}
-      onBlur={onBlur}
+      onChangeText={(typed) =>
+        onChangeText(group && typed.startsWith(value) ? group(typed) : typed)
+      }
       secureTextEntry={secret && !revealed}
       accessory={
         secret && (

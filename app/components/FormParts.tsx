@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';
 import { useSandbox } from '../store/hooks';
+import type { ServerForm } from '../utils/forms';
 import { RADIUS, SPACE } from '../utils/look';
 import { useAppNavigation } from '../utils/routes';
 import { AppText } from './AppText';
@@ -23,19 +24,14 @@ export function Lead({ children }: { children: string }): ReactNode {
 
 interface SubmitProps {
   label: string;
-  form: { submit(): void; problem: string | undefined; formState: { isSubmitting: boolean } };
+  form: Pick<ServerForm, 'problem' | 'sending'> & { submit(): void };
 }
 
 export function Submit({ label, form }: SubmitProps): ReactNode {
   return (
     <>
       {form.problem && <Notice danger title={form.problem} />}
-      <OnlineButton
-        label={label}
-        busy={form.formState.isSubmitting}
-        onPress={form.submit}
-        style={styles.submit}
-      />
+      <OnlineButton label={label} busy={form.sending} onPress={form.submit} style={styles.submit} />
     </>
   );
 }

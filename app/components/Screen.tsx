@@ -170,9 +170,10 @@ const styles = StyleSheet.create({
   },
   title: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 10,
+    columnGap: 10,
     marginBottom: SPACE.xs,
   },
   fixedHeading: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },

@@ -39,5 +39,5 @@ export function TotalBar({ totalKrw, monthly, dates, button }: Props): ReactNode
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   total: { flexGrow: 3, flexBasis: 160 },
-  button: { flexGrow: 1, minWidth: 104 },
+  button: { flexGrow: 1, minWidth: 100, paddingHorizontal: SPACE.lg },
 });

@@ -20,14 +20,12 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const expired = useAppSelector((state) => state.session.expired);
   const [signIn] = useSignInMutation();
-  const form = useServerForm({ email: '', password: '' }, (values) => signIn(values).unwrap());
-  const { control } = form;
+  const form = useServerForm({
+    fields: { email: 'email', password: 'password' },
+    send: (values) => signIn(values).unwrap(),
+  });
   const open = (screen: 'SignUp' | 'ResetPassword'): void =>
-    navigation.navigate(screen, { email: form.getValues('email') });
-  const signInAsSample = (): void => {
-    form.reset(SAMPLE_MEMBER);
-    form.submit();
-  };
+    navigation.navigate(screen, { email: form.values.email });
 
   return (
     <Screen title={t('appName')} icon="barbell" layout="form">
@@ -36,15 +34,20 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <AppText tone="muted">{t('auth.promise')}</AppText>
       </Tile>
       {expired && <Notice title={t('auth.expired')} />}
-      <FormField control={control} name="email" kind="email" {...form.leadsTo('password')} />
-      <FormField control={control} name="password" kind="password" onSubmitEditing={form.submit} />
+      <FormField {...form.field('email')} />
+      <FormField {...form.field('password')} />
       <Submit form={form} label={t('titles.signIn')} />
       <View style={styles.links}>
         <Button kind="link" label={t('titles.signUp')} onPress={() => open('SignUp')} />
         <Button kind="link" label={t('auth.forgot')} onPress={() => open('ResetPassword')} />
       </View>
       <SandboxHelp text={t('auth.sandboxMember', SAMPLE_MEMBER)}>
-        <Button kind="outline" small label={t('auth.useSample')} onPress={signInAsSample} />
+        <Button
+          kind="outline"
+          small
+          label={t('auth.useSample')}
+          onPress={() => form.submit(SAMPLE_MEMBER)}
+        />
       </SandboxHelp>
     </Screen>
   );

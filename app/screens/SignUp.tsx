@@ -12,22 +12,17 @@ export function SignUp({ route }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const [signUp] = useSignUpMutation();
-  const form = useServerForm(
-    { email: route.params?.email ?? '', password: '' },
-    (values) => signUp({ ...values, language }).unwrap(),
-    { email_taken: 'email' },
-  );
+  const form = useServerForm({
+    fields: { email: 'email', password: 'newPassword' },
+    initial: route.params,
+    fieldOf: { email_taken: 'email' },
+    send: (values) => signUp({ ...values, language }).unwrap(),
+  });
   return (
     <Screen title={t('titles.signUp')} icon="person-add" layout="form">
       <Lead>{t('auth.signUpLead')}</Lead>
-      <FormField control={form.control} name="email" kind="email" {...form.leadsTo('password')} />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        hint={t('field.newPassword.hint')}
-        onSubmitEditing={form.submit}
-      />
+      <FormField {...form.field('email')} />
+      <FormField {...form.field('password')} hint={t('field.newPassword.hint')} />
       <Submit form={form} label={t('auth.signUp')} />
     </Screen>
   );

@@ -70,6 +70,15 @@ test("the server's refusal shows beside its field, with the text kept", async ()
   expect(screen.getByHintText(/already exists/)).toHaveDisplayValue('taken@example.com');
 });
 
+test('a double tap on Save card saves one card', async () => {
+  const { calls } = await renderScreen('AddCard', undefined, { replies: { 'POST /cards': CARD } });
+  await tap('Fill in the approved card');
+  const save = screen.getByRole('button', { name: 'Save card' });
+  act(() => [save, save].forEach((button) => fireEvent.press(button)));
+  await settle();
+  expect(calls.filter(({ route }) => route === 'POST /cards')).toHaveLength(1);
+});
+
 test('typed text is not lost without a question', async () => {
   await renderScreen('VerifyIdentity', undefined, { profile: NEWCOMER });
   type('Legal name', 'Sample');
