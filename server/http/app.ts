@@ -10,6 +10,7 @@ import { accountRoutes, signInRoutes } from '../accounts/routes';
 import { billingRoutes } from '../billing/routes';
 import { catalogRoutes } from '../catalog/routes';
 import { checkInRoutes } from '../checkin/routes';
+import { doorRoutes } from '../door/routes';
 import { type SandboxOptions, sandboxRoutes } from '../sandbox/routes';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -62,13 +63,14 @@ export async function buildApp(
   await app.register(async (api: Api) => {
     healthRoute(api, services);
     signInRoutes(api, services);
-    await catalogRoutes(api, services);
+    catalogRoutes(api, services);
+    doorRoutes(api, services);
   });
   await app.register(async (api: Api) => {
     requireSession(api, services);
     accountRoutes(api, services);
     checkInRoutes(api, services);
-    await billingRoutes(api, services);
+    billingRoutes(api, services);
   });
   if (services.sandbox && sandbox) {
     await app.register((api: Api) => sandboxRoutes(api, services, sandbox), { prefix: '/sandbox' });

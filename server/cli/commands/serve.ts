@@ -7,8 +7,6 @@ import { eq } from 'drizzle-orm';
 import { finishPaymentsInFlight } from '../../billing/moneyPath';
 import type { Database } from '../../db/open';
 import { profiles } from '../../db/schema/accounts';
-import { doorRoutes } from '../../door/routes';
-import type { Api } from '../../http/api';
 import { buildApp } from '../../http/app';
 import { createLogger } from '../../http/logger';
 import { claimMode } from '../../live/mode';
@@ -88,7 +86,6 @@ export async function serve(options: ServeOptions): Promise<void> {
       trustProxy: live?.trustedProxies,
       publicUrl: live?.publicUrl,
     });
-    await app.register(async (api: Api) => doorRoutes(api, services));
     await app.listen({ host: settings.HOST, port: settings.PORT });
 
     const url = listeningUrl(settings.HOST, (app.server.address() as AddressInfo).port);
