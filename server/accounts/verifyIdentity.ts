@@ -52,8 +52,7 @@ export async function confirmVerification(
       .from(profiles)
       .where(isMember(profileId))
       .for('no key update');
-    // A repeat, after a reply that was lost.
-    if (!before || before.verifiedAt) return toProfile(before);
+    if (toProfile(before).verifiedAt) throw new Refusal('already_verified');
     const { identity } = await spendCode(tx, profileId, 'verify', code);
     const [after] = await tx
       .update(profiles)

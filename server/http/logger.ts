@@ -9,7 +9,7 @@ function withoutPersonalData(message: string): string {
   return message
     .slice(0, 1000)
     .replace(/[^\s<>"]+@[^\s<>"]+/g, '[address]')
-    .replace(/(?<![\w-])\+?\d(?:[ -]?\d){8,}(?![\w-])/g, '[number]');
+    .replace(/(?<![\w-])\+?\d(?:[ -]?\d){8,18}(?![\w-])/g, '[number]');
 }
 
 function messageOf(error: Error & { code?: unknown }): string {
@@ -45,8 +45,13 @@ export function createLogger(level = 'info', destination?: DestinationStream): L
         err: describeError,
         error: describeError,
         req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions?.url }),
-        // Given no message, pino takes the error's own.
-        msg: (text: unknown) => withoutPersonalData(String(text).replace(/\nparams: .*/s, '')),
+      },
+      hooks: {
+        logMethod(given, write) {
+          // Given no message, pino would copy the error's own, uncleaned.
+          const isBare = given.length === 1 && typeof given[0] === 'object';
+          write.apply(this, isBare ? [given[0], ''] : given);
+        },
       },
     },
     destination,

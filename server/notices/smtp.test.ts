@@ -1,0 +1,75 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { notices } from '../db/schema/notices';
+import { addresses, queueReminders } from '../testing/notices';
+import { useSandbox } from '../testing/useSandbox';
+import { deliverNotices } from './deliver';
+import { smtpMessenger } from './smtp';
+
+const box = useSandbox();
+
+async function mailServer(password = 'secret') {
+  const received: { to: string[]; head: string; body: string }[] = [];
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    allowInsecureAuth: true,
+    closeTimeout: 100,
+    onAuth: (auth, _session, done) =>
+      auth.password === 'secret' ? done(null, { user: auth.username }) : done(new Error('Wrong')),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('bad') ? new Error(`<${address}>: no such user`) : null),
+    async onData(stream, { envelope }, done) {
+      const [head = '', body = ''] = (await text(stream)).split('\r\n\r\n');
+      const to = envelope.rcptTo.map(({ address }) => address);
+      received.push({ to, head, body: Buffer.from(body, 'base64').toString() });
+      done();
+    },
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.server.address() as AddressInfo;
+  const url = `smtp://gym:${password}@127.0.0.1:${port}`;
+  const messenger = smtpMessenger(url, 'Gym Finder <billing@example.com>');
+  const stop = () => new Promise<void>((resolve) => server.close(resolve));
+  onTestFinished(() => (messenger.close(), stop()));
+  const deliver = () => deliverNotices({ ...box.services, sandbox: false, messenger });
+  return { received, stop, deliver };
+}
+
+test('a Korean e-mail arrives whole, as plain text, for its one recipient', async () => {
+  const { received, deliver } = await mailServer();
+  await queueReminders(box.db, ["o'neil+gym@example.com"]);
+  expect(await deliver()).toEqual({ sent: 1, failed: 0 });
+  const { to, head, body } = received[0]!;
+  expect(to).toEqual(["o'neil+gym@example.com"]);
+  expect(head).toContain('From: Gym Finder <billing@example.com>');
+  expect(head).toContain('Content-Type: text/plain; charset=utf-8');
+  expect(head).not.toContain('Bcc');
+  expect(body).toContain('59,000원이 2027년 4월 10일에');
+  expect(body).toContain('결제에서 제외: 필라테스');
+});
+
+test('rejected addresses hold up nobody, and stay out of the log', async () => {
+  const { received, deliver } = await mailServer();
+  await queueReminders(box.db, [...addresses('bad', 12), ...addresses('good', 8)]);
+  expect(await deliver()).toEqual({ sent: 8, failed: 12 });
+  expect(received).toHaveLength(8);
+  expect(box.logLines.join()).toContain('no such user');
+  expect(box.logLines.join()).not.toContain('@example.com');
+});
+
+test.each(['is down', 'refuses our password'])(
+  'a mail server that %s is an outage',
+  async (fault) => {
+    const { stop, deliver } = await mailServer('not-the-secret');
+    if (fault === 'is down') await stop();
+    await queueReminders(box.db, addresses('member', 100));
+    const { sent, failed } = await deliver();
+    expect(sent).toBe(0);
+    expect(failed).toBeLessThan(10);
+    expect(await box.db.$count(notices)).toBe(100);
+  },
+);

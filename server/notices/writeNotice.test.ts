@@ -1,0 +1,90 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { OutboxMessage } from '@gym-finder/core/contract/sandbox';
+import { ok } from '../testing/client';
+import { startSandbox } from '../testing/sandbox';
+
+/** Takes one member through everything that sends an e-mail, and gives those oldest first. */
+async function lifeOf(language: 'en' | 'ko'): Promise<OutboxMessage[]> {
+  const box = await startSandbox();
+  try {
+    const { center, monthly, premium, pass, towel } = await box.addGym();
+    const member = await box.signUp(undefined, language);
+    await member.verify();
+    await member.addCard(undefined, { expMonth: 4, expYear: 2027 });
+    const at = { homeCenterId: center.id };
+
+    const passId = (await member.buy({ ...at, planId: pass.id, addOnIds: [towel.id] })).membership
+      .id;
+    await ok(member.post(`/memberships/${passId}/cancel`));
+    const url = `/memberships/${(await member.buy({ ...at, planId: monthly.id })).membership.id}`;
+    await ok(member.pay(`${url}/change`, { planId: premium.id, expectedTotalKrw: 99_000 }));
+    await ok(member.delete(`${url}/change`));
+    await ok(member.post(`${url}/cancel`));
+    await ok(member.post(`${url}/resume`));
+    await box.moveClock('2027-05-20');
+    return (await box.outbox(member.email)).reverse();
+  } finally {
+    await box.close();
+  }
+}
+
+const STORY = [
+  [
+    'purchased',
+    ['₩165,000', '₩15,000', '10 Mar 2027 to 9 Jun 2027', 'does not renew'],
+    ['165,000원', '스탠다드 3개월권', '2027년 6월 9일', '갱신되지 않습니다'],
+  ],
+  ['canceled', ['as you asked', 'refunding ₩146,885'], ['해지되었습니다', '146,885원']],
+  ['refunded', ['₩146,885', '4242'], ['146,885원', '4242']],
+  [
+    'purchased',
+    ['next on 10 Apr 2027 for ₩59,000', 'VAT of ₩5,364', 'Cancel'],
+    ['2027년 4월 10일에 59,000원', '부가세 5,364원', '해지'],
+  ],
+  [
+    'change_scheduled',
+    ['Premium monthly on 10 Apr 2027', '₩99,000'],
+    ['프리미엄 월 구독', '99,000원'],
+  ],
+  ['change_withdrawn', ['₩59,000 on 10 Apr 2027'], ['2027년 4월 10일에 59,000원']],
+  ['canceled', ['through 9 Apr 2027', 'Keep subscription'], ['2027년 4월 9일까지', '구독 유지']],
+  [
+    'renewal_reminder',
+    ['10 Apr 2027', '₩59,000', 'Cancel'],
+    ['2027년 4월 10일', '59,000원', '해지'],
+  ],
+  ['renewed', ['10 Apr 2027 to 9 May 2027', '10 May 2027'], ['2027년 4월 10일 ~ 2027년 5월 9일']],
+  ['renewal_reminder', ['will have expired'], ['유효기간이 끝납니다']],
+  [
+    'declined',
+    ['₩59,000', 'has expired', '11 May 2027 and 13 May 2027', 'Pay now', 'Cancel'],
+    ['59,000원', '2027년 5월 11일과 2027년 5월 13일', '지금 결제', '해지할 수'],
+  ],
+  ['declined', ['again on 13 May 2027.'], ['2027년 5월 13일에 다시']],
+  ['declined', ['declined three times', 'owe nothing'], ['세 번 거절', '내실 금액은 없으며']],
+] as const;
+
+describe.each(['en', 'ko'] as const)('e-mails in %s', (language) => {
+  let mails: OutboxMessage[];
+  beforeAll(async () => {
+    mails = await lifeOf(language);
+  });
+
+  test('each goes out once, in order', () => {
+    expect(mails.map(({ kind }) => kind)).toEqual(STORY.map(([kind]) => kind));
+  });
+
+  test.each(STORY.map((step, place) => [step[0], place, step[language === 'en' ? 1 : 2]] as const))(
+    '%s (%i) gives its amounts, its dates and what to do',
+    (_kind, place, phrases) => {
+      const { subject, text } = mails[place]!;
+      for (const phrase of phrases) expect(text).toContain(phrase);
+      expect(subject + text).not.toMatch(/undefined|null|false|NaN/);
+      expect(/[가-힣]/.test(subject!)).toBe(language === 'ko');
+    },
+  );
+
+  test('only the reminder for an expiring card warns of it', () => {
+    expect(mails[7]!.text).not.toMatch(/expired|유효기간/);
+  });
+});

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import type { Database } from '../db/open';
+import { notices } from '../db/schema/notices';
+
+const facts: NoticeFacts = {
+  centerName: '튼튼 헬스\r\nBcc: someone@example.com',
+  plan: { id: '', regionId: '', type: 'monthly', months: 1, tier: 'standard', priceKrw: 59_000 },
+  happening: {
+    kind: 'renewal_reminder',
+    date: '2027-04-10',
+    amountKrw: 59_000,
+    card: { brand: 'Visa', last4: '4242' },
+    cardWillHaveExpired: false,
+    droppedAddOns: ['필라테스'],
+  },
+};
+
+export const addresses = (name: string, count: number) =>
+  Array.from({ length: count }, (_, index) => `${name}-${index}@example.com`);
+
+/** Queues a Korean reminder for each address. */
+export async function queueReminders(db: Database, recipients: string[]) {
+  const row = {
+    facts,
+    profileId: randomUUID(),
+    language: 'ko',
+    createdAt: '2027-04-07T00:00:00Z',
+  } as const;
+  await db.insert(notices).values(recipients.map((recipient) => ({ ...row, recipient })));
+}
