@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 export const id = z.guid().toLowerCase();
-export const day = z.iso.date();
+// PostgreSQL has no year 0.
+export const day = z.iso.date().refine((text) => !text.startsWith('0000'), 'must be a real date');
 export const instant = z.iso.datetime();
 export const krw = z.number().int().min(0).max(1_000_000_000);
 export const language = z.enum(['en', 'ko']);

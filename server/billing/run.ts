@@ -7,13 +7,18 @@ export interface RunSummary extends BillingCounts {
   notices: Awaited<ReturnType<typeof deliverNotices>>;
 }
 
-/** One billing run to its end. Money comes first, so that a mail outage cannot hold it up. */
+/**
+ * One billing run to its end. Money comes first, so that a mail outage cannot hold it up, and
+ * `mailForMs` keeps a slow mail server from holding up the run after it.
+ */
 export async function runBilling(
   services: Services,
-  options: RunOptions = {},
+  { mailForMs, ...options }: RunOptions & { mailForMs?: number } = {},
 ): Promise<RunSummary> {
   const counts = await billDueAccounts(services, options);
-  const notices = await deliverNotices(services, options.signal);
+  const mailTime = mailForMs === undefined ? undefined : AbortSignal.timeout(mailForMs);
+  const stops = [options.signal, mailTime].filter((signal) => signal !== undefined);
+  const notices = await deliverNotices(services, AbortSignal.any(stops));
   await tidyUp(services);
   return { ...counts, notices };
 }
