@@ -113,7 +113,7 @@ export function CenterSheet(props: Props): ReactNode {
           ListHeaderComponent={header}
           ListHeaderComponentStyle={styles.item}
           ListEmptyComponent={empty}
-          initialNumToRender={4}
+          initialNumToRender={stop === FULL ? 6 : 3}
           maxToRenderPerBatch={4}
           windowSize={5}
           contentContainerStyle={[styles.list, { paddingBottom: hidden + SPACE.sm }]}

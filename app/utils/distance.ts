@@ -24,7 +24,7 @@ export function metresBetween(one: Place, other: Place): number {
 export function distanceText(metres: number): string {
   const rounded = Math.round(metres / 10) * 10;
   if (rounded < 1000) return `${rounded} m`;
-  return `${(rounded / 1000).toFixed(rounded < 99_950 ? 1 : 0)} km`;
+  return `${(metres / 1000).toFixed(metres < 99_950 ? 1 : 0)} km`;
 }
 
 export function clamp(value: number, least: number, most: number): number {

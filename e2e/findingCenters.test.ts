@@ -1,0 +1,136 @@
+import { beforeAll, expect, test } from 'vitest';
+import { everyDay } from '../server/testing/catalog';
+import { useProduct } from './support/product';
+import { find, onScreen, see, tap } from './support/steps';
+
+const product = useProduct({ now: '2027-03-10' });
+const HERE = { latitude: 37.5, longitude: 127 };
+const METRES_PER_DEGREE = 111_195;
+const north = (metres) => HERE.latitude + metres / METRES_PER_DEGREE;
+const WAIT = { timeout: 20_000 };
+let member;
+
+beforeAll(async () => {
+  const { addRegion, addCenter, addPlan, newMember } = product.sandbox;
+  member = await newMember();
+  const town = await addRegion({ name: 'Town' });
+  await addPlan(town.id);
+  await addCenter(town.id, { name: 'Alder Gym', lat: north(3_200), tier: 'premium' });
+  await addCenter(town.id, { name: 'Birch Gym', lat: north(850), programs: ['Yoga'] });
+  const hours = { ...everyDay('06:00', '23:00'), sun: [] };
+  await addCenter(town.id, { name: 'Cedar Gym', lat: north(-1_500), hours });
+
+  const harbour = await addRegion({ name: 'Harbour', centroidLat: 35, centroidLng: 129 });
+  for (const name of ['Floor One', 'Floor Two']) {
+    await addCenter(harbour.id, { name, lat: 35, lng: 129 });
+  }
+  const shore = await addRegion({ name: 'Shore', centroidLat: 35.3, centroidLng: 129 });
+  await addCenter(shore.id, { name: 'Over the Border', lat: 35.05, lng: 129 });
+  await addRegion({ name: 'Highland', centroidLat: 38, centroidLng: 128.5 });
+});
+
+const openAt = (geolocation) => product.open({ member, permissions: ['geolocation'], geolocation });
+
+/** Each row's name, with its distance if it shows one. */
+const rows = async (page) =>
+  (await page.getByTestId('center-row').allInnerTexts()).map((text) =>
+    [text.split('\n')[0], ...(text.match(/^[\d.]+ k?m$/m) ?? [])].join(', '),
+  );
+const expectRows = (page, expected) => expect.poll(() => rows(page), WAIT).toEqual(expected);
+const pin = (page, name) => page.getByRole('button', { name: `Map pin: ${name}` });
+
+test('acceptance check 3: with location denied, a region picker lists centers with no distance', async () => {
+  const page = await product.open({ member });
+  await onScreen(page, 'Choose a region');
+  await find(page, 'button', 'Open settings').waitFor();
+  expect(await page.getByText('Near me').count()).toBe(0);
+
+  await tap(page, /^Town/, 'radio');
+  await expectRows(page, ['Alder Gym', 'Birch Gym', 'Cedar Gym']);
+  await page.reload();
+  await expectRows(page, ['Alder Gym', 'Birch Gym', 'Cedar Gym']);
+});
+
+test('acceptance check 4: centers sort by distance, and the pins match', async () => {
+  const page = await openAt(HERE);
+  await expectRows(page, ['Birch Gym, 850 m', 'Cedar Gym, 1.5 km', 'Alder Gym, 3.2 km']);
+
+  expect(await page.getByTestId('pin').count()).toBe(3);
+  const top = async (name) => (await pin(page, name).boundingBox()).y;
+  const [alder, birch, cedar] = await Promise.all(['Alder', 'Birch', 'Cedar'].map(top));
+  expect((birch - alder) / (cedar - alder)).toBeCloseTo((3_200 - 850) / (3_200 + 1_500), 1);
+
+  await pin(page, 'Birch Gym').click();
+  await onScreen(page, 'Birch Gym');
+  await see(page, '850 m away');
+});
+
+test('distances follow a move of over 200 m only, and the position is never sent or saved', async () => {
+  const page = await openAt({ ...HERE, latitude: north(12) });
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url() + (request.postData() ?? '')));
+  await page.reload();
+  const before = ['Birch Gym, 840 m', 'Cedar Gym, 1.5 km', 'Alder Gym, 3.2 km'];
+  await expectRows(page, before);
+
+  await page.context().setGeolocation({ ...HERE, latitude: north(190) });
+  await page.waitForTimeout(500);
+  expect(await rows(page)).toEqual(before);
+  await page.context().setGeolocation({ ...HERE, latitude: north(-1_200) });
+  await expectRows(page, ['Cedar Gym, 300 m', 'Birch Gym, 2.0 km', 'Alder Gym, 4.4 km']);
+
+  expect(sent.join()).toContain('/centers?regionId=');
+  expect(sent.join()).not.toMatch(/37\.\d/);
+  const saved = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  expect(saved).not.toContain(north(-1_200).toFixed(4).slice(0, -1));
+});
+
+test('near me crosses a region’s border, and gyms at one point can each be opened', async () => {
+  const page = await openAt({ latitude: 35.001, longitude: 129 });
+  await expectRows(page, ['Floor One, 110 m', 'Floor Two, 110 m', 'Over the Border, 5.4 km']);
+  await pin(page, '2 centers').click();
+  await tap(page.getByRole('dialog'), /^Floor Two/);
+  await onScreen(page, 'Floor Two');
+});
+
+test('a region without centers says so, and offers the others', async () => {
+  const page = await product.open({ member });
+  await tap(page, /^Highland/, 'radio');
+  await see(page, 'No affiliated centers here yet');
+  await tap(page, /^Shore/, 'radio');
+  await expectRows(page, ['Over the Border']);
+});
+
+test('filters narrow the list and the pins, and the start date reaches Plan Picker', async () => {
+  const page = await product.open({ member });
+  await tap(page, /^Town/, 'radio');
+  await tap(page, 'Tier');
+  await tap(page, 'Premium', 'radio');
+  await expectRows(page, ['Alder Gym']);
+  expect(await page.getByTestId('pin').count()).toBe(1);
+  await tap(page, 'Program');
+  await tap(page, 'Yoga', 'radio');
+  await tap(page, 'Clear filters');
+
+  // A Sunday: Cedar is closed, and the region has no plan for a premium center.
+  await tap(page, 'Start date');
+  await page.getByLabel('Start date').fill('2027-03-14');
+  await tap(page, 'Done');
+  await expectRows(page, ['Birch Gym']);
+  await page.getByTestId('center-row').click();
+  await tap(page, 'Buy');
+  await see(page.getByTestId('running-total'), '14 Mar');
+});
+
+test('dragging the map by a pin moves it, and opens nothing', async () => {
+  const page = await openAt(HERE);
+  await pin(page, 'Birch').hover();
+  const before = await pin(page, 'Birch').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(before.x + 22 - 100, before.y + 22, { steps: 20 });
+  await page.mouse.up();
+  await page.waitForTimeout(500);
+  expect(before.x - (await pin(page, 'Birch').boundingBox()).x).toBeGreaterThan(80);
+  await tap(page, 'Reset the map');
+  expect(await pin(page, 'Birch').boundingBox()).toEqual(before);
+});
