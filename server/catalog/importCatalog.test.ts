@@ -125,6 +125,8 @@ test.each([
   [CLEAN.replace('active', 'Name'), /two columns named "name"/],
   [`${CLEAN}Seoul,"Unclosed,standard\n`, /after line 2 has a quotation mark/],
   ['\n\n', /empty/],
+  [CLEAN + ',\n'.repeat(1_100_000), /more than 1,100,000 lines/],
+  [CLEAN + ','.repeat(5_000_001), /Line 3 has over/],
   ['PK\u0003\u0004', /workbook/],
 ])('a file that cannot be read says why: %#', async (file, cause) => {
   await expect(take('centers', file)).rejects.toThrow(cause);

@@ -1,5 +1,5 @@
-/** A gateway call may take 60 s, and hanging up would not cancel it. */
-const DRAIN_LIMIT_MS = 75_000;
+/** Longer than any gateway call is waited for, since hanging up would not cancel it. */
+const DRAIN_LIMIT_MS = 100_000;
 const PARENT_CHECK_MS = 250;
 
 /** npm runs a command through a shell, which dies of a SIGTERM without passing it on. */

@@ -1,6 +1,5 @@
 import { isAscii, isUtf8 } from 'node:buffer';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { createReadStream, statSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
@@ -12,8 +11,8 @@ const ENCODING_HELP =
 
 export async function readWithinLimit(path: string): Promise<Buffer> {
   const tooLarge = new Error(`${path} is larger than the limit of ${MAX_MEGABYTES} MB. Split it.`);
-  const file = await stat(path);
-  if (file.isDirectory()) throw new Error(`${path} is a folder. Name a CSV file.`);
+  const file = statSync(path, { throwIfNoEntry: false });
+  if (!file || file.isDirectory()) throw new Error(`There is no file named ${path}.`);
   if (file.size > MAX_BYTES) throw tooLarge;
   // A pipe has no size to ask for.
   const bytes = await buffer(createReadStream(path, { end: MAX_BYTES }));

@@ -3,7 +3,9 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROWS = 100;
 const HEADER_SEARCH_CHARACTERS = 200_000;
-const MAX_ROWS = 500_000;
+/** More than a spreadsheet holds. */
+const MAX_LINES = 1_100_000;
+const MAX_LINE_LENGTH = 5_000_000;
 
 export interface TableRow {
   /** Where the row starts in the file, from 1. */
@@ -23,6 +25,17 @@ export function headerKey(header: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s_"\u200b-]/g, '');
+}
+
+/** Checked before parsing, which is what takes the time and memory. */
+function checkLimits(text: string): void {
+  for (let start = 0, line = 1; start < text.length; line++) {
+    const next = text.indexOf('\n', start) + 1 || text.length;
+    if (line > MAX_LINES) throw new Error('The file has more than 1,100,000 lines. Split it.');
+    if (next - start > MAX_LINE_LENGTH)
+      throw new Error(`Line ${line} has over 5,000,000 characters.`);
+    start = next;
+  }
 }
 
 function breaksIn(cells: string[]): number {
@@ -62,6 +75,7 @@ function findHeader(text: string, wanted: ReadonlySet<string>): TableRow & { del
 
 export function readTable(fileText: string, wantedHeaders: readonly string[]): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
+  checkLimits(text);
   const header = findHeader(text, new Set(wantedHeaders.map(headerKey)));
   const headers = header.cells.slice(0, header.cells.findLastIndex((cell) => cell.trim()) + 1);
   const keys = headers.map(headerKey);
@@ -73,15 +87,9 @@ export function readTable(fileText: string, wantedHeaders: readonly string[]): T
   );
 
   const forEachRow: Table['forEachRow'] = (visit) => {
-    let count = 0;
     let lastLine = headerEnd;
     try {
       visitRows(body, { delimiter: header.delimiter, trim: true }, (row) => {
-        if (++count > MAX_ROWS) {
-          throw new Error(
-            `The file has more than ${MAX_ROWS.toLocaleString('en')} rows. Split it.`,
-          );
-        }
         lastLine = row.line;
         const repeatsHeader = keys.every((key, index) => headerKey(row.cells[index] ?? '') === key);
         if (!repeatsHeader) visit(row);
