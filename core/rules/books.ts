@@ -24,10 +24,33 @@ export interface Books extends Account, Moment {
   notices: NoticeFacts[];
 }
 
-export function openBooks(account: Account, moment: Moment): Books {
-  const today = seoulDay(moment.now);
+// Fields are named one by one here and in `accountOf`: spreading is many times slower on Node 20,
+// and a billing run does this for every step of every member.
+export function openBooks(account: Account, { now, catalog, newId }: Moment): Books {
+  const { profileId, verified, closed, cards, orders, payments, requests } = account;
+  const today = seoulDay(now);
   const memberships = account.memberships.map((membership) => asOf(membership, today));
-  return { ...account, ...moment, today, memberships, events: [], notices: [] };
+  return {
+    profileId,
+    verified,
+    closed,
+    cards,
+    memberships,
+    orders,
+    payments,
+    requests,
+    now,
+    catalog,
+    newId,
+    today,
+    events: [],
+    notices: [],
+  };
+}
+
+export function accountOf(books: Books): Account {
+  const { profileId, verified, closed, cards, memberships, orders, payments, requests } = books;
+  return { profileId, verified, closed, cards, memberships, orders, payments, requests };
 }
 
 export function found<Value>(value: Value | undefined): Value {

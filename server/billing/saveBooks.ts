@@ -1,5 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
-import type { Books } from '@gym-finder/core/rules/books';
+import { accountOf, type Books } from '@gym-finder/core/rules/books';
 import { dueOn } from '@gym-finder/core/rules/moneyPath';
 import { batched, oncePer } from '../db/batched';
 import { insertJson } from '../db/jsonRows';
@@ -68,7 +68,7 @@ const STEPS: Record<string, SQL> = {
   add_events: insertJson(timelineEvents, given('events'), WON),
   add_notices: sql`insert into notices (profile_id, recipient, language, facts, created_at)
     select "profileId", email, language, facts, now
-    from json_to_recordset(${given('notices')}::json)
+    from jsonb_to_recordset(${given('notices')}::jsonb)
       as notice("profileId" uuid, facts jsonb, now timestamptz),
       lateral (select email, language from profiles where id = "profileId" offset 0) member
     where ${WON} and email is not null`,
@@ -86,7 +86,7 @@ const writerFor = oncePer((db: Database) => {
       list,
       JSON.stringify(
         writes.flatMap((write) =>
-          write[list].map((row) => ({ ...row, profileId: write.head.profileId })),
+          write[list].map((row) => ({ profileId: write.head.profileId, ...row })),
         ),
       ),
     ]);
@@ -135,12 +135,14 @@ export async function saveBooks(
   db: Database,
   before: StoredAccount,
   books: Books,
-  lease: { leaseHolder: string | null; holds: boolean },
+  { leaseHolder, holds }: { leaseHolder: string | null; holds: boolean },
 ): Promise<StoredAccount | null> {
-  const { now, today, catalog, newId, events, notices, ...account } = books;
+  const { now, events, notices } = books;
+  const account = accountOf(books);
   const was = before.account;
   const head = {
-    ...lease,
+    leaseHolder,
+    holds,
     profileId: account.profileId,
     now,
     version: before.version + 1,
@@ -161,9 +163,9 @@ export async function saveBooks(
   };
 
   const sameHead =
-    head.dueOn === before.dueOn && head.leaseHolder === before.leaseHolder && !head.closes;
+    head.dueOn === before.dueOn && leaseHolder === before.leaseHolder && !head.closes;
   if (sameHead && LISTS.every((list) => rows[list].length === 0)) return before;
   if (!(await writerFor(db)({ head, ...rows }))) return null;
-  const { version, leaseHolder } = head;
+  const { version } = head;
   return { account, version, dueOn: head.dueOn, leaseHolder, leaseLive: leaseHolder !== null };
 }

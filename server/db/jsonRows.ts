@@ -39,7 +39,7 @@ export function insertJson(table: PgTable, json: unknown, filter: SQL, key?: str
     ({ key, column }) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
   const insert = sql`insert into ${table} (${listed(fields.map(({ name }) => name))})
-    select * from json_to_recordset(${json}::json) as record(${listed(shape)}) where ${filter}`;
+    select * from jsonb_to_recordset(${json}::jsonb) as record(${listed(shape)}) where ${filter}`;
   if (!key) return insert;
 
   const target = fields.filter((field) => key.includes(field.key)).map(({ name }) => name);
