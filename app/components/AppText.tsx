@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+  useWindowDimensions,
+} from 'react-native';
 import { moderateScale } from 'react-native-size-matters';
 import { usePalette } from '../context/AppearanceContext';
 import { useLanguage } from '../context/LanguageContext';
@@ -40,6 +47,11 @@ export function Hint({ children }: { children: ReactNode }): ReactNode {
       {children}
     </AppText>
   );
+}
+
+/** Whether the member's text size is so large that things side by side should be stacked. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.3;
 }
 
 const TITLE_SIZE = Math.min(34, Math.max(28, Math.round(moderateScale(29))));

@@ -2,7 +2,7 @@ import type { AddOn } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useToday } from '../store/hooks';
 import type { PlanChoice } from '../utils/planChoice';
 import { useWording } from '../utils/wording';
@@ -11,7 +11,7 @@ import { DateField } from './DateField';
 import { OptionBox } from './OptionBox';
 import { Section } from './Section';
 
-export function StartDateSection({
+export const StartDateSection = memo(function StartDateSection({
   value,
   onChange,
 }: {
@@ -42,7 +42,7 @@ export function StartDateSection({
       />
     </Section>
   );
-}
+});
 
 interface AddOnProps {
   offered: readonly AddOn[];

@@ -1,7 +1,7 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
 import { pricePerMonth, savingAgainstMonthly } from '@gym-finder/core/rules/price';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegionsQuery } from '../store/catalogApi';
 import { SPACE } from '../utils/look';
@@ -19,46 +19,67 @@ interface Props {
   onChoose(plan: Plan): void;
 }
 
+interface OptionProps extends Pick<Props, 'offer' | 'onChoose'> {
+  plan: Plan;
+  chosen: boolean;
+  current: boolean;
+}
+
+const PlanOption = memo(function PlanOption(props: OptionProps): ReactNode {
+  const { offer, plan, chosen, current, onChoose } = props;
+  const { t, won } = useWording();
+  const gap = coverageGap(plan, offer.center);
+  const saving = gap ? 0 : (savingAgainstMonthly(plan, offer.plans) ?? 0);
+  const terms = [
+    t(`picker.billing.${plan.type}`),
+    t('picker.perMonth', { amount: won(pricePerMonth(plan)) }),
+  ];
+  return (
+    <OptionBox
+      title={t(`picker.term.${plan.type}`, { months: plan.months })}
+      value={won(plan.priceKrw)}
+      subtitle={gap ? t(`picker.gap.${gap}`) : terms.join(' · ')}
+      chosen={chosen}
+      disabled={gap !== null}
+      onPress={() => onChoose(plan)}
+    >
+      {saving > 0 && <AppText variant="tag">{t('picker.saves', { amount: won(saving) })}</AppText>}
+      {saving < 0 && (
+        <AppText variant="caption" tone="muted">
+          {t('picker.costsMore', { amount: won(-saving) })}
+        </AppText>
+      )}
+      {current && <Badge label={t('picker.current')} />}
+    </OptionBox>
+  );
+});
+
 /** The chosen tier's plans side by side, and where the chosen one admits. */
-export function PlanOptions({ offer, chosen, currentId, onChoose }: Props): ReactNode {
-  const { t, won, name, number } = useWording();
+export const PlanOptions = memo(function PlanOptions({
+  offer,
+  chosen,
+  currentId,
+  onChoose,
+}: Props): ReactNode {
+  const { t, name, number } = useWording();
   const { centerCount, regionIds } = chosen.admits;
   const regions = useRegionsQuery().data?.filter(({ id }) => regionIds.includes(id)) ?? [];
-
-  function option(plan: Plan): ReactNode {
-    const gap = coverageGap(plan, offer.center);
-    const saving = gap ? 0 : (savingAgainstMonthly(plan, offer.plans) ?? 0);
-    const terms = [
-      t(`picker.billing.${plan.type}`),
-      t('picker.perMonth', { amount: won(pricePerMonth(plan)) }),
-    ];
-    return (
-      <OptionBox
-        key={plan.id}
-        title={t(`picker.term.${plan.type}`, { months: plan.months })}
-        value={won(plan.priceKrw)}
-        subtitle={gap ? t(`picker.gap.${gap}`) : terms.join(' · ')}
-        chosen={plan.id === chosen.id}
-        disabled={gap !== null}
-        onPress={() => onChoose(plan)}
-      >
-        {saving > 0 && (
-          <AppText variant="tag">{t('picker.saves', { amount: won(saving) })}</AppText>
-        )}
-        {saving < 0 && (
-          <AppText variant="caption" tone="muted">
-            {t('picker.costsMore', { amount: won(-saving) })}
-          </AppText>
-        )}
-        {plan.id === currentId && <Badge label={t('picker.current')} />}
-      </OptionBox>
-    );
-  }
 
   return (
     <>
       <View role="radiogroup" aria-label={t('titles.planPicker')} style={styles.list}>
-        {offer.plans.filter(({ tier }) => tier === chosen.tier).map(option)}
+        {offer.plans
+          .filter(({ tier }) => tier === chosen.tier)
+          .map((plan) => (
+            <PlanOption
+              key={plan.id}
+              offer={offer}
+              plan={plan}
+              chosen={plan.id === chosen.id}
+              current={plan.id === currentId}
+              onChoose={onChoose}
+            />
+          ))}
       </View>
       {regions.length > 0 && (
         <Hint>
@@ -71,6 +92,6 @@ export function PlanOptions({ offer, chosen, currentId, onChoose }: Props): Reac
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ list: { gap: SPACE.sm } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';
 import { RADIUS, SPACE } from '../utils/look';
-import { AppText } from './AppText';
+import { AppText, useLargeText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -31,6 +31,7 @@ interface Props {
 
 export function Row(props: Props): ReactNode {
   const { title, subtitle, icon, trailing, children, onPress, style, testID } = props;
+  const stacked = useLargeText();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
@@ -47,8 +48,9 @@ export function Row(props: Props): ReactNode {
           </AppText>
         ) : null}
         {children}
+        {stacked && trailing ? <View style={styles.under}>{trailing}</View> : null}{' '}
       </View>
-      {trailing}
+      {!stacked && trailing}
       {onPress && <Icon name="chevron-forward" size={20} />}
     </Frame>
   );
@@ -57,5 +59,6 @@ export function Row(props: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.row, borderWidth: 1, padding: SPACE.lg, gap: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center' },
+  under: { alignItems: 'flex-start' },
   words: { flex: 1, gap: SPACE.xs },
 });

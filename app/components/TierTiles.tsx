@@ -1,13 +1,13 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
 import { pricePerMonth } from '@gym-finder/core/rules/price';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Inverted, usePalette } from '../context/AppearanceContext';
 import { RADIUS, SPACE } from '../utils/look';
 import { type Offer, planInTier, TIERS } from '../utils/planChoice';
 import { useWording } from '../utils/wording';
-import { AppText } from './AppText';
+import { AppText, useLargeText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -18,10 +18,10 @@ interface Props {
 }
 
 /** Standard against premium: how far each reaches, and from what price. */
-export function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
+export const TierTiles = memo(function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
   const { t, won, number } = useWording();
   const palette = usePalette();
-  const stacked = useWindowDimensions().fontScale > 1.3;
+  const stacked = useLargeText();
   return (
     <View
       role="radiogroup"
@@ -72,7 +72,7 @@ export function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', marginBottom: SPACE.xs, gap: SPACE.sm },

@@ -1,9 +1,10 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
+import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { totalOf } from '@gym-finder/core/rules/price';
 import { termOf } from '@gym-finder/core/rules/term';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Button } from '../components/Button';
 import { ChangePlanDialog } from '../components/ChangePlanDialog';
 import { AddOnSection, StartDateSection } from '../components/PlanExtras';
@@ -49,7 +50,9 @@ function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactN
   const totalKrw = totalOf(choice);
   const fixedStart = changing && fixedStartOf(changing, today);
   const picked = { planId: plan.id, addOnIds: choice.addOns.map(({ id }) => id) };
-  const choosePlan = ({ id }: Plan): void => choose({ planId: id });
+  // Stable, so that a tap draws again only the parts that it changes.
+  const choosePlan = useCallback(({ id }: Plan) => choose({ planId: id }), [choose]);
+  const chooseStart = useCallback((date: Day) => choose({ startDate: date }), [choose]);
 
   function dates(): string {
     if (fixedStart) return t('picker.startsOn', { date: day(fixedStart) });
@@ -94,9 +97,7 @@ function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactN
     >
       <TierTiles offer={offer} chosen={plan} onChoose={choosePlan} />
       <PlanOptions offer={offer} chosen={plan} currentId={changing?.planId} onChoose={choosePlan} />
-      {!fixedStart && (
-        <StartDateSection value={startDate} onChange={(date) => choose({ startDate: date })} />
-      )}
+      {!fixedStart && <StartDateSection value={startDate} onChange={chooseStart} />}
       <AddOnSection
         offered={offer.addOns}
         choice={choice}
@@ -132,9 +133,10 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
     [center.data, plans.data, addOns.data],
   );
 
+  const choose = useCallback((made: Choices) => dispatch(chose({ key, ...made })), [dispatch, key]);
   useLayoutEffect(() => {
-    if (startDate) dispatch(chose({ key, startDate }));
-  }, [dispatch, key, startDate]);
+    if (startDate) choose({ startDate });
+  }, [choose, startDate]);
 
   const title = t(changeMembershipId ? 'titles.changePlan' : 'titles.planPicker');
   const changing = membership.data;
@@ -166,13 +168,5 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
       </Screen>
     );
   }
-  return (
-    <Picker
-      title={title}
-      offer={offer}
-      choice={choice}
-      changing={changing}
-      choose={(made) => dispatch(chose({ key, ...made }))}
-    />
-  );
+  return <Picker title={title} offer={offer} choice={choice} changing={changing} choose={choose} />;
 }

@@ -67,3 +67,9 @@ jest.mock('react-native-maps', () => {
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-location', () => jest.requireActual('./sensors').location);
 jest.mock('expo-camera', () => jest.requireActual('./sensors').camera);
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

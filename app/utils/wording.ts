@@ -1,13 +1,13 @@
 import type { CardFace, CardLabel } from '@gym-finder/core/contract/cards';
 import type { PlanTerms } from '@gym-finder/core/contract/catalog';
-import type { Day, Instant } from '@gym-finder/core/contract/common';
+import type { Day, Instant, Language } from '@gym-finder/core/contract/common';
 import type { LineItem, Period } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../context/LanguageContext';
 import { useToday } from '../store/hooks';
 import { failureOf } from './failure';
+import { i18n } from './i18n';
 
 /** Amounts, dates and names in the member's language. Dates and times are Seoul's. */
 export interface Wording {
@@ -89,8 +89,16 @@ export function createWording(t: TFunction, today: Day): Wording {
   };
 }
 
+// Shared, since building one walks the texts and every row of a list asks for it.
+const wordings = new Map<string, Wording>();
+
+function wordingFor(language: Language, today: Day): Wording {
+  const key = language + today;
+  const wording = wordings.get(key) ?? createWording(i18n.getFixedT(language), today);
+  wordings.set(key, wording);
+  return wording;
+}
+
 export function useWording(): Wording {
-  const { t } = useTranslation();
-  const today = useToday();
-  return useMemo(() => createWording(t, today), [t, today]);
+  return wordingFor(useLanguage().language, useToday());
 }
