@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { LIMITS } from '../accounts/limits';
 import { attempts } from '../db/schema/accounts';
 import { sandboxServices } from '../sandbox/services';
@@ -107,6 +107,14 @@ describe('live mode', () => {
     const { headers } = await box.guest.get('/health');
     expect(headers['strict-transport-security']).toBeUndefined();
     expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+  });
+
+  test('answers a reset without waiting for the mail server', async () => {
+    const send = vi.fn(() => new Promise<void>(() => undefined));
+    const live = await clientWith({ sandbox: false, messenger: { send } });
+    const { email } = await box.signUp();
+    expect(await ok(live.post('/auth/reset', { email }))).toEqual({});
+    await expect.poll(() => send.mock.calls, { timeout: 10_000 }).toMatchObject([[{ to: email }]]);
   });
 
   test('gives no SMS code back, and limits the texts to one phone', async () => {

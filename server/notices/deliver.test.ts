@@ -5,7 +5,7 @@ import type { Message } from '../ports';
 import { addresses, queueReminders } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
-import { claimNotices } from './queue';
+import { claimNotices, firstFreeNotice } from './queue';
 import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
 
 let mailIsDown = false;
@@ -72,6 +72,16 @@ test('rejected addresses hold up nobody, wait their turn and are given up in the
   expect(await box.db.$count(notices)).toBe(0);
 });
 
+test('an old notice is sent together with the latest, however many came between', async () => {
+  await queueReminders(box.db, ['old@example.com']);
+  await deliver(() => new Error('down'));
+  await queueReminders(box.db, addresses('between', 600));
+  await deliver();
+  await queueReminders(box.db, ['new@example.com']);
+  await endWaits();
+  expect((await deliver()).tried).toEqual(['old@example.com', 'new@example.com']);
+});
+
 test('a stop leaves the rest free for the next run', async () => {
   await queueReminders(box.db, addresses('member', 100));
   const stop = new AbortController();
@@ -82,7 +92,7 @@ test('a stop leaves the rest free for the next run', async () => {
 
 test("a dead process's claim is taken up when its lease ends", async () => {
   await queueReminders(box.db, addresses('member', 3));
-  await claimNotices(box.db, 0, 2);
+  await claimNotices(box.db, (await firstFreeNotice(box.db, 0))!, 2);
   expect((await deliver()).sent).toBe(1);
   await endWaits();
   expect((await deliver()).sent).toBe(2);

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { secondsFromNow } from '../accounts/secrets';
 import { notices } from '../db/schema/notices';
 import type { Services } from '../services';
-import { claimNotices, LEASE_SECONDS, type Notice, settleNotices } from './queue';
+import { claimNotices, firstFreeNotice, LEASE_SECONDS, type Notice, settleNotices } from './queue';
 import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
 import { writeNotice } from './writeNotice';
 
@@ -65,10 +65,11 @@ export async function deliverNotices(services: Services, signal?: AbortSignal): 
     }
   }
 
-  for (let after = 0; !mustStop();) {
+  let from = await firstFreeNotice(db, 0);
+  while (from !== null && !mustStop()) {
     // Half of the lease is left for the sends that are under way.
     const lastStart = performance.now() + (LEASE_SECONDS / 2) * 1000;
-    const claimed = await claimNotices(db, after, BATCH);
+    const claimed = await claimNotices(db, from, BATCH);
     const seqs = { sent: [] as number[], failed: [] as number[], untried: [] as number[] };
     const tryInTurn = (notice: Notice): Promise<void> =>
       inTurn(async () => {
@@ -80,8 +81,8 @@ export async function deliverNotices(services: Services, signal?: AbortSignal): 
     await settleNotices(db, seqs);
     delivery.sent += seqs.sent.length;
     delivery.failed += seqs.failed.length;
-    if (claimed.length < BATCH && seqs.untried.length === 0) break;
-    after = Math.max(after, ...seqs.sent, ...seqs.failed);
+    const next: number = Math.min(from + BATCH, ...seqs.untried);
+    from = claimed.length === BATCH ? next : await firstFreeNotice(db, next);
   }
   return delivery;
 }

@@ -1,6 +1,9 @@
-import { and, gt, isNull, lte, or, sql } from 'drizzle-orm';
+/**
+ * The queue goes from empty to many thousands of rows within one billing run, so its statistics are
+ * always stale. With a kept plan, or a sort and a limit, every batch would read all of it.
+ */
+import { and, between, gte, isNull, lte, min, or, type SQL, sql } from 'drizzle-orm';
 import { secondsFromNow } from '../accounts/secrets';
-import { oncePer } from '../db/batched';
 import type { Database } from '../db/open';
 import { notices } from '../db/schema/notices';
 
@@ -8,35 +11,29 @@ export const LEASE_SECONDS = 50;
 
 export type Notice = typeof notices.$inferSelect;
 
-const statementsOf = oncePer((db: Database) => {
+const isFree = or(isNull(notices.notBefore), lte(notices.notBefore, sql`now()`));
+
+/** The first notice from `from` on that is neither claimed nor waiting after a failure. */
+export async function firstFreeNotice(db: Database, from: number): Promise<number | null> {
+  const [first] = await db
+    .select({ seq: min(notices.seq) })
+    .from(notices)
+    .where(and(gte(notices.seq, from), isFree));
+  return first?.seq ?? null;
+}
+
+/** The free ones among `count` places from `from`, oldest first. They are ours for one lease. */
+export async function claimNotices(db: Database, from: number, count: number): Promise<Notice[]> {
   const free = db
     .select({ seq: notices.seq })
     .from(notices)
-    .where(
-      and(
-        gt(notices.seq, sql.placeholder('after')),
-        or(isNull(notices.notBefore), lte(notices.notBefore, sql`now()`)),
-      ),
-    )
-    .orderBy(notices.seq)
-    .limit(sql.placeholder('limit'))
+    .where(and(between(notices.seq, from, from + count - 1), isFree))
     .for('update', { skipLocked: true });
-  const isNamed = sql`${notices.seq} = any(${sql.placeholder('seqs')})`;
-  return {
-    claim: db
-      .update(notices)
-      .set({ notBefore: secondsFromNow(LEASE_SECONDS) })
-      .where(sql`${notices.seq} = any(array${free})`)
-      .returning()
-      .prepare('claim_notices'),
-    remove: db.delete(notices).where(isNamed).prepare('remove_notices'),
-    release: db.update(notices).set({ notBefore: null }).where(isNamed).prepare('release_notices'),
-  };
-});
-
-/** Oldest first. Nobody else takes them until the lease ends. */
-export async function claimNotices(db: Database, after: number, limit: number): Promise<Notice[]> {
-  const claimed = await statementsOf(db).claim.execute({ after, limit });
+  const claimed = await db
+    .update(notices)
+    .set({ notBefore: secondsFromNow(LEASE_SECONDS) })
+    .where(sql`${notices.seq} = any(array${free})`)
+    .returning();
   return claimed.sort((one, other) => one.seq - other.seq);
 }
 
@@ -44,7 +41,7 @@ export async function settleNotices(
   db: Database,
   { sent, untried }: { sent: number[]; untried: number[] },
 ): Promise<void> {
-  const { remove, release } = statementsOf(db);
-  if (sent.length > 0) await remove.execute({ seqs: sent });
-  if (untried.length > 0) await release.execute({ seqs: untried });
+  const among = (seqs: number[]): SQL => sql`${notices.seq} = any(${sql.param(seqs)})`;
+  if (sent.length > 0) await db.delete(notices).where(among(sent));
+  if (untried.length > 0) await db.update(notices).set({ notBefore: null }).where(among(untried));
 }
