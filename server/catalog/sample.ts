@@ -27,11 +27,8 @@ type NewCenter = typeof centers.$inferInsert & { id: string; programs: string[] 
 function centersOf(region: SampleRegion): NewCenter[] {
   return region.centers.map(([name, district, lat, lng, tier, hours, programs, only], index) => {
     const premium = tier === 'premium';
-    const scenes: Scene[] = [
-      ...COVERS.filter((_, place) => (index + place) % 2 === 0),
-      programs.length > 0 ? 'studio' : 'lockers',
-    ];
-    if (index % 4 > 1) scenes.unshift(...scenes.splice(1, 1));
+    const inTurn = (place: number): Scene => COVERS[(index + place) % COVERS.length] ?? 'rack';
+    const scenes: Scene[] = [inTurn(0), inTurn(2), programs.length > 0 ? 'studio' : 'lockers'];
     return {
       id: randomUUID(),
       regionId: region.id,

@@ -89,8 +89,10 @@ test('a server recovers by itself when its connections are cut', async () => {
   const traffic = Array.from({ length: 8 }, async () => {
     while (cutting) statuses.add((await member.call('GET', '/memberships')).status);
   });
-  for (let cuts = 0; cuts < 30; cuts++)
-    (await cutConnections(), await admin.query('select pg_sleep(0.03)'));
+  for (let cuts = 0; cuts < 30; cuts++) {
+    await cutConnections();
+    await admin.query('select pg_sleep(0.03)');
+  }
   cutting = false;
   await Promise.all(traffic);
 
