@@ -38,7 +38,7 @@ export function clientOf(app: FastifyInstance, always: Headers = {}): Client {
     const isJson = String(response.headers['content-type']).includes('json') && response.body;
     return {
       status: response.statusCode,
-      body: isJson ? response.json() : response.body,
+      body: (isJson ? response.json() : response.body) as any,
       headers: response.headers,
     };
   };
