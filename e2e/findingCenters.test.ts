@@ -122,6 +122,21 @@ test('filters narrow the list and the pins, and the start date reaches Plan Pick
   await see(page.getByTestId('running-total'), '14 Mar');
 });
 
+test('the sheet is dragged down by its handle, and raised by a tap on it', async () => {
+  const page = await openAt(HERE);
+  const handle = find(page, 'button', /^3 centers/);
+  await handle.hover();
+  const half = (await handle.boundingBox()).y;
+  const rise = async () => half - (await handle.boundingBox()).y;
+  await page.mouse.down();
+  await page.mouse.move(195, half + 260, { steps: 10 });
+  await page.mouse.up();
+  await page.waitForTimeout(1_000);
+  expect(await rise()).toBeLessThan(-200);
+  await handle.click();
+  await expect.poll(rise, WAIT).toBeGreaterThan(300);
+});
+
 test('dragging the map by a pin moves it, and opens nothing', async () => {
   const page = await openAt(HERE);
   await pin(page, 'Birch').hover();

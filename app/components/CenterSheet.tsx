@@ -9,7 +9,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type ListRenderItemInfo, Platform, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type ListRenderItemInfo,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { usePalette } from '../context/AppearanceContext';
 import type { Place } from '../utils/distance';
 import { RADIUS, SPACE } from '../utils/look';
@@ -32,6 +38,7 @@ interface Props {
 }
 
 const HANDLE_HEIGHT = 52;
+const TAP_SLOP = 10;
 const [HALF, FULL] = [1, 2];
 // A wheel cannot drag the sheet up, so in a browser the list scrolls at any height.
 const LIST_DRAGS_SHEET = Platform.OS !== 'web';
@@ -42,11 +49,19 @@ const HandleContext = createContext({ title: '', order: '', full: false, toggle:
 function Handle(): ReactNode {
   const { title, order, full, toggle } = use(HandleContext);
   const { outline } = usePalette();
+  const pressedAt = useRef(NaN);
+  // A browser follows a drag of the handle with a click on it.
+  const toggleUnlessDragged = ({ nativeEvent }: GestureResponderEvent): void => {
+    const dragged = Math.abs(nativeEvent.pageY - pressedAt.current) > TAP_SLOP;
+    pressedAt.current = NaN;
+    if (!dragged) toggle();
+  };
   return (
     <Touchable
       aria-label={`${title}, ${order}`}
       aria-expanded={full}
-      onPress={toggle}
+      onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
+      onPress={toggleUnlessDragged}
       style={styles.handle}
     >
       <View style={[styles.grip, { backgroundColor: outline }]} />

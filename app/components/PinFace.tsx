@@ -7,10 +7,10 @@ import type { Wording } from '../utils/wording';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function pinLabel({ center, count }: Pin, { t, number }: Wording): string {
+export function pinLabel({ center, count }: Pin, { t }: Wording): string {
   return center
     ? t('home.pin', { name: center.name, tier: t(`tier.${center.tier}`) })
-    : t('home.cluster', { total: number(count) });
+    : t('home.cluster', { total: count });
 }
 
 /** Premium is filled and standard is outlined, on the map, in its legend and in the list. */

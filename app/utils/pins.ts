@@ -19,11 +19,14 @@ const CLUSTER_RADIUS = 48;
 /** Clusters for one zoom only, since all fourteen would be built again at every filter change. */
 export function clusterAt(centers: Center[], zoom: number): PinFinder {
   const level = Math.floor(zoom);
-  const index = new Supercluster<{ center: Center }>({
+  const index = new Supercluster<{ center: Center }, Place>({
     minZoom: level,
     maxZoom: level,
     extent: TILE_SIZE * 2 ** (zoom - level),
     radius: CLUSTER_RADIUS,
+    // A cluster stands on its first center. At their middles, neighbouring clusters would overlap.
+    map: ({ center: { lat, lng } }) => ({ lat, lng }),
+    reduce: () => {},
   }).load(
     centers.map((center) => ({
       type: 'Feature',
@@ -40,14 +43,13 @@ export function clusterAt(centers: Center[], zoom: number): PinFinder {
     );
     return index
       .getClusters([first.lng, last.lat, last.lng, first.lat], level)
-      .map(({ properties, geometry }): Pin => {
+      .map(({ properties }): Pin => {
         if ('center' in properties) {
           const { center } = properties;
           const { id: key, lat, lng } = center;
           return { key, lat, lng, count: 1, center, members: () => [center] };
         }
-        const [lng = 0, lat = 0] = geometry.coordinates;
-        const { cluster_id: id, point_count: count } = properties;
+        const { cluster_id: id, point_count: count, lat, lng } = properties;
         const members = (): Center[] =>
           index.getLeaves(id, Infinity).map((leaf) => leaf.properties.center);
         return { key: `${lat},${lng},${count}`, lat, lng, count, members };

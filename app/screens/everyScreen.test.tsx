@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { holding, tap } from '../testing/memberships';
+import { CENTER, PASS, PROFILE } from '../testing/samples';
+import { TEXTS } from '../utils/i18n';
+
+/** Each screen, with a text that it shows only once it has loaded. */
+const SCREENS = {
+  Account: (t) => t.account.delete,
+  AddCard: (t) => t.addCard.save,
+  Cards: () => /4242/,
+  CenterDetail: () => CENTER.address,
+  CheckIn: (t) => t.checkIn.submit,
+  Checkout: (t) => t.checkout.terms.title,
+  Home: (t) => t.names.seoul,
+  MembershipDetail: (t) => t.usage.title,
+  MyMemberships: (t) => t.status.active,
+  Payments: () => /150,000/,
+  PlanPicker: (t) => t.picker.addOns,
+  Receipt: (t) => t.common.vat,
+  ResetPassword: (t) => t.auth.sendCode,
+  SignIn: (t) => t.auth.forgot,
+  SignUp: (t) => t.auth.signUpLead,
+  VerifyIdentity: (t) => t.field.legalName.label,
+};
+const VISITORS = {
+  SignIn: null,
+  SignUp: null,
+  ResetPassword: null,
+  VerifyIdentity: { ...PROFILE, verifiedAt: null },
+};
+
+test('no screen is left out', () => {
+  const files = readdirSync(__dirname).filter((name) => !name.includes('.test.'));
+  expect(
+    Object.keys(SCREENS)
+      .map((name) => `${name}.tsx`)
+      .sort(),
+  ).toEqual(files.sort());
+});
+
+describe.each(['en', 'ko'])('in %s', (language) => {
+  test.each(Object.keys(SCREENS))('%s renders', async (name) => {
+    const held = await holding(PASS);
+    const [payment] = (await held.billing.listPayments()).items;
+    const params = { centerId: CENTER.id, membershipId: held.id, paymentId: payment.id };
+    const t = TEXTS[language].translation;
+    // Checkout needs the choices that Plan Picker makes.
+    const first = name === 'Checkout' ? 'PlanPicker' : name;
+    await held.show(first, params, { language, profile: VISITORS[name] });
+    if (first !== name) await tap(t.common.buy);
+    const [loaded] = screen.getAllByText(SCREENS[name](t));
+    expect(loaded).toBeOnTheScreen();
+  });
+});
