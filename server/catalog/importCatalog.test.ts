@@ -125,6 +125,7 @@ test.each([
   [CLEAN.replace('active', 'Name'), /two columns named "name"/],
   [`${CLEAN}Seoul,"Unclosed,standard\n`, /after line 2 has a quotation mark/],
   ['\n\n', /empty/],
+  [CLEAN + 'a\n'.repeat(200_000), /more than 200,000 rows/],
   [CLEAN + ',\n'.repeat(1_100_000), /more than 1,100,000 lines/],
   [CLEAN + ','.repeat(5_000_001), /Line 3 has over/],
   ['PK\u0003\u0004', /workbook/],

@@ -12,7 +12,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ok } from '../testing/client';
 import { won } from './output';
 import { runCommand, type RunningServer, startServer } from './testing/command';
-import { caller, sandboxControl, sandboxMember, subscribe } from './testing/http';
+import { caller, sandboxControl, sandboxMember, subscribe } from '../testing/remote';
 
 // One operator's day on one embedded database, so the tests run in order.
 const cwd = mkdtempSync(join(tmpdir(), 'commands-'));

@@ -8,7 +8,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ok } from '../testing/client';
 import { createTestDatabase } from '../testing/database';
 import { runCommand, startServer } from './testing/command';
-import { caller, sandboxMember, subscribe } from './testing/http';
+import { caller, sandboxMember, subscribe } from '../testing/remote';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const BUILD_AND_INSTALL_MS = 600_000;

@@ -7,7 +7,7 @@ import { readMode } from '../live/mode';
 import { ok } from '../testing/client';
 import { createTestDatabase } from '../testing/database';
 import { runCommand, startServer } from './testing/command';
-import { caller, sandboxControl, sandboxMember, subscribe } from './testing/http';
+import { caller, sandboxControl, sandboxMember, subscribe } from '../testing/remote';
 
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let admin: pg.Client;

@@ -12,7 +12,7 @@ import { DAY_MS } from '@gym-finder/core/rules/calendar';
 import { LIMITS } from '../accounts/limits';
 import { digestOf } from '../accounts/secrets';
 import { runCommand, type RunningServer, startServer } from '../cli/testing/command';
-import { asMember, caller, subscribe } from '../cli/testing/http';
+import { asMember, caller, subscribe } from '../testing/remote';
 import { openPostgres } from '../db/open';
 import { attempts } from '../db/schema/accounts';
 import { createLogger } from '../http/logger';

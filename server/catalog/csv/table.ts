@@ -3,7 +3,8 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROWS = 100;
 const HEADER_SEARCH_CHARACTERS = 200_000;
-/** More than a spreadsheet holds. */
+const MAX_ROWS = 200_000;
+/** Empty ones included, of which a spreadsheet may save a million. */
 const MAX_LINES = 1_100_000;
 const MAX_LINE_LENGTH = 5_000_000;
 
@@ -29,11 +30,15 @@ export function headerKey(header: string): string {
 
 /** Checked before parsing, which is what takes the time and memory. */
 function checkLimits(text: string): void {
+  let rows = 0;
   for (let start = 0, line = 1; start < text.length; line++) {
     const next = text.indexOf('\n', start) + 1 || text.length;
-    if (line > MAX_LINES) throw new Error('The file has more than 1,100,000 lines. Split it.');
-    if (next - start > MAX_LINE_LENGTH)
+    if (next - start > MAX_LINE_LENGTH) {
       throw new Error(`Line ${line} has over 5,000,000 characters.`);
+    }
+    if (/[^\s,;"]/.test(text.slice(start, next))) rows++;
+    if (rows > MAX_ROWS) throw new Error('The file has more than 200,000 rows. Split it.');
+    if (line > MAX_LINES) throw new Error('The file has more than 1,100,000 lines. Split it.');
     start = next;
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type Answer, ok } from '../../testing/client';
-import type { RunningServer } from './command';
+import { type Answer, ok } from './client';
+import type { RunningServer } from '../cli/testing/command';
 
 /** A client for a server in another process. */
 export function caller(url: string, always: Record<string, string> = {}) {
