@@ -88,7 +88,10 @@ export function CenterSheet(props: Props): ReactNode {
   const { t, number } = useWording();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(HALF);
-  const heights = useMemo(() => [HANDLE_HEIGHT, size.covered, size.height], [size]);
+  const heights = useMemo(
+    () => [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height],
+    [size],
+  );
   const hidden = LIST_DRAGS_SHEET ? 0 : size.height - (heights[stop] ?? 0);
   const handle = {
     title: t('home.count', { count: centers.length, total: number(centers.length) }),

@@ -96,7 +96,7 @@ export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
   const language = useLanguage();
   const [deleting, setDeleting] = useState(false);
   return (
-    <Screen title={t('titles.account')}>
+    <Screen title={t('titles.account')} icon="person">
       {profile && <ProfileTile profile={profile} />}
       <Row
         icon="receipt-outline"

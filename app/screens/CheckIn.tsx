@@ -76,7 +76,7 @@ export function CheckIn({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
   const canScan = camera === 'granted' && online;
   const busy = attempt?.state === 'sending';
   return (
-    <Screen title={t('titles.checkIn')} tab layout="form">
+    <Screen title={t('titles.checkIn')} icon="qr-code" tab layout="form">
       {canScan && inFront && !attempt && <Scanner onScan={sendScanned} />}
       {canScan && busy && (
         <View>

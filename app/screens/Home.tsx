@@ -119,7 +119,7 @@ export function Home(): ReactNode {
   useAddOnsQuery(undefined, UNREAD);
   useMembershipsInfiniteQuery({}, UNREAD);
   return (
-    <Screen title={t('titles.centers')} tab layout="fixed">
+    <Screen title={t('titles.centers')} icon="location" tab layout="fixed">
       <Loaded query={regions}>{(all) => <Finder regions={all} locating={locating} />}</Loaded>
     </Screen>
   );

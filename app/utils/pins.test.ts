@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CENTER } from '../testing/samples';
 import { cornerOf, dragged, framing, project } from './mapView';
 import { clusterAt } from './pins';
