@@ -57,7 +57,8 @@ export function useLargeText(): boolean {
 const TITLE_SIZE = Math.min(34, Math.max(28, Math.round(moderateScale(29))));
 
 // Browsers break Korean between any two syllables unless told otherwise.
-const WHOLE_WORDS = Platform.OS === 'web' && ({ wordBreak: 'keep-all' } as TextStyle);
+const WHOLE_WORDS =
+  Platform.OS === 'web' && ({ wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle);
 
 const VARIANTS = StyleSheet.create({
   title: { fontSize: TITLE_SIZE, lineHeight: TITLE_SIZE + 6, fontWeight: '900' },

@@ -1,4 +1,4 @@
-import type { AddOn } from '@gym-finder/core/contract/catalog';
+import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
@@ -44,43 +44,53 @@ export const StartDateSection = memo(function StartDateSection({
   );
 });
 
+interface AddOnOptionProps {
+  addOn: AddOn;
+  plan: Plan;
+  chosen: boolean;
+  onToggle(addOnId: string): void;
+}
+
+const AddOnOption = memo(function AddOnOption(props: AddOnOptionProps): ReactNode {
+  const { addOn, plan, chosen, onToggle } = props;
+  const { t, won, name } = useWording();
+  return (
+    <OptionBox
+      role="checkbox"
+      title={name(addOn.name)}
+      value={`+${won(addOn.monthlyPriceKrw * plan.months)}`}
+      subtitle={
+        plan.type === 'monthly'
+          ? t('picker.everyMonth')
+          : t('picker.forTerm', { amount: won(addOn.monthlyPriceKrw), count: plan.months })
+      }
+      chosen={chosen}
+      onPress={() => onToggle(addOn.id)}
+    />
+  );
+});
+
 interface AddOnProps {
   offered: readonly AddOn[];
   choice: PlanChoice;
-  onChange(addOnIds: string[]): void;
+  onToggle(addOnId: string): void;
 }
 
 /** Each add-on with what it costs for the chosen plan's whole term. */
-export function AddOnSection({
-  offered,
-  choice: { plan, addOns },
-  onChange,
-}: AddOnProps): ReactNode {
-  const { t, won, name } = useWording();
+export function AddOnSection({ offered, choice, onToggle }: AddOnProps): ReactNode {
+  const { t } = useWording();
   if (offered.length === 0) return null;
-  const chosenIds = addOns.map(({ id }) => id);
   return (
     <Section title={t('picker.addOns')}>
-      {offered.map(({ id, name: published, monthlyPriceKrw }) => {
-        const chosen = chosenIds.includes(id);
-        return (
-          <OptionBox
-            key={id}
-            role="checkbox"
-            title={name(published)}
-            value={`+${won(monthlyPriceKrw * plan.months)}`}
-            subtitle={
-              plan.type === 'monthly'
-                ? t('picker.everyMonth')
-                : t('picker.forTerm', { amount: won(monthlyPriceKrw), count: plan.months })
-            }
-            chosen={chosen}
-            onPress={() =>
-              onChange(chosen ? chosenIds.filter((other) => other !== id) : [...chosenIds, id])
-            }
-          />
-        );
-      })}
+      {offered.map((addOn) => (
+        <AddOnOption
+          key={addOn.id}
+          addOn={addOn}
+          plan={choice.plan}
+          chosen={choice.addOns.includes(addOn)}
+          onToggle={onToggle}
+        />
+      ))}
     </Section>
   );
 }

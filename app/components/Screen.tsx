@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { memo, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -45,62 +45,16 @@ function Strip({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-/** The frame of every screen. */
-export function Screen(props: Props): ReactNode {
-  const {
-    title,
-    subtitle,
-    icon,
-    tab,
-    layout = 'scroll',
-    action,
-    footer,
-    scrollRef,
-    children,
-  } = props;
+const TopBar = memo(function TopBar({ tab, action }: Pick<Props, 'tab' | 'action'>): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const insideTabs = useInsideTabs();
   const sandbox = useSandbox();
   const online = useOnline();
   const { confirming } = usePayment();
-  const [scrolled, setScrolled] = useState(false);
-  const paddingBottom = insideTabs ? 0 : insets.bottom;
-
-  const heading = (
-    <View style={layout === 'fixed' && styles.fixedHeading}>
-      <View style={styles.title}>
-        {icon && <Icon name={icon} size={30} />}
-        <AppText role="heading" variant="title" centered style={styles.shrinks}>
-          {title}
-        </AppText>
-      </View>
-      {subtitle ? (
-        <AppText tone="muted" centered style={styles.subtitle}>
-          {subtitle}
-        </AppText>
-      ) : null}
-      {tab && <PastDueBanner />}
-    </View>
-  );
-  const scrolling: ScrollViewProps = {
-    scrollEventThrottle: 100,
-    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 4),
-    contentContainerStyle: styles.content,
-    keyboardShouldPersistTaps: 'handled',
-    tabIndex: 0,
-    style: [styles.scroller, { borderColor: scrolled ? palette.border : 'transparent' }],
-  };
-
   return (
-    <View
-      style={[
-        styles.fill,
-        { backgroundColor: palette.page, paddingTop: insets.top, paddingBottom },
-      ]}
-    >
+    <>
+      {' '}
       <View style={styles.bar}>
         <View style={styles.corner}>
           {!tab && navigation.canGoBack() && (
@@ -122,6 +76,67 @@ export function Screen(props: Props): ReactNode {
       </View>
       {!online && <Strip icon="cloud-offline-outline" text={t('common.offline')} />}
       {confirming && insideTabs && <Strip icon="hourglass-outline" text={t('confirming.title')} />}
+    </>
+  );
+});
+
+const Heading = memo(function Heading(props: Omit<Props, 'children'>): ReactNode {
+  const { title, subtitle, icon, tab, layout } = props;
+  return (
+    <View style={layout === 'fixed' && styles.fixedHeading}>
+      <View style={styles.title}>
+        {icon && <Icon name={icon} size={30} />}
+        <AppText role="heading" variant="title" centered style={styles.shrinks}>
+          {title}
+        </AppText>
+      </View>
+      {subtitle ? (
+        <AppText tone="muted" centered style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
+      {tab && <PastDueBanner />}
+    </View>
+  );
+});
+
+/** The frame of every screen. */
+export function Screen(props: Props): ReactNode {
+  const {
+    title,
+    subtitle,
+    icon,
+    tab,
+    layout = 'scroll',
+    action,
+    footer,
+    scrollRef,
+    children,
+  } = props;
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const insideTabs = useInsideTabs();
+  const [scrolled, setScrolled] = useState(false);
+  const paddingBottom = insideTabs ? 0 : insets.bottom;
+
+  const heading = <Heading {...{ title, subtitle, icon, tab, layout }} />;
+  const scrolling: ScrollViewProps = {
+    scrollEventThrottle: 100,
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 4),
+    contentContainerStyle: styles.content,
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    style: [styles.scroller, { borderColor: scrolled ? palette.border : 'transparent' }],
+  };
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: palette.page, paddingTop: insets.top, paddingBottom },
+      ]}
+    >
+      <TopBar tab={tab} action={action} />
       {layout === 'fixed' && (
         <>
           {heading}

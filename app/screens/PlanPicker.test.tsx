@@ -103,6 +103,8 @@ test('a change starts from the current plan, and takes effect on the billing dat
   fireEvent.press(radio(/^Premium/));
   expect(total()).toHaveTextContent('₩104,000 /moFrom 10 Apr');
   expect(screen.getByRole('button', { name: 'Review' })).toBeEnabled();
+  fireEvent.press(screen.getByRole('checkbox', { name: /Towel/ }));
+  expect(total()).toHaveTextContent(/₩99,000/);
 });
 
 test('Korean amounts and dates read as Korean', async () => {

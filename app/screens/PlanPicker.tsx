@@ -14,7 +14,7 @@ import { EmptyState, ErrorState, Loading } from '../components/States';
 import { TierTiles } from '../components/TierTiles';
 import { TotalBar } from '../components/TotalBar';
 import { useMembershipQuery } from '../store/billingApi';
-import { cartEmptied, type Choices, chose } from '../store/cart';
+import { cartEmptied, type Choices, chose, toggledAddOn } from '../store/cart';
 import { useAddOnsQuery, usePlansQuery } from '../store/catalogApi';
 import { useAppDispatch, useAppSelector, useCenter, useToday } from '../store/hooks';
 import {
@@ -36,9 +36,10 @@ interface PickerProps {
   /** The membership whose plan is being changed. */
   changing?: Membership;
   choose(choices: Choices): void;
+  toggleAddOn(addOnId: string): void;
 }
 
-function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactNode {
+function Picker({ title, offer, choice, changing, choose, toggleAddOn }: PickerProps): ReactNode {
   const { t, day, period } = useWording();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -98,11 +99,7 @@ function Picker({ title, offer, choice, changing, choose }: PickerProps): ReactN
       <TierTiles offer={offer} chosen={plan} onChoose={choosePlan} />
       <PlanOptions offer={offer} chosen={plan} currentId={changing?.planId} onChoose={choosePlan} />
       {!fixedStart && <StartDateSection value={startDate} onChange={chooseStart} />}
-      <AddOnSection
-        offered={offer.addOns}
-        choice={choice}
-        onChange={(addOnIds) => choose({ addOnIds })}
-      />
+      <AddOnSection offered={offer.addOns} choice={choice} onToggle={toggleAddOn} />
       {changing && reviewing && (
         <ChangePlanDialog
           membership={changing}
@@ -134,12 +131,17 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
   );
 
   const choose = useCallback((made: Choices) => dispatch(chose({ key, ...made })), [dispatch, key]);
+  const changing = membership.data;
+  const toggleAddOn = useCallback(
+    (id: string) =>
+      dispatch(toggledAddOn({ key, id, initialIds: changing && choicesOf(changing).addOnIds })),
+    [dispatch, key, changing],
+  );
   useLayoutEffect(() => {
     if (startDate) choose({ startDate });
   }, [choose, startDate]);
 
   const title = t(changeMembershipId ? 'titles.changePlan' : 'titles.planPicker');
-  const changing = membership.data;
   if (!offer || (changeMembershipId && !changing)) {
     const failed = [center, plans, addOns, membership].filter(
       (query) => query.error && !query.data && !query.isFetching,
@@ -168,5 +170,14 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
       </Screen>
     );
   }
-  return <Picker title={title} offer={offer} choice={choice} changing={changing} choose={choose} />;
+  return (
+    <Picker
+      title={title}
+      offer={offer}
+      choice={choice}
+      changing={changing}
+      choose={choose}
+      toggleAddOn={toggleAddOn}
+    />
+  );
 }

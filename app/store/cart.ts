@@ -19,8 +19,20 @@ export const cart = createSlice({
     chose(state, { payload: { key, ...choices } }: PayloadAction<Choices & { key: string }>) {
       state[key] = { ...state[key], ...choices };
     },
+    /** `initialIds` are the add-ons that are on before the member has touched any. */
+    toggledAddOn(
+      state,
+      { payload }: PayloadAction<{ key: string; id: string; initialIds?: string[] }>,
+    ) {
+      const { key, id, initialIds = [] } = payload;
+      const before = state[key]?.addOnIds ?? initialIds;
+      const addOnIds = before.includes(id)
+        ? before.filter((other) => other !== id)
+        : [...before, id];
+      state[key] = { ...state[key], addOnIds };
+    },
     cartEmptied: () => ({}),
   },
 });
 
-export const { chose, cartEmptied } = cart.actions;
+export const { chose, toggledAddOn, cartEmptied } = cart.actions;

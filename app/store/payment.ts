@@ -100,7 +100,7 @@ const pursue =
           return isFinal(failure, sentBefore || round > 0) ? { failure } : null;
         },
       );
-      if (outcome) {
+      if (outcome && isCurrent()) {
         // If this fails, the next launch only hears the same outcome again.
         await AsyncStorage.removeItem(storageKey(profileId)).catch(() => {});
         if (!isCurrent()) break;
