@@ -25,6 +25,15 @@ async function confirm(page, button = 'Confirm change') {
   await tap(page, button);
 }
 
+/** The dialog scrolls, so what it wants read must also be brought into view. */
+async function expectInView(dialog, text: string) {
+  const shownShare = (element) =>
+    new Promise((tell) =>
+      new IntersectionObserver(([seen]) => tell(seen!.intersectionRatio)).observe(element),
+    );
+  await expect.poll(() => dialog.getByText(text).evaluate(shownShare)).toBeGreaterThan(0.9);
+}
+
 async function runningPass() {
   await product.sandbox.setClock('2027-03-01');
   const pass = await world.buy(world.gym.pass);
@@ -40,7 +49,7 @@ test('a subscription changes from its next cycle, and only with consent', async 
   await see(dialog, /Sat 10 Apr\s*₩99,000/);
   await see(dialog, 'to pay ₩99,000 a month from 10 Apr, until I cancel');
   await tap(page, 'Confirm change');
-  await see(dialog, 'Tick the box to continue');
+  await expectInView(dialog, 'Tick the box to continue');
   expect((await world.stored(id)).pendingChange).toBeNull();
 
   await confirm(page);
@@ -78,7 +87,7 @@ test('a cancelled subscription changes only together with an explicit resume', a
   const page = await world.open();
   const dialog = await review(page, PREMIUM);
   await confirm(page);
-  await see(dialog, 'Keep it to change its plan');
+  await expectInView(dialog, 'Keep it to change its plan');
   expect((await world.stored(id)).status).toBe('cancel_pending');
 
   await tap(page, /^Undo my cancellation/, 'checkbox');
@@ -124,7 +133,7 @@ test('a decline leaves a running pass untouched, and another card then replaces 
   const dialog = await review(page, MONTHLY);
   await product.sandbox.setGateway('decline');
   await confirm(page, 'Pay ₩59,000 and change');
-  await see(dialog, 'Card was declined');
+  await expectInView(dialog, 'Card was declined');
   expect((await world.stored(id)).status).toBe('active');
 
   await product.sandbox.setGateway('approve');
@@ -143,7 +152,7 @@ test('billing case 22: a change confirmed after midnight waits for the new refun
   await see(dialog, '₩105,652 back');
   await product.sandbox.moveClock('2027-03-21T00:01:00+09:00');
   await confirm(page, 'Pay ₩59,000 and change');
-  await see(dialog, 'The refund is now ₩104,184');
+  await expectInView(dialog, 'The refund is now ₩104,184');
   expect(await world.ledger()).toEqual(['charge approved 150000']);
 
   await confirm(page, 'Pay ₩59,000 and change');

@@ -151,7 +151,7 @@ test('a cancel is undone free of charge, and the subscription renews', async () 
   await cancel(page);
   await tap(page, 'Keep subscription');
   const dialog = page.getByRole('dialog');
-  await see(dialog, /Next charge, on 10 Apr\s*₩59,000/);
+  await see(dialog, /Renews on 10 Apr\s*₩59,000/);
   await tap(dialog, 'Keep subscription');
   await see(page, 'You kept the subscription');
   expect(await world.ledger()).toEqual([PAID]);

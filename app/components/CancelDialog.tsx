@@ -1,6 +1,6 @@
 import type { CancelQuote, Membership } from '@gym-finder/core/contract/memberships';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useCancelMutation, useCancelQuoteQuery } from '../store/billingApi';
 import { failureOf } from '../utils/failure';
 import { SPACE } from '../utils/look';
@@ -76,11 +76,12 @@ export function CancelDialog({ membership, onClose, onDone }: MembershipDialogPr
   const { id: membershipId, plan: terms, homeCenterName } = membership;
   const quote = useCancelQuoteQuery(membershipId);
   const [cancel, { isLoading, error }] = useCancelMutation();
+  const scroller = useRef<ScrollView>(null);
   const seenKrw = quote.data?.refundKrw;
 
   async function confirm(): Promise<void> {
     const { data } = await cancel({ membershipId, expectedRefundKrw: seenKrw });
-    if (!data) return;
+    if (!data) return scroller.current?.scrollTo({ y: 0 });
     const { status, endDate } = data.membership;
     const text =
       status === 'cancel_pending' && endDate
@@ -96,6 +97,7 @@ export function CancelDialog({ membership, onClose, onDone }: MembershipDialogPr
   return (
     <Dialog
       title={t(`cancel.title.${terms.type}`)}
+      scrollRef={scroller}
       onClose={onClose}
       actions={
         <>

@@ -72,6 +72,7 @@ export function ChangePlanDialog({ membership, choice, onClose, onChanged }: Pro
     return (
       <ScreenDialog
         title={t('titles.changePlan')}
+        scrollRef={scroller}
         onClose={chooseAgain}
         actions={<Button label={t('change.chooseAgain')} onPress={chooseAgain} />}
       >
@@ -83,6 +84,7 @@ export function ChangePlanDialog({ membership, choice, onClose, onChanged }: Pro
     return (
       <ScreenDialog
         title={t('titles.changePlan')}
+        scrollRef={scroller}
         onClose={onClose}
         actions={<NotNow onPress={onClose} />}
       >
@@ -107,6 +109,7 @@ export function ChangePlanDialog({ membership, choice, onClose, onChanged }: Pro
     }
     const seen = { expectedTotalKrw: quote.totalKrw, expectedRefundKrw: quote.refundKrw };
     const body = { ...choice, ...seen, cardId: card.id, resume };
+    setRefused(undefined);
     setSent(quote);
     const outcome = await submit({ kind: 'change', membershipId: membership.id, body });
     if (outcome?.membership) return onChanged(outcome.membership);

@@ -1,5 +1,5 @@
 import type { TimelineEntry } from '@gym-finder/core/contract/timeline';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';
 import { SPACE } from '../utils/look';
@@ -7,13 +7,12 @@ import { useAppNavigation } from '../utils/routes';
 import { timelineWords } from '../utils/timelineWords';
 import { useWording } from '../utils/wording';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Section } from './Section';
+import { useShowMore } from './ShowMore';
 import { Touchable } from './Touchable';
 
 const FIRST_SHOWN = 5;
-const MORE_SHOWN = 20;
 
 function Entry({ entry, last }: { entry: TimelineEntry; last: boolean }): ReactNode {
   const words = useWording();
@@ -62,7 +61,7 @@ function Entry({ entry, last }: { entry: TimelineEntry; last: boolean }): ReactN
 /** All that has happened to a membership, newest first. A filled dot moved money, or tried to. */
 export function MembershipTimeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
   const { t } = useWording();
-  const [count, setCount] = useState(FIRST_SHOWN);
+  const [count, showMore] = useShowMore(FIRST_SHOWN, entries.length);
   const shown = entries.slice(-count).reverse();
   if (shown.length === 0) return null;
   return (
@@ -72,14 +71,7 @@ export function MembershipTimeline({ entries }: { entries: TimelineEntry[] }): R
           <Entry key={entry.id} entry={entry} last={entry === shown.at(-1)} />
         ))}
       </View>
-      {count < entries.length && (
-        <Button
-          kind="outline"
-          small
-          label={t('detail.showMore')}
-          onPress={() => setCount(count + MORE_SHOWN)}
-        />
-      )}
+      {showMore}
     </Section>
   );
 }

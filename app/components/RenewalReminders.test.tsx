@@ -44,8 +44,9 @@ test('they follow a cancel, a keep, the language and sign-out', async () => {
   await tap('Keep subscription');
   expect(titles()).toHaveLength(3);
 
-  await act(() => i18n.changeLanguage('ko'));
-  await settle();
+  await tap('Back');
+  await tap('Account');
+  await tap('한국어', 'radio');
   expect(titles()[0]).toBe('4월 10일에 59,000원이 결제될 예정이에요');
   await act(async () => store.dispatch(signOut()));
   await settle();

@@ -1,5 +1,5 @@
 import type { CheckIn } from '@gym-finder/core/contract/checkins';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCheckInsInfiniteQuery } from '../store/accountApi';
 import { allItems } from '../store/api';
@@ -7,14 +7,13 @@ import { useMorePages } from '../store/membershipHooks';
 import { SPACE } from '../utils/look';
 import { useWording } from '../utils/wording';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Panel } from './Row';
 import { Section } from './Section';
+import { useShowMore } from './ShowMore';
 import { Loaded } from './States';
 
 const FIRST_SHOWN = 3;
-const MORE_SHOWN = 20;
 
 function Visit({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const { t, instant } = useWording();
@@ -41,8 +40,8 @@ function Visit({ checkIn }: { checkIn: CheckIn }): ReactNode {
 export function UsageHistory({ membershipId }: { membershipId: string }): ReactNode {
   const { t } = useWording();
   const query = useCheckInsInfiniteQuery({ membershipId });
-  const [count, setCount] = useState(FIRST_SHOWN);
   const visits = allItems(query.data);
+  const [count, showMore] = useShowMore(FIRST_SHOWN, visits.length);
   useMorePages(query, visits.length <= count);
   return (
     <Section title={t('usage.title')}>
@@ -56,14 +55,7 @@ export function UsageHistory({ membershipId }: { membershipId: string }): ReactN
           </Panel>
         )}
       </Loaded>
-      {count < visits.length && (
-        <Button
-          kind="outline"
-          small
-          label={t('detail.showMore')}
-          onPress={() => setCount(count + MORE_SHOWN)}
-        />
-      )}
+      {showMore}
     </Section>
   );
 }

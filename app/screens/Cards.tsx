@@ -81,7 +81,7 @@ export function Cards({ navigation }: ScreenProps<'Cards'>): ReactNode {
   return (
     <Screen
       title={t('titles.cards')}
-      icon="card-outline"
+      icon="card"
       footer={
         <OnlineButton
           icon="add"

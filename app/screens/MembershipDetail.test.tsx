@@ -65,7 +65,7 @@ test('a subscription whose card was removed is kept on one that is still saved',
   await held.billing.removeCard((await held.stored()).cardId);
   await open(held);
   await tap('Keep subscription');
-  expectText('Next charge, on 10 Apr');
+  expectText('Renews on 10 Apr');
   expect(screen.getByRole('radio', { name: /4444/ })).toBeChecked();
   await tap('Keep subscription');
   expect(await held.stored()).toMatchObject({ status: 'active', card: { last4: '4444' } });

@@ -107,6 +107,7 @@ export function MembershipDetail(props: ScreenProps<'MembershipDetail'>): ReactN
   return (
     <Screen
       title={t('titles.membership')}
+      icon="ticket"
       scrollRef={scroller}
       footer={membership && <Actions membership={membership} onAsk={ask} />}
     >

@@ -128,7 +128,7 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
   }
 
   return (
-    <Screen title={t('titles.memberships')} tab scrollRef={scroller}>
+    <Screen title={t('titles.memberships')} icon="ticket" tab scrollRef={scroller}>
       <Loaded query={query}>{content}</Loaded>
     </Screen>
   );

@@ -48,7 +48,7 @@ export function Payments(): ReactNode {
   const failed = isError && !isFetching;
   const more = failed ? <ErrorState error={error} onRetry={fetchNextPage} /> : <Loading />;
   return (
-    <Screen title={t('titles.payments')} icon="receipt-outline" layout="fixed">
+    <Screen title={t('titles.payments')} icon="receipt" layout="fixed">
       <Loaded query={query}>
         {(data) => (
           <FlatList

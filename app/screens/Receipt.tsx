@@ -97,7 +97,7 @@ export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { t } = useWording();
   const query = usePaymentQuery(route.params.paymentId);
   return (
-    <Screen title={t('titles.receipt')}>
+    <Screen title={t('titles.receipt')} icon="receipt">
       <Loaded query={query}>{(payment) => <Paper payment={payment} />}</Loaded>
     </Screen>
   );

@@ -27,9 +27,9 @@ export function useMember() {
       const homeCenterId = world.gym.center.id;
       return (await world.member.buy({ planId: plan.id, homeCenterId, ...choice })).membership;
     },
-    /** The app, newly opened on the member's first membership. */
+    /** The app on a small phone, newly opened on the member's first membership. */
     async open() {
-      const page = await product.open({ member: world.member });
+      const page = await product.open({ member: world.member, size: [320, 568] });
       await openMembership(page);
       return page;
     },
