@@ -197,7 +197,9 @@ test('a forgotten password is reset with a code', async () => {
 
   await tap(page, 'Forgot password?');
   await tap(page, 'Send code');
-  await tap(page, 'Fill in the code');
+  await see(page, 'a code is on its way');
+  await expect.poll(() => product.sandbox.outbox(email)).toHaveLength(1);
+  await page.getByLabel('6-digit code').fill((await product.sandbox.outbox(email))[0].code!);
   await page.getByLabel('New password').fill('another password');
   await tap(page, 'Save and sign in');
   await onScreen(page, 'Identity Verification');

@@ -38,6 +38,15 @@ export function AppText({
   );
 }
 
+/** The muted line under a title, where there is one. */
+export function Subtitle({ text }: { text: string | undefined }): ReactNode {
+  return text ? (
+    <AppText variant="caption" tone="muted">
+      {text}
+    </AppText>
+  ) : null;
+}
+
 /** A centred note under whatever it explains. */
 export function Hint({ children }: { children: ReactNode }): ReactNode {
   // Hangul has no italic, and a slanted copy of it is hard to read.

@@ -37,7 +37,7 @@ export function Submit({ label, form }: SubmitProps): ReactNode {
 }
 
 /** Help for someone trying the app. It shows only on the sandbox. */
-export function SandboxHelp({ text, children }: { text: string; children: ReactNode }): ReactNode {
+export function SandboxHelp({ text, children }: { text: string; children?: ReactNode }): ReactNode {
   const { outline } = usePalette();
   if (!useSandbox()) return null;
   return (

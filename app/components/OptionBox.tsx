@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Inverted, usePalette } from '../context/AppearanceContext';
 import { RADIUS, SPACE } from '../utils/look';
-import { AppText } from './AppText';
+import { AppText, Subtitle } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -68,11 +68,7 @@ export function OptionBox(props: Props): ReactNode {
               </AppText>
             ) : null}
           </View>
-          {subtitle ? (
-            <AppText variant="caption" tone="muted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Subtitle text={subtitle} />
           {children}
         </View>
       </Inverted>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';
 import { RADIUS, SPACE } from '../utils/look';
-import { AppText, useLargeText } from './AppText';
+import { AppText, Subtitle, useLargeText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -42,11 +42,7 @@ export function Row(props: Props): ReactNode {
       {icon && <Icon name={icon} />}
       <View style={styles.words}>
         <AppText variant="label">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" tone="muted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Subtitle text={subtitle} />
         {children}
         {stacked && trailing ? <View style={styles.under}>{trailing}</View> : null}{' '}
       </View>

@@ -30,7 +30,7 @@ export const accountApi = api.injectEndpoints({
     signUp: build.mutation<SignedIn, SignUpRequest>({
       query: (body) => post('/auth/sign-up', body),
     }),
-    requestReset: build.mutation<CodeSent, { email: string }>({
+    requestReset: build.mutation<unknown, { email: string }>({
       query: (body) => post('/auth/reset', body),
     }),
     confirmReset: build.mutation<null, ResetConfirmRequest>({
