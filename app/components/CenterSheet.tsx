@@ -5,11 +5,13 @@ import {
   type ReactElement,
   type ReactNode,
   use,
+  useCallback,
   useMemo,
   useRef,
   useState,
 } from 'react';
 import {
+  FlatList,
   type GestureResponderEvent,
   type ListRenderItemInfo,
   Platform,
@@ -37,18 +39,30 @@ interface Props {
   onOpen(center: Center): void;
 }
 
+interface Contents extends Props {
+  /** How much of the sheet is in view. */
+  height: number;
+  toggle(): void;
+}
+
 const HANDLE_HEIGHT = 52;
+const ROW_HEIGHT = 110;
 const TAP_SLOP = 10;
 const [HALF, FULL] = [1, 2];
 // A wheel cannot drag the sheet up, so in a browser the list scrolls at any height.
 const LIST_DRAGS_SHEET = Platform.OS !== 'web';
+const List = LIST_DRAGS_SHEET ? BottomSheetFlatList : FlatList;
 
-// The sheet takes its handle as a component, with no way to give it props.
-const HandleContext = createContext({ title: '', order: '', full: false, toggle: () => {} });
+// The sheet is slow to render and gives its handle no props, so its contents go around it.
+const ContentsContext = createContext({} as Contents);
 
 function Handle(): ReactNode {
-  const { title, order, full, toggle } = use(HandleContext);
+  const { centers, position, size, height, toggle } = use(ContentsContext);
+  const { t, number } = useWording();
   const { outline } = usePalette();
+  const title = t('home.count', { count: centers.length, total: number(centers.length) });
+  const order = t(position ? 'home.byDistance' : 'home.byName');
+  const full = height === size.height;
   const pressedAt = useRef(NaN);
   // A browser follows a drag of the handle with a click on it.
   const toggleUnlessDragged = ({ nativeEvent }: GestureResponderEvent): void => {
@@ -83,24 +97,47 @@ function Background({ style }: { style?: View['props']['style'] }): ReactNode {
   return <View style={[style, styles.sheet, { backgroundColor: page, borderColor: border }]} />;
 }
 
+function Rows(): ReactNode {
+  const { centers, searchKey, size, height, position, header, empty, onOpen } =
+    use(ContentsContext);
+  const hidden = LIST_DRAGS_SHEET ? 0 : size.height - height;
+  return (
+    <List
+      key={searchKey}
+      testID="center-list"
+      data={centers}
+      extraData={position}
+      keyExtractor={(center: Center) => center.id}
+      renderItem={({ item }: ListRenderItemInfo<Center>) => (
+        <View style={styles.item}>
+          <CenterRow center={item} position={position} onOpen={onOpen} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.item}
+      ListEmptyComponent={empty}
+      initialNumToRender={Math.ceil(height / ROW_HEIGHT)}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={[styles.list, { paddingBottom: hidden + SPACE.sm }]}
+    />
+  );
+}
+
+const ROWS = <Rows />;
+
 export function CenterSheet(props: Props): ReactNode {
-  const { centers, searchKey, size, position, header, empty, onOpen } = props;
-  const { t, number } = useWording();
+  const { size } = props;
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(HALF);
   const heights = useMemo(
     () => [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height],
     [size],
   );
-  const hidden = LIST_DRAGS_SHEET ? 0 : size.height - (heights[stop] ?? 0);
-  const handle = {
-    title: t('home.count', { count: centers.length, total: number(centers.length) }),
-    order: t(position ? 'home.byDistance' : 'home.byName'),
-    full: stop === FULL,
-    toggle: () => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL),
-  };
+  const onAnimate = useCallback((_: number, to: number) => setStop(to), []);
+  const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
   return (
-    <HandleContext value={handle}>
+    <ContentsContext value={{ ...props, height: heights[stop] ?? size.covered, toggle }}>
       <BottomSheet
         ref={sheet}
         index={HALF}
@@ -114,30 +151,12 @@ export function CenterSheet(props: Props): ReactNode {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}
-        onAnimate={(_, to) => setStop(to)}
+        onAnimate={onAnimate}
         onChange={setStop}
       >
-        <BottomSheetFlatList
-          key={searchKey}
-          testID="center-list"
-          data={centers}
-          extraData={position}
-          keyExtractor={(center: Center) => center.id}
-          renderItem={({ item }: ListRenderItemInfo<Center>) => (
-            <View style={styles.item}>
-              <CenterRow center={item} position={position} onOpen={onOpen} />
-            </View>
-          )}
-          ListHeaderComponent={header}
-          ListHeaderComponentStyle={styles.item}
-          ListEmptyComponent={empty}
-          initialNumToRender={stop === FULL ? 6 : 3}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-          contentContainerStyle={[styles.list, { paddingBottom: hidden + SPACE.sm }]}
-        />
+        {ROWS}
       </BottomSheet>
-    </HandleContext>
+    </ContentsContext>
   );
 }
 
