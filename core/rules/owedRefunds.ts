@@ -22,6 +22,7 @@ export function withinCharge(books: Books, chargeId: string, items: LineItem[]):
 
 /** The amount counts against the charge from now on, whenever the gateway confirms it. */
 export function oweRefund(books: Books, chargeId: string, lines: LineItem[]): OrderRecord | null {
+  if (lines.length === 0) return null;
   const items = withinCharge(books, chargeId, lines);
   const amountKrw = sumOf(items);
   if (amountKrw === 0) return null;

@@ -102,8 +102,8 @@ export interface RequestRecord {
 }
 
 /**
- * The part of one member's books that a decision needs: their cards, live memberships with their
- * charges, open orders, and whatever else the request names.
+ * The part of one member's books that a decision needs: their cards, live memberships, open
+ * orders, the charges that a cancel could refund, and whatever else the request names.
  */
 export interface Account {
   profileId: string;

@@ -35,6 +35,7 @@ export function nextAgreement(
     ({ id }) =>
       reminder?.droppedAddOnIds.includes(id) || !isOfferedAt(catalog.addOns.get(id), center),
   );
+  if (dropped.length === 0) return { agreement: agreed, dropped };
   const addOns = agreed.addOns.filter((addOn) => !dropped.includes(addOn));
   return { agreement: { ...agreed, addOns }, dropped };
 }

@@ -1,8 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { accountOf, type Books } from '@gym-finder/core/rules/books';
+import { accountOf, type Books, byId } from '@gym-finder/core/rules/books';
 import { dueOn } from '@gym-finder/core/rules/moneyPath';
 import { batched, oncePer } from '../db/batched';
-import { insertJson } from '../db/jsonRows';
+import { insertJson, patchJson, patchOf } from '../db/jsonRows';
 import type { Database } from '../db/open';
 import {
   cards,
@@ -17,7 +17,9 @@ import type { StoredAccount } from './store';
 
 const LISTS = [
   'cards',
+  'membershipPatches',
   'memberships',
+  'orderPatches',
   'orders',
   'payments',
   'requests',
@@ -37,6 +39,10 @@ interface Write extends Rows {
 
 const given = (name: keyof Write): SQL => sql`${sql.placeholder(name)}`;
 const WON = sql`"profileId" = any(array(select profile_id from won))`;
+
+// Unique indexes are checked row by row, so a row that gives up a place goes before its taker.
+const wonAfter = (step: string): SQL =>
+  sql`${WON} and (select count(*) from ${sql.raw(step)}) >= 0`;
 
 // An upsert always goes through the primary key, and its order keeps batches from deadlocking.
 const RAISE_VERSIONS = sql`
@@ -61,8 +67,10 @@ const STEPS: Record<string, SQL> = {
     set deletion_requested_at = (select now from heads where "profileId" = profiles.id)
     where id = any(array(select "profileId" from heads where closes and ${WON}))`,
   put_cards: insertJson(cards, given('cards'), WON, ['id']),
-  put_memberships: insertJson(memberships, given('memberships'), WON, ['id']),
-  put_orders: insertJson(orders, given('orders'), WON, ['id']),
+  patch_memberships: patchJson(memberships, given('membershipPatches'), WON),
+  patch_orders: patchJson(orders, given('orderPatches'), WON),
+  add_memberships: insertJson(memberships, given('memberships'), wonAfter('patch_memberships')),
+  add_orders: insertJson(orders, given('orders'), wonAfter('patch_orders')),
   put_requests: insertJson(keyedRequests, given('requests'), WON, ['profileId', 'key']),
   add_payments: insertJson(payments, given('payments'), WON),
   add_events: insertJson(timelineEvents, given('events'), WON),
@@ -127,6 +135,19 @@ export function changed<Item>(before: readonly Item[], after: readonly Item[]): 
   return after.filter((item) => !kept.has(item));
 }
 
+function patchesAndNew<Row extends { id: string }>(
+  before: readonly Row[],
+  after: readonly Row[],
+): { patches: object[]; added: Row[] } {
+  const split = { patches: [] as object[], added: [] as Row[] };
+  for (const row of changed(before, after)) {
+    const old = byId(before, row.id);
+    if (old) split.patches.push(patchOf(old, row));
+    else split.added.push(row);
+  }
+  return split;
+}
+
 /**
  * Writes all that a decision changed in one atomic statement, provided that nobody else has
  * written since `before` was read. Returns the account as now stored, or null if somebody has.
@@ -149,13 +170,17 @@ export async function saveBooks(
     dueOn: dueOn(books),
     closes: account.closed && !was.closed,
   };
-  // Unique indexes are checked row by row, so a row that gives up a place goes before its taker.
+  const held = patchesAndNew(was.memberships, account.memberships);
+  const ordered = patchesAndNew(was.orders, account.orders);
   const rows: Rows = {
+    // The old default gives up its place first.
     cards: changed(was.cards, account.cards).sort(
       (a, b) => Number(a.isDefault) - Number(b.isDefault),
     ),
-    memberships: changed(was.memberships, account.memberships),
-    orders: changed(was.orders, account.orders),
+    membershipPatches: held.patches,
+    memberships: held.added,
+    orderPatches: ordered.patches,
+    orders: ordered.added,
     payments: changed(was.payments, account.payments),
     requests: changed(was.requests, account.requests),
     events,

@@ -47,12 +47,14 @@ const FOCUSED = sql`json_to_recordset(${sql.placeholder('asked')}::json)
       select id, membership_id, replaces from orders
       where profile_id = ask."profileId" and ${IS_OPEN}
       union all
-      select id, membership_id, replaces from orders
-      where id = ask."orderId" and profile_id = ask."profileId"
+      select id, membership_id, replaces from orders where id = ask."orderId"
     ) wanted
   ) named
   cross join lateral (
-    select ${jsonRecords(memberships, sql`seq`)} as records, array_agg(charge_id) as charge_ids
+    select ${jsonRecords(memberships, sql`seq`)} as records,
+      array_agg(charge_id) filter (
+        where status = 'scheduled' or next_billing_date is null or id = any(named.membership_ids)
+      ) as refundable_ids
     from memberships
     where profile_id = ask."profileId"
       and (${IS_LIVE} or id = any(ask."membershipIds" || named.membership_ids || request.membership_id))
@@ -75,7 +77,7 @@ const STORED_ACCOUNT = sql<StoredAccount | null>`(
         ),
         'orders', (
           select ${jsonRecords(orders, sql`id`)} from (
-            select * from orders where id = any(named.ids || held.charge_ids) offset 0
+            select * from orders where id = any(named.ids || held.refundable_ids) offset 0
           ) chosen where profile_id = ask."profileId"
         ),
         'payments', (

@@ -48,3 +48,26 @@ export function insertJson(table: PgTable, json: unknown, filter: SQL, key?: str
     .map(({ name }) => sql`${name} = excluded.${name}`);
   return sql`${insert} on conflict (${listed(target)}) do update set ${listed(updates)}`;
 }
+
+const columnNames: Record<string, string> = {};
+
+/** The columns in which two versions of a record differ, for `patchJson`. */
+export function patchOf<Row extends { id: string }>(before: Row, after: Row): object {
+  const patch: Record<string, unknown> = { id: after.id };
+  for (const key in after) {
+    if (after[key] !== before[key]) patch[(columnNames[key] ??= toSnakeCase(key))] = after[key];
+  }
+  return patch;
+}
+
+/** Applies the patches of a JSON array that pass `filter`, and returns the ids of their rows. */
+export function patchJson(table: PgTable, json: unknown, filter: SQL): SQL {
+  const names = listed(fieldsOf(table, ['id', 'seq', 'profileId']).map(({ name }) => name));
+  return sql`update ${table} set (${names}) = (select ${names} from jsonb_populate_record(${table}, patch))
+    from (
+      select patch, (patch ->> 'profileId')::uuid as "profileId"
+      from jsonb_array_elements(${json}::jsonb) patch
+    ) patches
+    where id = (patch ->> 'id')::uuid and ${filter}
+    returning id`;
+}
