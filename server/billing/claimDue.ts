@@ -1,5 +1,6 @@
-import { and, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, gt, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Day } from '@gym-finder/core/contract/common';
+import { AT_ONCE } from '@gym-finder/core/rules/moneyPath';
 import type { Database } from '../db/open';
 import { billingAccounts } from '../db/schema/billing';
 import { LEASE_END } from './leases';
@@ -18,7 +19,7 @@ export function after(place: Place | undefined): SQL | undefined {
 
 /** Accounts that a run has already passed, and that somebody has left leased. */
 export function leasedUpTo(place: Place): SQL {
-  return sql`${leaseHolder} is not null and not ${after(place)}`;
+  return sql`${IS_LEASED} and not ${after(place)}`;
 }
 
 export function among(ids: string[]): SQL {
@@ -46,11 +47,15 @@ export async function claimDue(
   return places.sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
 }
 
-/** The due accounts that somebody holds, or held when they died. */
-export async function leasedDue(db: Database, today: Day, where?: SQL): Promise<string[]> {
+export const IS_LEASED = isNotNull(leaseHolder);
+
+/** After a visit an account is due later, or at once. Any other was busy when the run passed it. */
+export const WAS_SKIPPED = or(IS_LEASED, gt(dueOn, AT_ONCE));
+
+export async function dueAccounts(db: Database, today: Day, where?: SQL): Promise<string[]> {
   const rows = await db
     .select({ profileId })
     .from(billingAccounts)
-    .where(and(lte(dueOn, today), isNotNull(leaseHolder), where));
+    .where(and(lte(dueOn, today), where));
   return rows.map((row) => row.profileId);
 }

@@ -11,8 +11,17 @@ import { within } from './within';
 
 const ANSWER_WITHIN_MS = 10_000;
 const POLL_MS = 100;
+const BUSY_FOR_MS = 1_000;
 
-const inFlight = oncePer<Services, Set<Promise<unknown>>>(() => new Set());
+const requestsOf = oncePer<Services, { inFlight: Set<Promise<unknown>>; lastAt: number }>(() => ({
+  inFlight: new Set(),
+  lastAt: -Infinity,
+}));
+
+/** Whether members are buying or cancelling through this process just now. */
+export function isServingMembers(services: Services): boolean {
+  return performance.now() - requestsOf(services).lastAt < BUSY_FOR_MS;
+}
 
 /** Waits while another visit holds the lease and has yet to deal with these orders. */
 async function awaitTurn(visit: AccountVisit, orderIds: string[]): Promise<void> {
@@ -36,6 +45,8 @@ export async function applyRule<Result>(
   focus: Focus,
   rule: (books: Books) => Result,
 ): Promise<Step<Result>> {
+  const requests = requestsOf(services);
+  requests.lastAt = performance.now();
   const lease = { profileId: focus.profileId, holder: randomUUID(), confirmedAt: 0 };
   const visit = new AccountVisit(services, focus, lease);
   const { books, result: decided } = await visit.step((open) => {
@@ -51,10 +62,10 @@ export async function applyRule<Result>(
       );
       await visit.finish();
     });
-    const running = inFlight(services).add(work);
+    requests.inFlight.add(work);
     await within(
       ANSWER_WITHIN_MS,
-      work.finally(() => running.delete(work)),
+      work.finally(() => requests.inFlight.delete(work)),
     );
   }
   return { result: decided.result, books: visit.books ?? books };
@@ -62,5 +73,5 @@ export async function applyRule<Result>(
 
 /** Resolves once no request's gateway call is under way in this process. */
 export async function finishPaymentsInFlight(services: Services): Promise<void> {
-  await Promise.all(inFlight(services));
+  await Promise.all(requestsOf(services).inFlight);
 }

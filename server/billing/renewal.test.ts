@@ -310,6 +310,22 @@ describe('a billing run', () => {
     expect(await runBilling(scene.sandbox.services)).toMatchObject({ charged: 19, failed: 1 });
   });
 
+  it('comes back to a member who was buying when it passed', async () => {
+    await scene.buy(scene.sub());
+    await subscribeMany(1);
+    await scene.sandbox.setClock('2027-04-10');
+    const purchase = scene.holdNextCharge();
+    const buying = scene.buy(scene.pass());
+    await purchase.arrived;
+    const otherRenewal = scene.holdNextCharge();
+    const run = runBilling(scene.sandbox.services);
+    await otherRenewal.arrived;
+    purchase.release();
+    await buying;
+    otherRenewal.release();
+    expect(await run).toMatchObject({ charged: 2 });
+  });
+
   it('keeps to its limit of calls, and when stopped settles those under way', async () => {
     await subscribeMany(30);
     await scene.sandbox.setClock('2027-04-10');

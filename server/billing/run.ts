@@ -1,7 +1,8 @@
 import { tidyUp } from '../accounts/tidyUp';
 import { deliverNotices } from '../notices/deliver';
 import type { Services } from '../services';
-import { billDueAccounts, type BillingCounts, type RunOptions } from './billDueAccounts';
+import { billDueAccounts } from './billDueAccounts';
+import type { BillingCounts, RunOptions } from './visitPool';
 
 export interface RunSummary extends BillingCounts {
   notices: Awaited<ReturnType<typeof deliverNotices>>;

@@ -44,7 +44,7 @@ command(
   'bill',
   'do one billing run: renewals, retries, unknown outcomes, owed refunds and notices',
   'Exits 1 if it had to leave work for the next run.',
-  '\nExample:\n  GATEWAY_CONCURRENCY=200 gym-finder bill',
+  '\nExample:\n  GATEWAY_CONCURRENCY=50 gym-finder bill',
 ).action(async (options) => (await import('./commands/bill')).bill(options));
 
 command(
