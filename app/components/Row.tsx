@@ -44,7 +44,7 @@ export function Row(props: Props): ReactNode {
         <AppText variant="label">{title}</AppText>
         <Subtitle text={subtitle} />
         {children}
-        {stacked && trailing ? <View style={styles.under}>{trailing}</View> : null}{' '}
+        {stacked && trailing ? <View style={styles.under}>{trailing}</View> : null}
       </View>
       {!stacked && trailing}
       {onPress && <Icon name="chevron-forward" size={20} />}

@@ -54,7 +54,6 @@ const TopBar = memo(function TopBar({ tab, action }: Pick<Props, 'tab' | 'action
   const { confirming } = usePayment();
   return (
     <>
-      {' '}
       <View style={styles.bar}>
         <View style={styles.corner}>
           {!tab && navigation.canGoBack() && (

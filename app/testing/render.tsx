@@ -1,6 +1,6 @@
 import { REFUSALS } from '@gym-finder/core/contract/refusals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Navigator } from '../components/Navigator';
 import { Providers } from '../components/Providers';
 import { api } from '../store/api';
@@ -50,8 +50,18 @@ function stateShowing(name, params) {
   return { routes: [{ name: 'Tabs', state: { routes: [tab] } }] };
 }
 
+/** A browser shows text outside <Text>, and a phone refuses it. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(looseText);
+  return node?.children && node.type !== 'Text' ? looseText(node.children) : [];
+}
+
 /** Lets requests be answered and timers run. */
-export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function settle(ms = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  if (!screen.isDetached) expect(looseText(screen.toJSON())).toEqual([]);
+}
 
 /**
  * Renders the whole app on one screen. Options: `replies` (added to the usual ones, and free to
