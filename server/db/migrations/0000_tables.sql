@@ -64,6 +64,7 @@ CREATE TABLE "keyed_requests" (
 	"fingerprint" text NOT NULL,
 	"membership_id" uuid NOT NULL,
 	"order_id" uuid,
+	"released" boolean NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "keyed_requests_profile_id_key_pk" PRIMARY KEY("profile_id","key")
 );
