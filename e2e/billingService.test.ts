@@ -143,7 +143,7 @@ describe.each(['real', 'local'])('the %s BillingService', (version) => {
     expect((await payments())[0]).toBe('refunded 165000');
   });
 
-  test('a cancelled subscription can be kept, and then renews', async () => {
+  test('a canceled subscription can be kept, and then renews', async () => {
     const { id } = await subscribe();
     expect(await refusalOf(billing.removeCard(card.id))).toMatchObject({ code: 'card_in_use' });
     expect((await billing.cancel(id)).membership).toMatchObject({

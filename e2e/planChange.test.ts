@@ -81,7 +81,7 @@ test('a pending change can be replaced, and withdrawn', async () => {
   expect(await world.ledger()).toEqual(['charge approved 59000', 'charge approved 59000']);
 });
 
-test('a cancelled subscription changes only together with an explicit resume', async () => {
+test('a canceled subscription changes only together with an explicit resume', async () => {
   const { id } = await world.buy(world.gym.monthly);
   await ok(world.member.post(`/memberships/${id}/cancel`, {}));
   const page = await world.open();

@@ -30,7 +30,7 @@ async function pastDue() {
   return id;
 }
 
-test('acceptance check 10: cancelling a monthly subscription', async () => {
+test('acceptance check 10: canceling a monthly subscription', async () => {
   const { id } = await world.buy(world.gym.monthly);
   const page = await world.open();
   await tap(page, 'Cancel');
@@ -134,7 +134,7 @@ test('three declines end the subscription, with nothing owed', async () => {
   expect(await world.ledger()).toEqual([PAID, DECLINED, DECLINED, DECLINED]);
 });
 
-test('a past-due subscription is cancelled at once, and its retries stop', async () => {
+test('a past-due subscription is canceled at once, and its retries stop', async () => {
   await pastDue();
   const page = await world.open();
   await tap(page, 'Cancel');
@@ -188,7 +188,7 @@ test('a scheduled membership is refunded in full', async () => {
   expect(await world.ledger()).toEqual([PAID, 'refund approved 59000']);
 });
 
-test('offline, a membership can be read but not cancelled', async () => {
+test('offline, a membership can be read but not canceled', async () => {
   await world.buy(world.gym.monthly);
   const page = await world.open();
   await see(page, 'Timeline');

@@ -36,6 +36,7 @@ export interface Confirmation {
   homeCenterId: string;
   expectedTotalKrw: number;
   idempotencyKey: string;
+  repeatOnly?: boolean;
 }
 
 type Buy = (

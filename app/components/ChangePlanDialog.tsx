@@ -107,7 +107,11 @@ export function ChangePlanDialog({ membership, choice, onClose, onChanged }: Pro
       requestAnimationFrame(resumeMissing ? showTop : () => scroller.current?.scrollToEnd());
       return;
     }
-    const seen = { expectedTotalKrw: quote.totalKrw, expectedRefundKrw: quote.refundKrw };
+    const seen = {
+      expectedTotalKrw: quote.totalKrw,
+      expectedRefundKrw: quote.refundKrw,
+      expectedStartDate: quote.startDate,
+    };
     const body = { ...choice, ...seen, cardId: card.id, resume };
     setRefused(undefined);
     setSent(quote);

@@ -10,7 +10,7 @@ import { OptionBox } from './OptionBox';
 import { Panel } from './Row';
 import { Section } from './Section';
 
-/** What cancelling would return, in won. */
+/** What canceling would return, in won. */
 export function CancelPreview({ quote }: { quote: Quote }): ReactNode {
   const { t, won, day } = useWording();
   const { startDate, endDate, today, totalKrw } = quote;

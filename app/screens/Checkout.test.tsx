@@ -42,7 +42,7 @@ test('a subscription names its amount and day, and is charged only once agreed t
   expect(screen.getByRole('heading', { name: 'My Memberships' })).toBeOnTheScreen();
 });
 
-test('the refund shown for a pass is the one that cancelling then gives', async () => {
+test('the refund shown for a pass is the one that canceling then gives', async () => {
   const local = await sampleBilling();
   await checkOut(local, ['radio', /3-month pass/], ['checkbox', /Towel/]);
   expect(screen.getByText('₩146,885 back')).toBeOnTheScreen();

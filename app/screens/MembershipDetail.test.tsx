@@ -93,7 +93,7 @@ test('a dialog closes when its membership has ended meanwhile', async () => {
   expectText('Ended on 9 Apr');
 });
 
-test('offline, nothing can be changed or cancelled', async () => {
+test('offline, nothing can be changed or canceled', async () => {
   await open(await holding(MONTHLY), { offline: true });
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Change plan' })).toBeDisabled();

@@ -101,3 +101,18 @@ test('an unconfirmed payment waits for its own member, and is finished at their 
   expect(again.getState().payment).toEqual({ unconfirmed: null, unseen: PAID });
   expect(keysOf(after)).toEqual(keysOf(before));
 });
+
+test('a payment from more than 15 minutes ago is only asked about', async () => {
+  serverAnswers(lost);
+  const first = await launch();
+  void first.dispatch(pay(REQUEST));
+  await jest.advanceTimersByTimeAsync(10);
+  first.dispatch(signedOut());
+
+  jest.setSystemTime(Date.now() + 16 * 60_000);
+  const calls = serverAnswers(refusal('payment_lapsed'));
+  const again = await launch();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(calls.map(({ body }) => body)).toEqual([{ ...REQUEST.body, repeatOnly: true }]);
+  expect(again.getState().payment.unseen).toMatchObject({ failure: { code: 'payment_lapsed' } });
+});

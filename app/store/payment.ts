@@ -4,6 +4,7 @@ import type {
   PayRequest,
   PurchaseRequest,
 } from '@gym-finder/core/contract/memberships';
+import { MEMBER_WAITS_MS } from '@gym-finder/core/rules/term';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -23,6 +24,8 @@ export type PaymentOutcome =
 
 interface Attempt {
   idempotencyKey: string;
+  /** By the phone's clock. */
+  confirmedAt: number;
   request: PaymentRequest;
 }
 
@@ -62,17 +65,19 @@ const storageKey = (profileId: string): string => `payment/${profileId}`;
 
 function send(
   billing: BillingService,
-  { request, idempotencyKey }: Attempt,
+  { request, idempotencyKey, confirmedAt }: Attempt,
 ): Promise<OneMembership | Processing> {
+  // If the server never got it, a tap from long ago must not charge the member now.
+  const late = Math.abs(Date.now() - confirmedAt) > MEMBER_WAITS_MS && { repeatOnly: true };
   if (request.kind === 'payNow') {
-    return billing.payNow(request.membershipId, request.body, idempotencyKey);
+    return billing.payNow(request.membershipId, { ...request.body, ...late }, idempotencyKey);
   }
   if (request.kind === 'change') {
-    return billing.change(request.membershipId, request.body, idempotencyKey);
+    return billing.change(request.membershipId, { ...request.body, ...late }, idempotencyKey);
   }
   const { planId, addOnIds, startDate, cardId, ...seen } = request.body;
   const buy = request.kind === 'pass' ? billing.charge : billing.startSubscription;
-  return buy(planId, addOnIds, startDate, cardId, { ...seen, idempotencyKey });
+  return buy(planId, addOnIds, startDate, cardId, { ...seen, ...late, idempotencyKey });
 }
 
 /** Whether a failure proves that no money moved. */
@@ -121,7 +126,7 @@ export const pay =
     const { session, payment } = getState();
     if (!session.member || payment.unconfirmed) return null;
     const profileId = session.member.profile.id;
-    const attempt = { idempotencyKey: randomUUID(), request };
+    const attempt = { idempotencyKey: randomUUID(), confirmedAt: Date.now(), request };
     dispatch(began(attempt));
     try {
       await AsyncStorage.setItem(storageKey(profileId), JSON.stringify(attempt));

@@ -99,7 +99,14 @@ export const quote = z.object({
   today: day,
 });
 
-export const purchaseRequest = quoteRequest.extend({ cardId: id, expectedTotalKrw: krw });
+/** Only reports an earlier request with the same key, and starts nothing if none arrived. */
+const repeatOnly = z.boolean().optional();
+
+export const purchaseRequest = quoteRequest.extend({
+  cardId: id,
+  expectedTotalKrw: krw,
+  repeatOnly,
+});
 export const paidMembership = z.object({ membership, payment });
 export const oneMembership = z.object({ membership });
 export const processing = z.object({ state: z.literal('processing') });
@@ -118,7 +125,7 @@ export const cancelRequest = z.object({ expectedRefundKrw: krw.optional() });
 export const canceled = z.object({ membership, refundKrw: krw });
 
 export const resumeRequest = z.object({ cardId: id.optional(), expectedTotalKrw: krw.optional() });
-export const payRequest = resumeRequest;
+export const payRequest = resumeRequest.extend({ repeatOnly });
 export const cardChoice = z.object({ cardId: id });
 
 export const changeQuoteRequest = quoteRequest.partial({ homeCenterId: true, startDate: true });
@@ -134,6 +141,8 @@ export const changeRequest = changeQuoteRequest.extend({
   cardId: id.optional(),
   resume: z.boolean().optional(),
   expectedRefundKrw: krw.optional(),
+  expectedStartDate: day.optional(),
+  repeatOnly,
 });
 
 /** What "Delete my data" would do to each live membership. */

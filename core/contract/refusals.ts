@@ -13,10 +13,11 @@ export const REFUSALS = {
   already_verified: [409, 'Your identity is already verified'],
   price_changed: [409, 'The price has changed. Nothing was charged'],
   refund_changed: [409, 'The refund has changed. Nothing was done'],
+  date_changed: [409, 'The day on which the change starts has moved. Check the new dates'],
   duplicate_purchase: [409, 'You already have this plan'],
   card_in_use: [409, 'A subscription uses this card. Choose another card for it first'],
   nothing_due: [409, 'Nothing is due'],
-  resume_required: [409, 'This subscription is cancelled. Keep it to change its plan'],
+  resume_required: [409, 'This subscription is canceled. Keep it to change its plan'],
   payment_in_progress: [409, 'A payment is still being confirmed. Try again in a moment'],
   payment_lapsed: [409, 'The payment could not be completed in time. Nothing was charged'],
   membership_ended: [409, 'This membership has ended'],
@@ -48,6 +49,8 @@ export interface RefusalDetails {
   refundKrw?: number;
   /** `start_date_out_of_range`: the server's date. */
   today?: string;
+  /** `date_changed`: the day on which the change would start now. */
+  startDate?: string;
   /** `add_on_unavailable`: the add-ons at fault. */
   addOnIds?: string[];
   /** `too_many_attempts` */

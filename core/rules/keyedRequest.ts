@@ -10,6 +10,7 @@ export interface RequestKey {
   key: string;
   /** Stands for the route and the body. */
   fingerprint: string;
+  repeatOnly?: boolean;
 }
 
 /** What a request that may move money did: an order, or a change to a membership without one. */
@@ -23,38 +24,53 @@ function requestIn(books: Books, key: string): RequestRecord | undefined {
 }
 
 /** Runs `act` unless this key has been acted on. Returns whether it ran. */
-export function actOnce(books: Books, { key, fingerprint }: RequestKey, act: () => Acted): boolean {
+export function actOnce(
+  books: Books,
+  { key, fingerprint, repeatOnly }: RequestKey,
+  act: () => Acted,
+): boolean {
   const earlier = requestIn(books, key);
   if (earlier) {
     if (earlier.fingerprint !== fingerprint) throw new Refusal('idempotency_key_reused');
-    if (byId(books.orders, earlier.orderId)?.state !== 'not_attempted') return false;
+    if (!earlier.released) return false;
   }
+  if (repeatOnly) throw new Refusal('payment_lapsed');
   const { id = null, membershipId } = act();
   if (membershipId === null) throw new Error('A keyed request concerns a membership');
   books.requests = [
     ...books.requests.filter((request) => request !== earlier),
-    { key, fingerprint, membershipId, orderId: id, createdAt: books.now },
+    { key, fingerprint, membershipId, orderId: id, released: false, createdAt: books.now },
   ];
   return true;
 }
 
-export function isAnswered(books: Books, key: string): boolean {
-  const order = byId(books.orders, requestIn(books, key)?.orderId);
-  return !order || !isOpen(order);
+function orderOf(books: Books, key: string): OrderRecord | undefined {
+  return byId(books.orders, requestIn(books, key)?.orderId);
+}
+
+export function wasNotAttempted(books: Books, key: string): boolean {
+  return orderOf(books, key)?.state === 'not_attempted';
+}
+
+/** Until the member is told of an outage, a repeat is them asking what happened, not a new try. */
+export function releaseKey(books: Books, key: string): void {
+  if (!wasNotAttempted(books, key)) return;
+  books.requests = books.requests.map((request) =>
+    request.key === key ? { ...request, released: true } : request,
+  );
 }
 
 /** The outcome of a request that `actOnce` recorded; a bad one is thrown as its refusal. */
 export function answerTo(books: Books, key: string): KeyedAnswer {
-  if (!isAnswered(books, key)) return { state: 'processing' };
-  const request = requestIn(books, key);
-  const order = byId(books.orders, request?.orderId);
+  const order = orderOf(books, key);
+  if (order && isOpen(order)) return { state: 'processing' };
   if (order?.state === 'declined') throw new Refusal('card_declined');
   if (order?.state === 'not_attempted') throw new Refusal('gateway_unavailable');
   if (order?.state === 'lapsed') throw new Refusal('payment_lapsed');
 
-  const membership = byId(books.memberships, request?.membershipId);
+  const membership = byId(books.memberships, requestIn(books, key)?.membershipId);
   if (!membership) {
-    const message = 'The membership was cancelled meanwhile, so this charge is refunded in full';
+    const message = 'The membership was canceled meanwhile, so this charge is refunded in full';
     throw new Refusal('membership_ended', { message });
   }
   const payment = byId(books.payments, order?.id);

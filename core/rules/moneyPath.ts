@@ -1,15 +1,14 @@
 import type { Day } from '../contract/common';
 import { isSameAgreement } from './agreement';
 import { type Books, byId, membershipIn, note, replacing, updateOrder } from './books';
-import { MINUTE_MS, plusDays } from './calendar';
+import { plusDays } from './calendar';
 import { cardIn, hasOpenCharge, isExpired } from './cards';
 import { oweAgain } from './owedRefunds';
 import type { CardRecord, MembershipRecord, OrderRecord } from './records';
 import { nextAgreement, nextChargeDay, reminderDay, startDueWork } from './renewal';
 import { hasSomethingToBuy, settleApproved, settleDeclinedCharge } from './settlement';
 import { isLive, isOpen } from './statuses';
-
-const MEMBER_WAITS_MS = 15 * MINUTE_MS;
+import { MEMBER_WAITS_MS } from './term';
 
 /** The `dueOn` of work that the next billing run should take up, whatever the date. */
 export const AT_ONCE: Day = '2000-01-01';

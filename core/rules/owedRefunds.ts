@@ -5,8 +5,8 @@ import { plusDays } from './calendar';
 import { sumOf } from './price';
 import type { OrderRecord } from './records';
 
-/** After this many refusals a refund is tried once a day, instead of on every run. */
-const QUICK_TRIES = 3;
+/** A refused refund is tried on each run, but after this many refusals waits for the next day. */
+const TRIES_IN_A_ROW = 10;
 
 export function refundableOf(books: Books, chargeId: string): number {
   const charge = found(byId(books.orders, chargeId));
@@ -49,7 +49,7 @@ export function oweAgain(books: Books, refused: OrderRecord): OrderRecord {
   return addOrder(books, {
     ...refused,
     refundOf: { ...refundOf, refusals },
-    dueDate: plusDays(books.today, refusals < QUICK_TRIES ? 0 : 1),
+    dueDate: plusDays(books.today, refusals % TRIES_IN_A_ROW === 0 ? 1 : 0),
   });
 }
 

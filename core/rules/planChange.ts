@@ -1,3 +1,4 @@
+import type { Day } from '../contract/common';
 import type {
   Agreement,
   ChangeQuote,
@@ -6,17 +7,17 @@ import type {
 } from '../contract/memberships';
 import { Refusal } from '../contract/refusals';
 import { agreementFor, confirmTotal, isSameAgreement } from './agreement';
-import { type Books, membershipIn, note, notify, updateMembership } from './books';
+import { type Books, byId, found, membershipIn, note, notify, updateMembership } from './books';
 import { laterOf } from './calendar';
 import { confirmRefund, quoteCancel, resume } from './cancellation';
 import { chargeableCard, moveToCard, passGate, savedCards } from './cards';
 import { refuseDuplicate } from './duplicates';
-import { totalOf } from './price';
+import { itemsOf, totalOf } from './price';
 import { checkStart, orderPurchase, quoteOf } from './purchase';
 import type { MembershipRecord, OrderRecord } from './records';
 import { clearWayFor, nextAgreement, nextChargeDay } from './renewal';
 import { isLive } from './statuses';
-import { periodOf, type Term, termOf } from './term';
+import { type Term, termOf } from './term';
 
 export function changeApplies(
   status: MembershipRecord['status'],
@@ -34,7 +35,8 @@ function changedTerm(
   if (membership.status === 'scheduled') return termOf(plan, checkStart(books, startDate));
   // A running pass's replacement starts today, so that there is no gap.
   if (membership.agreement.plan.type === 'period') return termOf(plan, books.today);
-  if (membership.dunning) return termOf(plan, laterOf(membership.dunning.retryOn, books.today));
+  const due = nextChargeDay(membership) ?? books.today;
+  if (membership.dunning || due < books.today) return termOf(plan, laterOf(due, books.today));
   return termOf(plan, membership.anchor, membership.cycle);
 }
 
@@ -71,14 +73,42 @@ function setPendingChange(
   books: Books,
   membership: MembershipRecord,
   next: Agreement | null,
+  from: Day,
 ): void {
-  const { plan } = next ?? membership.agreement;
-  refuseDuplicate(books, plan, periodOf(plan, membership).start, membership.id);
+  refuseDuplicate(books, (next ?? membership.agreement).plan, from, membership.id);
   updateMembership(books, membership.id, {
     pendingChange: next,
     // The member has just seen the add-ons priced afresh.
     reminder: membership.reminder && { droppedAddOnIds: [] },
   });
+}
+
+function scheduleChange(
+  books: Books,
+  membership: MembershipRecord,
+  agreement: Agreement,
+  date: Day,
+): void {
+  const { id, status, nextBillingDate } = membership;
+  setPendingChange(books, membership, agreement, date);
+  // A renewal that an outage has delayed must not buy days that passed before the plan was chosen.
+  if (status === 'active' && nextBillingDate !== null && nextBillingDate < date) {
+    updateMembership(books, id, { anchor: date, cycle: 0, nextBillingDate: date });
+    note(books, id, {
+      kind: 'billing_day_moved',
+      from: nextBillingDate,
+      to: date,
+      cause: 'outage',
+    });
+  }
+  const { plan, termsVersion } = agreement;
+  const totalKrw = totalOf(agreement);
+  note(books, id, { kind: 'terms_accepted', termsVersion, totalKrw });
+  notify(
+    books,
+    { id, agreement },
+    { kind: 'change_scheduled', plan, items: itemsOf(agreement), totalKrw, date },
+  );
 }
 
 /** Returns the new purchase's order, or null where the change waits for the next cycle. */
@@ -92,47 +122,36 @@ export function changePlan(
   clearWayFor(books, membershipId);
   confirmTotal(agreement, request.expectedTotalKrw);
   confirmRefund(quote.refundKrw, request.expectedRefundKrw);
-  const { startDate, totalKrw } = quote;
+  const { startDate } = quote;
+  if ((request.expectedStartDate ?? startDate) !== startDate) {
+    throw new Refusal('date_changed', { startDate });
+  }
 
   if (quote.applies === 'new_purchase') {
     passGate(books);
-    const ownCard = savedCards(books).find(({ id }) => id === membership.cardId);
-    const cardId = request.cardId ?? ownCard?.id;
-    if (cardId === undefined) {
-      const message = 'The card that paid for this was removed. Choose another card';
-      throw new Refusal('card_required', { message });
-    }
-    chargeableCard(books, cardId);
+    const saved = savedCards(books);
+    const usual = byId(saved, membership.cardId) ?? saved.find(({ isDefault }) => isDefault);
+    const cardId = chargeableCard(books, request.cardId ?? found(usual).id).id;
     const replaces = { membershipId, refundItems: quote.refundItems };
     return orderPurchase(books, agreement, { startDate, cardId }, replaces);
   }
 
-  const unchanged = isSameAgreement(agreement, membership.agreement);
-  setPendingChange(books, membership, unchanged ? null : agreement);
+  if (isSameAgreement(agreement, membership.agreement)) withdrawChange(books, membershipId);
+  else scheduleChange(books, membership, agreement, startDate);
   if (request.cardId !== undefined) {
     moveToCard(books, membershipId, chargeableCard(books, request.cardId).id);
   }
   resume(books, membershipId, {});
-  note(books, membershipId, {
-    kind: 'terms_accepted',
-    termsVersion: agreement.termsVersion,
-    totalKrw,
-  });
-  notify(books, membership, {
-    kind: 'change_scheduled',
-    plan: agreement.plan,
-    totalKrw,
-    date: startDate,
-  });
   return null;
 }
 
 export function withdrawChange(books: Books, membershipId: string): void {
   const membership = membershipIn(books, membershipId);
-  const date = nextChargeDay(membership);
-  if (!membership.pendingChange || date === null) return;
+  const due = nextChargeDay(membership);
+  if (!membership.pendingChange || due === null) return;
+  const date = laterOf(due, books.today);
   clearWayFor(books, membershipId);
-  setPendingChange(books, membership, null);
+  setPendingChange(books, membership, null, date);
   const totalKrw = totalOf(nextAgreement(books, membershipIn(books, membershipId)).agreement);
   notify(books, membership, { kind: 'change_withdrawn', totalKrw, date });
 }

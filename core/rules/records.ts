@@ -98,6 +98,8 @@ export interface RequestRecord {
   fingerprint: string;
   membershipId: string;
   orderId: string | null;
+  /** The member has been told that the gateway was down, so the key may be tried again. */
+  released: boolean;
   createdAt: Instant;
 }
 

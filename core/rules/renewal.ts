@@ -12,7 +12,7 @@ import {
   updateMembership,
   updateOrder,
 } from './books';
-import { plusDays, plusMonths } from './calendar';
+import { laterOf, plusDays, plusMonths } from './calendar';
 import { cardIn, chargeableCard, isExpired, labelOf } from './cards';
 import { isOfferedAt } from './coverage';
 import { itemsOf, totalOf } from './price';
@@ -48,8 +48,10 @@ export function nextChargeDay(membership: MembershipRecord): Day | null {
 }
 
 export function nextChargeOf(books: Books, membership: MembershipRecord): Membership['nextCharge'] {
-  const date = nextChargeDay(membership);
-  if (date === null) return null;
+  const due = nextChargeDay(membership);
+  if (due === null) return null;
+  // A charge that an outage has delayed goes out as soon as it can.
+  const date = laterOf(due, books.today);
   const { agreement, dropped } = nextAgreement(books, membership);
   return {
     date,

@@ -198,12 +198,14 @@ export function settleDeclinedCharge(books: Books, orderId: string, reason: Decl
     notify(books, membership, { kind: 'declined', ...declined, retryDates: [] });
     return endNow(books, membership, 'declines', []);
   }
-  // Counted from the attempt, so a decline that a look-up finds has the same retry dates.
+  // Counted from the attempt, so a decline that a look-up finds has the same retry dates. If those
+  // have passed, the member still gets the full time to act.
   const attemptDay = sentOn(books, order);
+  const onTime = plusDays(attemptDay, gap);
   const dunning = {
     declines,
     since: membership.dunning?.since ?? attemptDay,
-    retryOn: laterOf(plusDays(attemptDay, gap), books.today),
+    retryOn: onTime >= books.today ? onTime : plusDays(books.today, gap),
   };
   updateMembership(books, membership.id, { status: 'past_due', dunning });
   notify(books, membership, { kind: 'declined', ...declined, retryDates: retryDatesOf(dunning) });

@@ -1,10 +1,13 @@
 import type { PlanTerms } from '../contract/catalog';
 import type { Day } from '../contract/common';
 import type { Period } from '../contract/payments';
-import { plusDays, plusMonths } from './calendar';
+import { MINUTE_MS, plusDays, plusMonths } from './calendar';
 
 export const MAX_START_DAYS_AHEAD = 30;
 const RENEWALS_SHOWN = 12;
+
+/** How long after the member confirmed a payment it may still be sent. */
+export const MEMBER_WAITS_MS = 15 * MINUTE_MS;
 
 export function isValidStart(startDate: Day, today: Day): boolean {
   return startDate >= today && startDate <= plusDays(today, MAX_START_DAYS_AHEAD);

@@ -40,7 +40,7 @@ function whatComesNext(
     return { nextCharge, chargeIfKept: kept && totalOf(kept), pastDue: null, pendingChange: null };
   }
   const { amountKrw, date } = nextCharge;
-  const retryDates = dunning ? retryDatesOf(dunning) : [];
+  const retryDates = dunning ? retryDatesOf({ ...dunning, retryOn: date }) : [];
   return {
     nextCharge,
     chargeIfKept: null,

@@ -5,6 +5,8 @@ import {
   actOnce,
   answerTo,
   type KeyedAnswer,
+  releaseKey,
+  wasNotAttempted,
 } from '@gym-finder/core/rules/keyedRequest';
 import type { Services } from '../services';
 import { applyRule } from './moneyPath';
@@ -14,13 +16,19 @@ import type { Focus } from './store';
 export async function applyOnce(
   services: Services,
   focus: Focus & { key: string },
-  request: { action: string; body: object },
+  { action, body: { repeatOnly, ...body } }: { action: string; body: { repeatOnly?: boolean } },
   rule: (books: Books) => Acted,
 ): Promise<KeyedAnswer> {
   // A parsed body has its fields in the schema's order, so equal requests give equal text.
-  const fingerprint = hash('sha256', JSON.stringify([focus.membershipIds, request]), 'base64url');
-  const { books } = await applyRule(services, focus, (open) =>
-    actOnce(open, { key: focus.key, fingerprint }, () => rule(open)),
+  const fingerprint = hash(
+    'sha256',
+    JSON.stringify([action, focus.membershipIds, body]),
+    'base64url',
   );
-  return answerTo(books, focus.key);
+  const { key } = focus;
+  const { books } = await applyRule(services, focus, (open) =>
+    actOnce(open, { key, fingerprint, repeatOnly }, () => rule(open)),
+  );
+  if (!wasNotAttempted(books, key)) return answerTo(books, key);
+  return answerTo((await applyRule(services, focus, (open) => releaseKey(open, key))).books, key);
 }

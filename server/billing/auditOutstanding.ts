@@ -1,7 +1,7 @@
 import { and, lte } from 'drizzle-orm';
 import type { Books } from '@gym-finder/core/rules/books';
 import { plusDays, seoulDay } from '@gym-finder/core/rules/calendar';
-import { nextChargeOf } from '@gym-finder/core/rules/renewal';
+import { nextChargeDay, nextChargeOf } from '@gym-finder/core/rules/renewal';
 import { isOpen } from '@gym-finder/core/rules/statuses';
 import { gatewayOrderId } from '@gym-finder/core/rules/views';
 import { billingAccounts } from '../db/schema/billing';
@@ -17,7 +17,7 @@ function* outstandingIn(books: Books): Generator<Finding> {
   for (const membership of books.memberships) {
     const charge = nextChargeOf(books, membership);
     if (!charge || charge.date > today) continue;
-    const detail = `membership ${membership.id}, due on ${charge.date}`;
+    const detail = `membership ${membership.id}, due on ${nextChargeDay(membership)}`;
     yield finding('overdue_renewal', { ...charge, orderId: null, profileId }, detail);
   }
   for (const { id, amountKrw, purpose, state, sentAt, refundOf } of books.orders.filter(isOpen)) {

@@ -1,8 +1,9 @@
 import { card, cardInput } from '@gym-finder/core/contract/cards';
-import { idParams, listOf } from '@gym-finder/core/contract/common';
-import { makeDefault, removeCard, savedCards } from '@gym-finder/core/rules/cards';
+import { idParams, listOf, pageQuery } from '@gym-finder/core/contract/common';
+import { makeDefault, removeCard } from '@gym-finder/core/rules/cards';
 import { cardView } from '@gym-finder/core/rules/views';
 import { takeAttempt } from '../accounts/attempts';
+import { toPage } from '../db/page';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { addCard } from './addCard';
@@ -13,11 +14,19 @@ import { readBooks } from './store';
 const CARD_ATTEMPTS = { max: 20, windowSeconds: 3600 };
 
 export function cardRoutes(api: Api, services: Services): void {
-  api.get('/cards', { schema: { response: { 200: listOf(card) } } }, async ({ profileId }) => {
-    const books = await readBooks(services, profileId);
-    const items = savedCards(books).map((saved) => cardView(books, saved));
-    return { items: items.reverse(), nextCursor: null };
-  });
+  api.get(
+    '/cards',
+    { schema: { querystring: pageQuery, response: { 200: listOf(card) } } },
+    async ({ profileId, query }) => {
+      const books = await readBooks(services, profileId);
+      // Removed cards keep their places, so a place makes a steady cursor.
+      const rows = books.cards
+        .map((saved, seq) => ({ ...saved, seq }))
+        .filter(({ removed, seq }) => !removed && seq < Number(query.cursor ?? Infinity));
+      const { items, nextCursor } = toPage(rows.reverse(), query);
+      return { items: items.map((saved) => cardView(books, saved)), nextCursor };
+    },
+  );
 
   api.post(
     '/cards',

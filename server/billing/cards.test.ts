@@ -59,3 +59,14 @@ it("revokes a removed card's token, once the gateway is back", async () => {
   await scene.sandbox.runBilling();
   expect(await tokens()).toEqual([null]);
 });
+
+it('is listed newest first, page by page', async () => {
+  const newest = await scene.member.addCard(OTHER_CARD);
+  const first = await scene.read('/cards?limit=1');
+  await ok(scene.member.delete(`/cards/${newest.id}`));
+  const second = await scene.read(`/cards?limit=1&cursor=${first.nextCursor}`);
+  expect([first, second]).toMatchObject([
+    { items: [{ id: newest.id }] },
+    { items: [{ id: scene.member.cardId }], nextCursor: null },
+  ]);
+});

@@ -78,6 +78,49 @@ describe("changing a subscription's plan", () => {
     ]);
   });
 
+  it('while past due is refused if the next attempt would buy a pass that the member has', async () => {
+    const path = await scene.pastDue();
+    await scene.buy(scene.pass({ startDate: '2027-04-11' }));
+    expect(await scene.change(path, scene.pass())).toMatchObject(
+      refusal(409, 'duplicate_purchase'),
+    );
+  });
+
+  it.each([
+    ['2027-04-16', '2027-07-15'],
+    ['2027-04-20', '2027-07-19'],
+  ])(
+    'on %s, with the renewal delayed, starts on that day, as quoted',
+    async (startDate, endDate) => {
+      const path = await scene.buy(scene.sub());
+      await scene.sandbox.setGateway('unavailable');
+      await scene.sandbox.moveClock(startDate);
+      expect(await ok(scene.member.post(`${path}/change-quote`, scene.pass()))).toMatchObject({
+        startDate,
+        endDate,
+      });
+      await ok(scene.change(path, scene.pass()));
+      await scene.sandbox.setGateway('approve');
+      await scene.sandbox.runBilling();
+      expect(await scene.read(path)).toMatchObject({ startDate, endDate });
+    },
+  );
+
+  it('is refused if a renewal has moved its start since the member saw it', async () => {
+    const path = await scene.buy(scene.sub());
+    await scene.sandbox.moveClock('2027-04-10');
+    const answer = await scene.change(path, toPremium(), { expectedStartDate: '2027-04-10' });
+    expect(answer).toMatchObject(refusal(409, 'date_changed', { startDate: '2027-05-10' }));
+  });
+
+  it('to what it already is announces nothing; to another center, names that one', async () => {
+    const path = await scene.buy(scene.sub());
+    await ok(scene.change(path, scene.sub()));
+    expect(await scene.mails()).toHaveLength(1);
+    await ok(scene.change(path, { ...toPremium(), homeCenterId: scene.gym.premiumCenter.id }));
+    expect((await scene.mails())[1].text).toContain('Premium monthly at Test Club');
+  });
+
   it('after a cancel needs an explicit resume', async () => {
     const path = await scene.buy(scene.sub());
     await ok(scene.member.post(`${path}/cancel`));

@@ -21,7 +21,7 @@ const changed = contract.oneMembership.extend({ payment: payment.nullable() });
 interface KeyedRequest {
   profileId: string;
   headers: z.infer<typeof headers>;
-  body: object;
+  body: { repeatOnly?: boolean };
 }
 
 /** The routes that may charge a card. */

@@ -237,6 +237,39 @@ describe('an interrupted purchase', () => {
     await expectOnePurchase();
   });
 
+  it('still counts as a duplicate, and as an overlap, after midnight', async () => {
+    await scene.sandbox.setGateway('lose_reply');
+    await scene.member.tryToBuy(scene.pass());
+    await scene.sandbox.setClock('2027-03-11');
+    const quote = await ok(scene.member.post('/quotes', scene.pass({ startDate: '2027-03-11' })));
+    expect(quote).toMatchObject({ duplicate: true, overlaps: [{ endDate: '2027-06-10' }] });
+    expect(await scene.member.tryToBuy(scene.pass())).toMatchObject(
+      refusal(409, 'duplicate_purchase'),
+    );
+  });
+
+  it('tells of an outage that it met after answering "processing", before it tries again', async () => {
+    const body = await scene.member.purchaseBody(scene.sub());
+    scene.script.charge = async () => ({ result: 'unknown' });
+    expect((await confirm(body)).status).toBe(202);
+    scene.script.charge = async () => ({ result: 'not_attempted' });
+    await scene.sandbox.runBilling();
+    scene.script = {};
+    expect(await confirm(body)).toMatchObject(refusal(503, 'gateway_unavailable'));
+    expect(await scene.ledger()).toEqual([]);
+    expect((await confirm(body)).status).toBe(201);
+  });
+
+  it('can be asked about without being started', async () => {
+    const body = await scene.member.purchaseBody(scene.sub());
+    expect(await confirm({ ...body, repeatOnly: true })).toMatchObject(
+      refusal(409, 'payment_lapsed'),
+    );
+    await confirm(body);
+    expect((await confirm({ ...body, repeatOnly: true })).status).toBe(201);
+    await expectOnePurchase();
+  });
+
   describe('that never reached the gateway', () => {
     async function loseOnTheWay() {
       const body = await scene.member.purchaseBody(scene.sub());

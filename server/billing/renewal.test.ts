@@ -216,6 +216,27 @@ describe('a declined renewal', () => {
     expect(await scene.ledger()).toHaveLength(2);
   });
 
+  it('that a look-up finds days later still leaves the full time to act', async () => {
+    const path = await scene.buy(scene.sub());
+    await scene.switchCard(path, DECLINING_CARD);
+    await scene.sandbox.setGateway('lose_reply');
+    await scene.sandbox.setClock('2027-04-10');
+    await scene.sandbox.runBilling();
+    await scene.sandbox.setClock('2027-04-14');
+    await scene.sandbox.runBilling();
+    expect((await scene.read(path)).pastDue.retryDates).toEqual(['2027-04-15', '2027-04-17']);
+    expect(await scene.ledger()).toHaveLength(2);
+  });
+
+  it('shows no retry date that an outage has left behind', async () => {
+    const path = await scene.pastDue();
+    await scene.sandbox.setClock('2027-04-15');
+    expect((await scene.read(path)).pastDue).toMatchObject({
+      retryDates: ['2027-04-15', '2027-04-17'],
+      cancelsOn: '2027-04-17',
+    });
+  });
+
   it('takes no Pay now while its retry is under way', async () => {
     const path = await scene.pastDue();
     await scene.switchCard(path, OTHER_CARD);

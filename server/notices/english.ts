@@ -1,5 +1,6 @@
 import type { CardLabel } from '@gym-finder/core/contract/cards';
 import type { Day } from '@gym-finder/core/contract/common';
+import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
 import { planName, vatIn } from '@gym-finder/core/rules/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/records';
@@ -9,10 +10,10 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WHERE = 'open the membership under My Memberships in the app';
 const HOW_TO_STOP = `To stop at any time, ${WHERE} and tap Cancel.`;
 const ENDINGS: Record<CancelCause, string> = {
-  member: 'is cancelled, as you asked',
-  declines: 'is cancelled, because its payment was declined three times',
+  member: 'is canceled, as you asked',
+  declines: 'is canceled, because its payment was declined three times',
   replaced: 'has been replaced by your new plan',
-  account_deleted: 'is cancelled, because you deleted your account',
+  account_deleted: 'is canceled, because you deleted your account',
 };
 
 const won = (amountKrw: number): string => `₩${grouped(amountKrw)}`;
@@ -31,11 +32,15 @@ function dropped(names: string[]): string | false {
   );
 }
 
+function itemised(items: LineItem[]): string[] {
+  return items.map((item) => `${item.name}: ${won(item.amountKrw)}`);
+}
+
 function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
   const { items, amountKrw, card, period, nextBillingDate } = paid;
   return [
     '',
-    ...items.map((item) => `${item.name}: ${won(item.amountKrw)}`),
+    ...itemised(items),
     `Total: ${won(amountKrw)}, including VAT of ${won(vatIn(amountKrw))}`,
     `Card: ${cardName(card)}`,
     `Covers: ${dated(period.start)} to ${dated(period.end)}`,
@@ -89,7 +94,7 @@ export const ENGLISH: Letters = {
         opening,
         `${yours(about)} is paused until it is paid, and you pay nothing for the days between.`,
         `We try again on ${retryDates.map(dated).join(' and ')}.`,
-        `If it is still unpaid on ${dated(lastTry)}, it is cancelled with nothing owed.`,
+        `If it is still unpaid on ${dated(lastTry)}, it is canceled with nothing owed.`,
         '',
         `To pay with any saved card, ${WHERE} and tap Pay now.`,
         HOW_TO_STOP,
@@ -98,7 +103,7 @@ export const ENGLISH: Letters = {
   },
 
   canceled: ({ cause, endsNow, lastDay, refundKrw }, about) => ({
-    subject: cause === 'replaced' ? 'Your plan has changed' : 'Your membership is cancelled',
+    subject: cause === 'replaced' ? 'Your plan has changed' : 'Your membership is canceled',
     lines: [
       `${yours(about)} ${ENDINGS[cause]}. It will not be charged again.`,
       lastDay !== null &&
@@ -109,10 +114,13 @@ export const ENGLISH: Letters = {
     ],
   }),
 
-  change_scheduled: ({ plan, totalKrw, date }, { centerName }) => ({
+  change_scheduled: ({ plan, items, totalKrw, date }, { centerName }) => ({
     subject: `Your plan changes on ${dated(date)}`,
     lines: [
-      `Your membership at ${centerName} changes to ${planName(plan)} on ${dated(date)}.`,
+      `On ${dated(date)} your membership changes to ${planName(plan)} at ${centerName}.`,
+      '',
+      ...itemised(items),
+      '',
       plan.type === 'monthly'
         ? `We charge ${won(totalKrw)} on that day, and then every month.`
         : `We charge ${won(totalKrw)} once on that day, and the subscription stops renewing.`,

@@ -1,6 +1,7 @@
 import type { CardLabel } from '@gym-finder/core/contract/cards';
 import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
+import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
 import { vatIn } from '@gym-finder/core/rules/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/records';
@@ -35,13 +36,17 @@ function dropped(names: string[]): string | false {
   return names.length > 0 && `센터에서 더 이상 제공하지 않아 결제에서 제외: ${names.join(', ')}`;
 }
 
+function itemised(items: LineItem[]): string[] {
+  return items.map(
+    (item) => `${item.kind === 'plan' ? titleOf(item) : item.name}: ${won(item.amountKrw)}`,
+  );
+}
+
 function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
   const { items, amountKrw, card, period, nextBillingDate } = paid;
   return [
     '',
-    ...items.map(
-      (item) => `${item.kind === 'plan' ? titleOf(item) : item.name}: ${won(item.amountKrw)}`,
-    ),
+    ...itemised(items),
     `합계: ${won(amountKrw)} (부가세 ${won(vatIn(amountKrw))} 포함)`,
     `결제 수단: ${cardName(card)}`,
     `이용 기간: ${dated(period.start)} ~ ${dated(period.end)}`,
@@ -116,10 +121,13 @@ export const KOREAN: Letters = {
     ],
   }),
 
-  change_scheduled: ({ plan, totalKrw, date }, { centerName }) => ({
+  change_scheduled: ({ plan, items, totalKrw, date }, { centerName }) => ({
     subject: `${dated(date)}에 요금제가 변경됩니다`,
     lines: [
-      `${centerName} 이용권이 ${dated(date)}에 ${titleOf(plan)}으로 변경됩니다.`,
+      `이용권이 ${dated(date)}에 ${centerName} ${titleOf(plan)}으로 변경됩니다.`,
+      '',
+      ...itemised(items),
+      '',
       plan.type === 'monthly'
         ? `그날부터 매월 ${won(totalKrw)}이 결제됩니다.`
         : `그날 ${won(totalKrw)}이 한 번 결제되고, 구독은 더 이상 갱신되지 않습니다.`,

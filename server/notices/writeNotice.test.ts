@@ -43,7 +43,7 @@ const STORY = [
   ],
   [
     'change_scheduled',
-    ['Premium monthly on 10 Apr 2027', '₩99,000'],
+    ['On 10 Apr 2027 your membership changes to Premium monthly', 'Premium monthly: ₩99,000'],
     ['프리미엄 월 구독', '99,000원'],
   ],
   ['change_withdrawn', ['₩59,000 on 10 Apr 2027'], ['2027년 4월 10일에 59,000원']],

@@ -60,6 +60,8 @@ export async function subscriberWithRequests(box: Sandbox) {
     cardId: member.cardId,
     expectedTotalKrw: 150_000,
     expectedRefundKrw: 0,
+    expectedStartDate: '2027-04-10',
+    repeatOnly: false,
     resume: false,
     now: '2027-03-11T00:00:00Z',
     runBilling: false,

@@ -180,6 +180,7 @@ export const keyedRequests = pgTable(
     fingerprint: text().notNull(),
     membershipId: uuid().notNull(),
     orderId: uuid(),
+    released: boolean().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.key] })],
