@@ -1,15 +1,11 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import enRest from '../locales/en/rest.json';
-import enSubs from '../locales/en/subs.json';
 import en from '../locales/en/translation.json';
-import koRest from '../locales/ko/rest.json';
-import koSubs from '../locales/ko/subs.json';
 import ko from '../locales/ko/translation.json';
 
 export const TEXTS = {
-  en: { translation: { ...en, ...enSubs, ...enRest } },
-  ko: { translation: { ...ko, ...koSubs, ...koRest } },
+  en: { translation: en },
+  ko: { translation: ko },
 };
 
 declare module 'i18next' {
