@@ -57,6 +57,8 @@ export function useScenario(setup: SandboxSetup & { auditAfterEach?: boolean } =
         ({ paidAt, status, amountKrw }) => `${seoulDay(paidAt).slice(5)} ${status} ${amountKrw}`,
       ),
     timeline: async (path: string) => (await scene.read(path)).timeline.map(({ kind }) => kind),
+    entries: async (path: string, kind: string) =>
+      (await scene.read(path)).timeline.filter((entry) => entry.kind === kind),
     ledger: () => scene.sandbox.ledger(scene.member.profileId),
     /** Oldest first. */
     mails: async () => (await scene.sandbox.outbox(scene.member.email)).reverse(),
