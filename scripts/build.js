@@ -4,6 +4,9 @@ import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { ensureWebBuilt, npm, ROOT } from './checkout.js';
 
+// `npx gym-finder` links the checkout on every call, which runs `prepare`. It needs no build.
+if (process.env.npm_command === 'exec') process.exit();
+
 // As deep as server/cli, so that the web app has the same relative path from both.
 const outdir = join(ROOT, 'dist/server');
 rmSync(join(ROOT, 'dist'), { recursive: true, force: true });
