@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -10,6 +10,7 @@ import {
 import { moderateScale } from 'react-native-size-matters';
 import { usePalette } from '../context/AppearanceContext';
 import { useLanguage } from '../context/LanguageContext';
+import { perScheme } from '../utils/look';
 
 export type Tone = 'text' | 'muted' | 'danger';
 
@@ -19,27 +20,27 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'text',
   centered,
   style,
   ...rest
 }: Props): ReactNode {
-  const color = usePalette()[tone];
+  const color = TONES[usePalette().scheme][tone];
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
       // Text that is large already grows less, as in the system's own apps.
       maxFontSizeMultiplier={variant === 'title' || variant === 'figure' ? 1.4 : 2}
-      style={[WHOLE_WORDS, VARIANTS[variant], { color }, centered && styles.centered, style]}
+      style={[styles.words, VARIANTS[variant], color, centered && styles.centered, style]}
       {...rest}
     />
   );
-}
+});
 
 /** The muted line under a title, where there is one. */
-export function Subtitle({ text }: { text: string | undefined }): ReactNode {
+export function Subtitle({ text }: { text: ReactNode }): ReactNode {
   return text ? (
     <AppText variant="caption" tone="muted">
       {text}
@@ -66,8 +67,11 @@ export function useLargeText(): boolean {
 const TITLE_SIZE = Math.min(34, Math.max(28, Math.round(moderateScale(29))));
 
 // Browsers break Korean between any two syllables unless told otherwise.
-const WHOLE_WORDS =
-  Platform.OS === 'web' && ({ wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle);
+const WHOLE_WORDS = Platform.OS === 'web' && { wordBreak: 'keep-all', overflowWrap: 'anywhere' };
+
+const TONES = perScheme(({ text, muted, danger }) =>
+  StyleSheet.create({ text: { color: text }, muted: { color: muted }, danger: { color: danger } }),
+);
 
 const VARIANTS = StyleSheet.create({
   title: { fontSize: TITLE_SIZE, lineHeight: TITLE_SIZE + 6, fontWeight: '900' },
@@ -81,6 +85,7 @@ const VARIANTS = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  words: { ...WHOLE_WORDS } as TextStyle,
   centered: { textAlign: 'center' },
   hint: { fontStyle: 'italic' },
 });

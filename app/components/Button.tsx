@@ -42,7 +42,7 @@ export function Button(props: ButtonProps): ReactNode {
           variant={small || kind === 'link' ? 'strong' : 'label'}
           tone={tone}
           centered
-          style={[styles.label, kind === 'link' && styles.link]}
+          style={kind === 'link' ? styles.link : styles.label}
         >
           {label}
         </AppText>
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   },
   small: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
   label: { flexShrink: 1 },
-  link: { textDecorationLine: 'underline' },
+  link: { flexShrink: 1, textDecorationLine: 'underline' },
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Inverted, usePalette } from '../context/AppearanceContext';
-import { RADIUS, SPACE } from '../utils/look';
+import { perScheme, RADIUS, SPACE } from '../utils/look';
 import { AppText, Subtitle } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Opposite the title, such as a price. */
-  value?: string;
+  value?: ReactNode;
   children?: ReactNode;
   chosen: boolean;
   /** One of several (`radio`), or on and off by itself (`checkbox`). */
@@ -38,11 +38,9 @@ export function OptionBox(props: Props): ReactNode {
     onPress,
     style,
   } = props;
-  const palette = usePalette();
+  const looks = LOOKS[usePalette().scheme];
   const tone = disabled ? 'muted' : 'text';
-  const look: ViewStyle = chosen
-    ? { borderColor: palette.text, backgroundColor: palette.text }
-    : { borderColor: palette.outline, borderStyle: disabled ? 'dashed' : 'solid' };
+  const look = chosen ? looks.chosen : disabled ? looks.disabled : looks.open;
   return (
     <Touchable
       role={role}
@@ -75,6 +73,14 @@ export function OptionBox(props: Props): ReactNode {
     </Touchable>
   );
 }
+
+const LOOKS = perScheme(({ text, outline }) =>
+  StyleSheet.create({
+    chosen: { borderColor: text, backgroundColor: text },
+    open: { borderColor: outline, borderStyle: 'solid' },
+    disabled: { borderColor: outline, borderStyle: 'dashed' },
+  }),
+);
 
 const styles = StyleSheet.create({
   box: {

@@ -2,7 +2,7 @@ import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, type ReactNode, use } from 'react';
 import { useToday } from '../store/hooks';
 import type { PlanChoice } from '../utils/planChoice';
 import { useWording } from '../utils/wording';
@@ -44,26 +44,36 @@ export const StartDateSection = memo(function StartDateSection({
   );
 });
 
+/** Read by the two prices alone, so that a change of plan does not draw whole rows again. */
+const TermContext = createContext<Pick<Plan, 'type' | 'months'>>({ type: 'monthly', months: 1 });
+
+function TermPrice({ addOn }: { addOn: AddOn }): ReactNode {
+  return `+${useWording().won(addOn.monthlyPriceKrw * use(TermContext).months)}`;
+}
+
+function TermNote({ addOn }: { addOn: AddOn }): ReactNode {
+  const { t, won } = useWording();
+  const { type, months } = use(TermContext);
+  return type === 'monthly'
+    ? t('picker.everyMonth')
+    : t('picker.forTerm', { amount: won(addOn.monthlyPriceKrw), count: months });
+}
+
 interface AddOnOptionProps {
   addOn: AddOn;
-  plan: Plan;
   chosen: boolean;
   onToggle(addOnId: string): void;
 }
 
 const AddOnOption = memo(function AddOnOption(props: AddOnOptionProps): ReactNode {
-  const { addOn, plan, chosen, onToggle } = props;
-  const { t, won, name } = useWording();
+  const { addOn, chosen, onToggle } = props;
+  const { name } = useWording();
   return (
     <OptionBox
       role="checkbox"
       title={name(addOn.name)}
-      value={`+${won(addOn.monthlyPriceKrw * plan.months)}`}
-      subtitle={
-        plan.type === 'monthly'
-          ? t('picker.everyMonth')
-          : t('picker.forTerm', { amount: won(addOn.monthlyPriceKrw), count: plan.months })
-      }
+      value={<TermPrice addOn={addOn} />}
+      subtitle={<TermNote addOn={addOn} />}
       chosen={chosen}
       onPress={() => onToggle(addOn.id)}
     />
@@ -82,15 +92,16 @@ export function AddOnSection({ offered, choice, onToggle }: AddOnProps): ReactNo
   if (offered.length === 0) return null;
   return (
     <Section title={t('picker.addOns')}>
-      {offered.map((addOn) => (
-        <AddOnOption
-          key={addOn.id}
-          addOn={addOn}
-          plan={choice.plan}
-          chosen={choice.addOns.includes(addOn)}
-          onToggle={onToggle}
-        />
-      ))}
+      <TermContext value={choice.plan}>
+        {offered.map((addOn) => (
+          <AddOnOption
+            key={addOn.id}
+            addOn={addOn}
+            chosen={choice.addOns.includes(addOn)}
+            onToggle={onToggle}
+          />
+        ))}
+      </TermContext>
     </Section>
   );
 }

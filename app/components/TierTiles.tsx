@@ -1,4 +1,4 @@
-import type { Plan } from '@gym-finder/core/contract/catalog';
+import type { Plan, Tier } from '@gym-finder/core/contract/catalog';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
 import { pricePerMonth } from '@gym-finder/core/rules/price';
 import { memo, type ReactNode } from 'react';
@@ -17,9 +17,44 @@ interface Props {
   onChoose(plan: Plan): void;
 }
 
+interface FaceProps {
+  tier: Tier;
+  chosen: boolean;
+  gap: ReturnType<typeof coverageGap>;
+  centerCount: number;
+  fromKrw: number;
+}
+
+/** Apart from its tile, so that choosing another term does not draw it again. */
+const TierFace = memo(function TierFace(props: FaceProps): ReactNode {
+  const { tier, chosen, gap, centerCount, fromKrw } = props;
+  const { t, won, number } = useWording();
+  return (
+    <>
+      <View style={styles.name}>
+        <AppText variant="label" tone={gap ? 'muted' : 'text'} style={styles.heavy}>
+          {t(`tier.${tier}`)}
+        </AppText>
+        {chosen && <Icon name="checkmark-circle" size={22} />}
+      </View>
+      <AppText variant="caption" tone={gap ? 'muted' : 'text'}>
+        {gap
+          ? t(`picker.gap.${gap}`)
+          : t(`picker.reach.${tier}`, {
+              count: centerCount,
+              centers: number(centerCount),
+            })}
+      </AppText>
+      <AppText variant="caption" tone="muted" style={styles.price}>
+        {t('picker.from', { amount: won(fromKrw) })}
+      </AppText>
+    </>
+  );
+});
+
 /** Standard against premium: how far each reaches, and from what price. */
 export const TierTiles = memo(function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
-  const { t, won, number } = useWording();
+  const { t } = useWording();
   const palette = usePalette();
   const stacked = useLargeText();
   return (
@@ -49,23 +84,13 @@ export const TierTiles = memo(function TierTiles({ offer, chosen, onChoose }: Pr
             style={[styles.tile, !stacked && styles.half, look]}
           >
             <Inverted when={isChosen}>
-              <View style={styles.name}>
-                <AppText variant="label" tone={gap ? 'muted' : 'text'} style={styles.heavy}>
-                  {t(`tier.${tier}`)}
-                </AppText>
-                {isChosen && <Icon name="checkmark-circle" size={22} />}
-              </View>
-              <AppText variant="caption" tone={gap ? 'muted' : 'text'}>
-                {gap
-                  ? t(`picker.gap.${gap}`)
-                  : t(`picker.reach.${tier}`, {
-                      count: admits.centerCount,
-                      centers: number(admits.centerCount),
-                    })}
-              </AppText>
-              <AppText variant="caption" tone="muted" style={styles.price}>
-                {t('picker.from', { amount: won(Math.min(...plans.map(pricePerMonth))) })}
-              </AppText>
+              <TierFace
+                tier={tier}
+                chosen={isChosen}
+                gap={gap}
+                centerCount={admits.centerCount}
+                fromKrw={Math.min(...plans.map(pricePerMonth))}
+              />
             </Inverted>
           </Touchable>
         );

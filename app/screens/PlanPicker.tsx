@@ -1,8 +1,9 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
+import { plusDays } from '@gym-finder/core/rules/calendar';
 import { totalOf } from '@gym-finder/core/rules/price';
-import { termOf } from '@gym-finder/core/rules/term';
+import { periodOf } from '@gym-finder/core/rules/term';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Button } from '../components/Button';
@@ -57,9 +58,9 @@ function Picker({ title, offer, choice, changing, choose, toggleAddOn }: PickerP
 
   function dates(): string {
     if (fixedStart) return t('picker.startsOn', { date: day(fixedStart) });
-    const { endDate, billingDates } = termOf(plan, startDate);
-    if (endDate) return period({ start: startDate, end: endDate });
-    return t('picker.renewsOn', { start: day(startDate), date: day(billingDates[0] ?? startDate) });
+    const first = periodOf(plan, { anchor: startDate, cycle: 0 });
+    if (plan.type === 'period') return period(first);
+    return t('picker.renewsOn', { start: day(startDate), date: day(plusDays(first.end, 1)) });
   }
 
   function checkOut(): void {
@@ -112,14 +113,34 @@ function Picker({ title, offer, choice, changing, choose, toggleAddOn }: PickerP
   );
 }
 
+/** Reads the cart below the screen's queries, so that a tap does not run them again. */
+function CartPicker({
+  cartKey,
+  ...props
+}: Omit<PickerProps, 'choice'> & { cartKey: string }): ReactNode {
+  const { title, offer, changing } = props;
+  const { t } = useWording();
+  const { findCenter } = useJourneys();
+  const today = useToday();
+  const choices = useAppSelector((state) => state.cart[cartKey]);
+  const choice = resolveChoice(offer, { ...(changing && choicesOf(changing)), ...choices }, today);
+  if (!choice) {
+    return (
+      <Screen title={title} icon="pricetags">
+        <EmptyState icon="pricetags-outline" title={t('picker.nothing')} text={offer.center.name}>
+          <Button label={t('common.findCenter')} onPress={findCenter} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return <Picker {...props} choice={choice} />;
+}
+
 export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
   const { centerId, startDate, changeMembershipId } = route.params;
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const { findCenter } = useJourneys();
-  const today = useToday();
   const key = changeMembershipId ?? centerId;
-  const choices = useAppSelector((state) => state.cart[key]);
 
   const center = useCenter(centerId);
   const plans = usePlansQuery(center.data?.regionId ?? skipToken);
@@ -160,21 +181,11 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
     );
   }
 
-  const choice = resolveChoice(offer, { ...(changing && choicesOf(changing)), ...choices }, today);
-  if (!choice) {
-    return (
-      <Screen title={title} icon="pricetags">
-        <EmptyState icon="pricetags-outline" title={t('picker.nothing')} text={offer.center.name}>
-          <Button label={t('common.findCenter')} onPress={findCenter} />
-        </EmptyState>
-      </Screen>
-    );
-  }
   return (
-    <Picker
+    <CartPicker
       title={title}
       offer={offer}
-      choice={choice}
+      cartKey={key}
       changing={changing}
       choose={choose}
       toggleAddOn={toggleAddOn}

@@ -11,8 +11,8 @@ import type { AppDispatch, AppState } from './store';
 const SESSION_KEY = 'session';
 
 const memberId = (state: AppState): string | undefined => state.session.member?.profile.id;
-const serverDay = (state: AppState): string | undefined =>
-  catalogApi.endpoints.health.select()(state).data?.today;
+const selectHealth = catalogApi.endpoints.health.select();
+const serverDay = (state: AppState): string | undefined => selectHealth(state).data?.today;
 
 /** An unreadable keychain counts as signed out. */
 export function keptSession(): Promise<SignedIn | null> {

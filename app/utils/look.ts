@@ -48,3 +48,10 @@ export const RADIUS = { option: 8, row: 10, tile: 15, chip: 20, pill: 50 } as co
 export const TOUCH_TARGET = 44;
 /** On a tablet or in a desktop browser the app keeps a phone's proportions. */
 export const MAX_WIDTH = 560;
+
+/** Makes coloured styles once for each palette: the web build parses inline ones at every draw. */
+export function perScheme<Styles>(
+  make: (palette: Palette) => Styles,
+): Record<Palette['scheme'], Styles> {
+  return { light: make(PALETTES.light), dark: make(PALETTES.dark) };
+}

@@ -3,6 +3,7 @@ import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Day, Instant, Language } from '@gym-finder/core/contract/common';
 import type { LineItem, Period } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { useLanguage } from '../context/LanguageContext';
 import { useToday } from '../store/hooks';
@@ -45,12 +46,18 @@ export function createWording(t: TFunction, today: Day): Wording {
   const names = new Map(Object.entries(t('names', { returnObjects: true })));
   const failures = new Map(Object.entries(t('failure', { returnObjects: true })));
 
-  const date = (day: Day, withYear: boolean): string =>
+  // The same few amounts and dates are asked for at every draw, and a look-up is slow.
+  const won = weakMapMemoize(
+    (amount: number): string =>
+      (amount < 0 ? '−' : '') + t('won', { amount: number(Math.abs(amount)) }),
+  );
+  const date = weakMapMemoize((day: Day, withYear: boolean): string =>
     t(withYear ? 'date.withYear' : 'date.short', {
       year: day.slice(0, 4),
       month: months[Number(day.slice(5, 7)) - 1],
       day: Number(day.slice(8)),
-    });
+    }),
+  );
   const day: Wording['day'] = (value) => date(value, value.slice(0, 4) !== today.slice(0, 4));
   const name: Wording['name'] = (published) => names.get(published.toLowerCase()) ?? published;
   const plan: Wording['plan'] = ({ type, tier, months }) =>
@@ -62,7 +69,7 @@ export function createWording(t: TFunction, today: Day): Wording {
     day,
     name,
     plan,
-    won: (amount) => (amount < 0 ? '−' : '') + t('won', { amount: number(Math.abs(amount)) }),
+    won,
     fullDay: (value) => date(value, true),
     weekdayAndDay: (value) =>
       t('date.withWeekday', { date: day(value), weekday: t(`weekday.${weekdayOf(value)}`) }),
