@@ -1,3 +1,5 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { Hours } from '@gym-finder/core/contract/catalog';
 import type { CatalogFacts } from '@gym-finder/core/rules/coverage';
 import { sharedRead } from '../db/batched';
 import type { Database } from '../db/open';
@@ -15,10 +17,22 @@ function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+/** Thousands of centers keep the same few weeks, so each distinct week is held once. */
+function sharedHours(): SQL<Hours> {
+  const weeks = new Map<string, Hours>();
+  return sql`${centers.hours}::text`.mapWith((text: string) => {
+    const week = weeks.get(text) ?? (JSON.parse(text) as Hours);
+    weeks.set(text, week);
+    return week;
+  });
+}
+
 export async function readCatalog(tx: Database): Promise<CatalogSnapshot> {
   return {
     regions: byId(await tx.select().from(regions)),
-    centers: byId(await tx.select().from(centers)),
+    centers: byId(
+      await tx.select({ ...getTableColumns(centers), hours: sharedHours() }).from(centers),
+    ),
     plans: byId(await tx.select().from(plans)),
     addOns: byId(await tx.select().from(addOns)),
   };
