@@ -2,7 +2,7 @@ import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
-import { createContext, memo, type ReactNode, use } from 'react';
+import { createContext, memo, type ReactNode, use, useDeferredValue } from 'react';
 import { useToday } from '../store/hooks';
 import type { PlanChoice } from '../utils/planChoice';
 import { useWording } from '../utils/wording';
@@ -89,10 +89,12 @@ interface AddOnProps {
 /** Each add-on with what it costs for the chosen plan's whole term. */
 export function AddOnSection({ offered, choice, onToggle }: AddOnProps): ReactNode {
   const { t } = useWording();
+  // The new total is drawn first, and these prices straight after it.
+  const term = useDeferredValue(choice.plan);
   if (offered.length === 0) return null;
   return (
     <Section title={t('picker.addOns')}>
-      <TermContext value={choice.plan}>
+      <TermContext value={term}>
         {offered.map((addOn) => (
           <AddOnOption
             key={addOn.id}
