@@ -56,7 +56,6 @@ export const addOn = addOnTerms.extend({ centerIds: z.array(id).nullable() });
 
 export type Tier = z.infer<typeof tier>;
 export type PlanType = z.infer<typeof planType>;
-export type AddOnKind = z.infer<typeof addOnKind>;
 export type Weekday = z.infer<typeof weekday>;
 export type Hours = z.infer<typeof hours>;
 export type Region = z.infer<typeof region>;
