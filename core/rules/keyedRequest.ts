@@ -23,16 +23,16 @@ function requestIn(books: Books, key: string): RequestRecord | undefined {
   return books.requests.find((request) => request.key === key);
 }
 
-/** Runs `act` unless this key has been acted on. Returns whether it ran. */
+/** Runs `act` unless this key has been acted on. */
 export function actOnce(
   books: Books,
   { key, fingerprint, repeatOnly }: RequestKey,
   act: () => Acted,
-): boolean {
+): void {
   const earlier = requestIn(books, key);
   if (earlier) {
     if (earlier.fingerprint !== fingerprint) throw new Refusal('idempotency_key_reused');
-    if (!earlier.released) return false;
+    if (!earlier.released) return;
   }
   if (repeatOnly) throw new Refusal('payment_lapsed');
   const { id = null, membershipId } = act();
@@ -41,7 +41,6 @@ export function actOnce(
     ...books.requests.filter((request) => request !== earlier),
     { key, fingerprint, membershipId, orderId: id, released: false, createdAt: books.now },
   ];
-  return true;
 }
 
 function orderOf(books: Books, key: string): OrderRecord | undefined {
