@@ -1,3 +1,4 @@
+import { boundsOf } from '@gym-finder/core/rules/bounds';
 import { clamp, EARTH_RADIUS_M, type Place, radians } from './distance';
 
 /** What a map looks at. At zoom z the Web Mercator world is 256 × 2^z points wide. */
@@ -62,13 +63,7 @@ export function metresPerPoint({ lat, zoom }: Viewpoint): number {
 
 /** The closest view, up to `maxZoom`, that has all the places above the sheet. */
 export function framing(places: Place[], size: MapSize, maxZoom: number): Viewpoint {
-  const box = { south: 90, west: 180, north: -90, east: -180 };
-  for (const { lat, lng } of places) {
-    box.south = Math.min(box.south, lat);
-    box.north = Math.max(box.north, lat);
-    box.west = Math.min(box.west, lng);
-    box.east = Math.max(box.east, lng);
-  }
+  const box = boundsOf(places);
   const first = project({ lat: box.north, lng: box.west }, 0);
   const last = project({ lat: box.south, lng: box.east }, 0);
   const tall = size.height - size.covered;

@@ -3,6 +3,7 @@ import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Day, Instant, Language } from '@gym-finder/core/contract/common';
 import type { LineItem, Period } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
+import { grouped as number } from '@gym-finder/core/rules/digits';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { useLanguage } from '../context/LanguageContext';
@@ -38,8 +39,6 @@ export interface Wording {
   /** The translation of an error's code, or else the server's message. */
   failure(error: unknown): string;
 }
-
-const number = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export function createWording(t: TFunction, today: Day): Wording {
   const months = t('date.months', { returnObjects: true });

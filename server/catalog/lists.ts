@@ -1,5 +1,6 @@
 import type { AddOn, Center, Plan, Region } from '@gym-finder/core/contract/catalog';
 import { addOnKind } from '@gym-finder/core/contract/catalog';
+import { boundsOf } from '@gym-finder/core/rules/bounds';
 import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
 import { oncePer } from '../db/batched';
 import type { CatalogSnapshot } from './snapshot';
@@ -18,18 +19,6 @@ const activeCenters = oncePer((catalog: CatalogSnapshot) =>
   [...catalog.centers.values()].filter((center) => center.active),
 );
 
-function boundsOf(centers: readonly Center[]): Region['bounds'] {
-  if (centers.length === 0) return null;
-  const bounds = { south: 90, west: 180, north: -90, east: -180 };
-  for (const { lat, lng } of centers) {
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.east = Math.max(bounds.east, lng);
-  }
-  return bounds;
-}
-
 function inRegion<Row extends { regionId: string }>(rows: Row[], regionId?: string): Row[] {
   return rows.filter((row) => regionId === undefined || row.regionId === regionId);
 }
@@ -37,7 +26,11 @@ function inRegion<Row extends { regionId: string }>(rows: Row[], regionId?: stri
 export function listRegions(catalog: CatalogSnapshot): Region[] {
   return [...catalog.regions.values()].sort(byName).map((region) => {
     const centers = inRegion(activeCenters(catalog), region.id);
-    return { ...region, centerCount: centers.length, bounds: boundsOf(centers) };
+    return {
+      ...region,
+      centerCount: centers.length,
+      bounds: centers.length === 0 ? null : boundsOf(centers),
+    };
   });
 }
 

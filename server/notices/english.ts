@@ -2,9 +2,10 @@ import type { CardLabel } from '@gym-finder/core/contract/cards';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
+import { grouped } from '@gym-finder/core/rules/digits';
 import { planName, vatIn } from '@gym-finder/core/rules/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/records';
-import { grouped, type Letter, type Letters, type Of, partsOf } from './letter';
+import { type Letter, type Letters, type Of, partsOf } from './letter';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const WHERE = 'open the membership under My Memberships in the app';

@@ -3,9 +3,10 @@ import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
+import { grouped } from '@gym-finder/core/rules/digits';
 import { vatIn } from '@gym-finder/core/rules/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/records';
-import { grouped, type Letter, type Letters, type Of, partsOf } from './letter';
+import { type Letter, type Letters, type Of, partsOf } from './letter';
 
 const WHERE = '앱의 내 이용권에서 해당 이용권을 열고';
 const HOW_TO_STOP = `언제든지 ${WHERE} 해지할 수 있습니다.`;

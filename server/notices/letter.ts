@@ -24,11 +24,6 @@ export type Mailed =
 /** One language's e-mails. */
 export type Letters = { [Each in Mailed]: (happening: Of<Each>, about: NoticeFacts) => Letter };
 
-// Intl.NumberFormat is several times slower, and a billing run writes thousands of these a second.
-export function grouped(amount: number): string {
-  return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
-}
-
 export function partsOf(day: string): { year: number; month: number; date: number } {
   return { year: +day.slice(0, 4), month: +day.slice(5, 7), date: +day.slice(8) };
 }
