@@ -1,5 +1,5 @@
 import type { LineItem } from '@gym-finder/core/contract/payments';
-import { sumOf } from '@gym-finder/core/rules/price';
+import { sumOf } from '@gym-finder/core/rules/billing/price';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';

@@ -1,6 +1,6 @@
 import type { Card } from '@gym-finder/core/contract/cards';
 import type { Day } from '@gym-finder/core/contract/common';
-import { isExpired } from '@gym-finder/core/rules/cards';
+import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { useIsFocused } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

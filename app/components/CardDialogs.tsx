@@ -1,7 +1,7 @@
 import type { Card } from '@gym-finder/core/contract/cards';
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { subscriptionsOn } from '@gym-finder/core/rules/cards';
-import { isRenewing } from '@gym-finder/core/rules/statuses';
+import { subscriptionsOn } from '@gym-finder/core/rules/billing/cards';
+import { isRenewing } from '@gym-finder/core/rules/billing/statuses';
 import type { ReactNode } from 'react';
 import { useRemoveCardMutation, useSetDefaultCardMutation } from '../store/billingApi';
 import { useMemberships } from '../store/membershipHooks';

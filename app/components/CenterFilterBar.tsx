@@ -1,6 +1,6 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
 import { plusDays } from '@gym-finder/core/rules/calendar';
-import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
+import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/billing/term';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../store/hooks';

@@ -1,6 +1,6 @@
 import type { Quote } from '@gym-finder/core/contract/memberships';
 import { plusDays } from '@gym-finder/core/rules/calendar';
-import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/renewal';
+import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/billing/renewal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';

@@ -1,6 +1,6 @@
 import type { Card } from '@gym-finder/core/contract/cards';
 import type { Quote } from '@gym-finder/core/contract/memberships';
-import { isExpired } from '@gym-finder/core/rules/cards';
+import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';

@@ -1,5 +1,5 @@
 import type { MembershipStatus } from '@gym-finder/core/contract/memberships';
-import { NEXT_STATUSES } from '@gym-finder/core/rules/statuses';
+import { NEXT_STATUSES } from '@gym-finder/core/rules/billing/statuses';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MembershipFilter } from '../billing/BillingService';

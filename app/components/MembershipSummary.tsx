@@ -1,5 +1,5 @@
 import type { Membership, MembershipStatus } from '@gym-finder/core/contract/memberships';
-import { isLive, isUsable } from '@gym-finder/core/rules/statuses';
+import { isLive, isUsable } from '@gym-finder/core/rules/billing/statuses';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../store/hooks';

@@ -1,5 +1,5 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { isExpired } from '@gym-finder/core/rules/cards';
+import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../context/AppearanceContext';

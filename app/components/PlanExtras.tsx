@@ -1,7 +1,7 @@
 import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { plusDays } from '@gym-finder/core/rules/calendar';
-import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/term';
+import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/billing/term';
 import { createContext, memo, type ReactNode, use, useDeferredValue } from 'react';
 import { useToday } from '../store/hooks';
 import type { PlanChoice } from '../utils/planChoice';

@@ -1,6 +1,6 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
-import { pricePerMonth, savingAgainstMonthly } from '@gym-finder/core/rules/price';
+import { pricePerMonth, savingAgainstMonthly } from '@gym-finder/core/rules/billing/price';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegionsQuery } from '../store/catalogApi';

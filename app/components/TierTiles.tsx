@@ -1,6 +1,6 @@
 import type { Plan, Tier } from '@gym-finder/core/contract/catalog';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
-import { pricePerMonth } from '@gym-finder/core/rules/price';
+import { pricePerMonth } from '@gym-finder/core/rules/billing/price';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inverted, usePalette } from '../context/AppearanceContext';

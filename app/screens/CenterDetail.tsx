@@ -1,6 +1,6 @@
 import type { Center, Hours, PlanType } from '@gym-finder/core/contract/catalog';
 import { seoulDay, weekdayOf, WEEKDAYS } from '@gym-finder/core/rules/calendar';
-import { isOpenAt } from '@gym-finder/core/rules/hours';
+import { isOpenAt } from '@gym-finder/core/rules/entry/hours';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,7 +3,7 @@ import {
   cleanEntryCode,
   ENTRY_CODE_LENGTH,
   readEntryPayload,
-} from '@gym-finder/core/rules/entryCode';
+} from '@gym-finder/core/rules/entry/entryCode';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';

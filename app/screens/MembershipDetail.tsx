@@ -1,5 +1,5 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { isLive } from '@gym-finder/core/rules/statuses';
+import { isLive } from '@gym-finder/core/rules/billing/statuses';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Hint } from '../components/AppText';

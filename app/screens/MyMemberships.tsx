@@ -1,5 +1,5 @@
 import type { Membership, MembershipStatus } from '@gym-finder/core/contract/memberships';
-import { isLive, isUsable } from '@gym-finder/core/rules/statuses';
+import { isLive, isUsable } from '@gym-finder/core/rules/billing/statuses';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import type { MembershipFilter } from '../billing/BillingService';

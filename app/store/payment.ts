@@ -4,7 +4,7 @@ import type {
   PayRequest,
   PurchaseRequest,
 } from '@gym-finder/core/contract/memberships';
-import { MEMBER_WAITS_MS } from '@gym-finder/core/rules/term';
+import { MEMBER_WAITS_MS } from '@gym-finder/core/rules/billing/term';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';

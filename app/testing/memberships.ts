@@ -1,4 +1,4 @@
-import { totalOf } from '@gym-finder/core/rules/price';
+import { totalOf } from '@gym-finder/core/rules/billing/price';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { sampleBilling } from './localBilling';

@@ -2,8 +2,8 @@ import type { Day } from '@gym-finder/core/contract/common';
 import type { Quote } from '@gym-finder/core/contract/memberships';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import { daysFrom, plusDays } from '@gym-finder/core/rules/calendar';
-import { sumOf } from '@gym-finder/core/rules/price';
-import { passRefundItems } from '@gym-finder/core/rules/refund';
+import { sumOf } from '@gym-finder/core/rules/billing/price';
+import { passRefundItems } from '@gym-finder/core/rules/billing/refund';
 
 export function planLineOf(quote: Quote): Extract<LineItem, { kind: 'plan' }> | undefined {
   return quote.items.find((item) => item.kind === 'plan');

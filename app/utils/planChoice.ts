@@ -2,7 +2,7 @@ import type { AddOn, Center, Plan, Tier } from '@gym-finder/core/contract/catalo
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
-import { isValidStart } from '@gym-finder/core/rules/term';
+import { isValidStart } from '@gym-finder/core/rules/billing/term';
 import type { Choices } from '../store/cart';
 
 /** What can be bought at one center. */

@@ -1,8 +1,8 @@
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { MINUTE_MS, plusDays, plusMonths, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
-import { isExpired } from '@gym-finder/core/rules/cards';
-import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/renewal';
+import { isExpired } from '@gym-finder/core/rules/billing/cards';
+import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/billing/renewal';
 import type { Wording } from './wording';
 
 export interface Reminder {

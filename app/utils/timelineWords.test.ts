@@ -1,4 +1,4 @@
-import { happening } from '@gym-finder/core/contract/timeline';
+import { membershipEvent } from '@gym-finder/core/contract/timeline';
 import { CARD, PREMIUM_MONTHLY, TODAY } from '../testing/samples';
 import { i18n } from './i18n';
 import { timelineWords } from './timelineWords';
@@ -23,7 +23,7 @@ const VALUES = {
 };
 
 /** Every kind in the contract, with each of its causes or reasons. */
-const entries = happening.options.flatMap(({ shape }: any) => {
+const entries = membershipEvent.options.flatMap(({ shape }: any) => {
   const facts = Object.fromEntries(Object.keys(shape).map((key) => [key, VALUES[key]]));
   return ((shape.cause ?? shape.reason)?.options ?? [undefined]).map((why) => ({
     ...facts,

@@ -1,10 +1,10 @@
-import type { Happening } from '@gym-finder/core/contract/timeline';
+import type { MembershipEvent } from '@gym-finder/core/contract/timeline';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { dayList } from './whatNext';
 import type { Wording } from './wording';
 
 type Sentence = string | false;
-type Of<Kind> = Extract<Happening, { kind: Kind }>;
+type Of<Kind> = Extract<MembershipEvent, { kind: Kind }>;
 
 export function droppedSentence({ t, name }: Wording, addOns: readonly string[]): Sentence {
   return addOns.length > 0 && t('detail.dropped', { names: addOns.map(name).join(', ') });
@@ -19,7 +19,7 @@ function endingSentence({ t, day, won }: Wording, cancel: Of<'canceled'>): strin
     : t('timeline.endedAtOnce');
 }
 
-function sentencesOf(words: Wording, entry: Happening): [string, ...Sentence[]] {
+function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Sentence[]] {
   const { t } = words;
   const krw = 'amountKrw' in entry ? entry.amountKrw : 'totalKrw' in entry ? entry.totalKrw : 0;
   const facts = {
@@ -96,7 +96,10 @@ function sentencesOf(words: Wording, entry: Happening): [string, ...Sentence[]] 
 }
 
 /** A timeline entry in plain words. */
-export function timelineWords(words: Wording, entry: Happening): { title: string; text: string } {
+export function timelineWords(
+  words: Wording,
+  entry: MembershipEvent,
+): { title: string; text: string } {
   const [title, ...sentences] = sentencesOf(words, entry);
   return { title, text: sentences.filter(Boolean).join('\n') };
 }

@@ -16,7 +16,7 @@ const paid = {
 export const cancelCause = z.enum(['member', 'declines', 'replaced', 'account_deleted']);
 
 /** What happened to a membership. The timeline shows these, and e-mails are written from them. */
-export const happening = z.discriminatedUnion('kind', [
+export const membershipEvent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('terms_accepted'), termsVersion: z.string(), totalKrw: krw }),
   z.object({ kind: z.literal('purchased'), ...paid }),
   z.object({
@@ -75,9 +75,21 @@ export const happening = z.discriminatedUnion('kind', [
 
 export const timelineEntry = z.intersection(
   z.object({ id, at: instant, emailed: z.boolean() }),
-  happening,
+  membershipEvent,
 );
 
 export type CancelCause = z.infer<typeof cancelCause>;
-export type Happening = z.infer<typeof happening>;
+export type MembershipEvent = z.infer<typeof membershipEvent>;
 export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+/** The kinds that are e-mailed. The others only show on the timeline. */
+type MailedKind =
+  | 'purchased'
+  | 'renewal_reminder'
+  | 'renewed'
+  | 'declined'
+  | 'canceled'
+  | 'change_scheduled'
+  | 'change_withdrawn'
+  | 'refunded';
+export type MailedEvent = Extract<MembershipEvent, { kind: MailedKind }>;

@@ -9,7 +9,7 @@ import {
   startOfSeoulDay,
   weekdayOf,
 } from './calendar';
-import { isValidStart, periodOf, termOf } from './term';
+import { isValidStart, periodOf, termOf } from './billing/term';
 
 const plan = (type, months) =>
   ({ id: 'p', regionId: 'r', type, months, tier: 'standard', priceKrw: 1 }) as any;

@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { closeAccount } from '../billing/closeAccount';
-import { eraseBillingTraces } from '../billing/retention';
+import { eraseBillingTraces } from '../billing/eraseBillingTraces';
 import type { Database } from '../db/open';
 import { oneTimeCodes, profiles, sessions } from '../db/schema/accounts';
 import { checkIns } from '../db/schema/checkins';

@@ -1,4 +1,4 @@
-import type { AttemptLimit } from './attempts';
+import type { AttemptLimit } from '../db/attempts';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;

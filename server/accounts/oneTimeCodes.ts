@@ -5,9 +5,10 @@ import { Refusal } from '@gym-finder/core/contract/refusals';
 import type { Database } from '../db/open';
 import { oneTimeCodes } from '../db/schema/accounts';
 import type { Services } from '../services';
-import { forgetAttempts, takeAttempt } from './attempts';
+import { forgetAttempts, takeAttempt } from '../db/attempts';
 import { LIMITS } from './limits';
-import { digestOf, secondsFromNow } from './secrets';
+import { digestOf } from '../utils/digest';
+import { secondsFromNow } from '../db/databaseTime';
 
 export const CODE_MINUTES = 10;
 

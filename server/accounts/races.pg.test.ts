@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { PASSWORD } from '../testing/member';
 import { useSandbox } from '../testing/useSandbox';
-import { takeAttempt } from './attempts';
+import { takeAttempt } from '../db/attempts';
 
 const box = useSandbox({ engine: 'postgres' });
 const atOnce = <Result>(count: number, work: () => Promise<Result>) =>

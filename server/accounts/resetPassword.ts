@@ -3,7 +3,7 @@ import type { ResetConfirmRequest } from '@gym-finder/core/contract/accounts';
 import { Refusal } from '@gym-finder/core/contract/refusals';
 import { profiles, sessions } from '../db/schema/accounts';
 import type { Services } from '../services';
-import { forgetAttempts } from './attempts';
+import { forgetAttempts } from '../db/attempts';
 import { resetEmail } from './codeTexts';
 import { issueCode, spendCode, takeGuess, takeSend } from './oneTimeCodes';
 import { hashPassword } from './passwords';

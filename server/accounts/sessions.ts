@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { batched, oncePer } from '../db/batched';
+import { batched } from '../db/batched';
+import { memoizeByOwner } from '../utils/memoizeByOwner';
 import type { Database } from '../db/open';
 import { profiles, sessions } from '../db/schema/accounts';
 import type { Services } from '../services';
-import { digestOf, secondsFromNow } from './secrets';
+import { digestOf } from '../utils/digest';
+import { secondsFromNow } from '../db/databaseTime';
 
 const SESSION_SECONDS = 90 * 24 * 60 * 60;
 
@@ -25,7 +27,7 @@ export async function endSession({ db }: Services, token: string): Promise<void>
   await db.delete(sessions).where(eq(sessions.tokenHash, digestOf(token)));
 }
 
-const sessionLookUp = oncePer((db: Database) => {
+const sessionLookUp = memoizeByOwner((db: Database) => {
   const query = db
     .select({ tokenHash: sessions.tokenHash, profileId: sessions.profileId })
     .from(sessions)

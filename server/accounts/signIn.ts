@@ -3,7 +3,7 @@ import type { SignedIn, SignInRequest } from '@gym-finder/core/contract/accounts
 import { Refusal } from '@gym-finder/core/contract/refusals';
 import { profiles } from '../db/schema/accounts';
 import type { Services } from '../services';
-import { forgetAttempts, takeAttempt } from './attempts';
+import { forgetAttempts, takeAttempt } from '../db/attempts';
 import { LIMITS } from './limits';
 import { isPassword } from './passwords';
 import { isMember, memberWithEmail, toProfile } from './profile';

@@ -5,7 +5,7 @@ import { isOfAge } from '@gym-finder/core/rules/fields';
 import { profiles } from '../db/schema/accounts';
 import { invalidField } from '../http/errors';
 import type { Services } from '../services';
-import { takeAttempt } from './attempts';
+import { takeAttempt } from '../db/attempts';
 import { verificationText } from './codeTexts';
 import { LIMITS } from './limits';
 import { issueCode, spendCode, takeGuess, takeSend } from './oneTimeCodes';

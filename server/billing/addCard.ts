@@ -1,12 +1,12 @@
 import type { Card, CardInput } from '@gym-finder/core/contract/cards';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { addCard as addCardRule, checkNewCard } from '@gym-finder/core/rules/cards';
-import { cardView } from '@gym-finder/core/rules/views';
+import { addCard as addCardRule, checkNewCard } from '@gym-finder/core/rules/billing/cards';
+import { cardView } from '@gym-finder/core/rules/billing/views';
 import type { RegisterResult } from '../ports';
 import type { Services } from '../services';
-import { applyRule } from './moneyPath';
-import { readBooks } from './store';
-import { within } from './within';
+import { applyRule } from './engine/applyRule';
+import { readBooks } from './engine/readBooks';
+import { withTimeout } from '../utils/withTimeout';
 
 const REGISTER_WITHIN_MS = 10_000;
 
@@ -16,7 +16,7 @@ async function register(
   input: CardInput,
 ): Promise<RegisterResult | undefined> {
   try {
-    return await within(REGISTER_WITHIN_MS, gateway.registerCard(input, profileId));
+    return await withTimeout(REGISTER_WITHIN_MS, gateway.registerCard(input, profileId));
   } catch {
     // An adapter's error may quote its request, and so the card number.
     log.warn({ profileId }, 'registering a card failed');

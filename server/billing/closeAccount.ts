@@ -1,6 +1,6 @@
-import { closeAccount as closeAccountRule } from '@gym-finder/core/rules/cancellation';
+import { closeAccount as closeAccountRule } from '@gym-finder/core/rules/billing/cancellation';
 import type { Services } from '../services';
-import { applyRule } from './moneyPath';
+import { applyRule } from './engine/applyRule';
 
 /** One write sets `deletionRequestedAt` and ends every membership; refunds and revocations follow. */
 export async function closeAccount(services: Services, profileId: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import type { MembershipDetail } from '@gym-finder/core/contract/memberships';
-import { membershipView, timelineView } from '@gym-finder/core/rules/views';
+import { membershipView, timelineView } from '@gym-finder/core/rules/billing/views';
 import { timelineEvents } from '../db/schema/billing';
 import type { Services } from '../services';
-import { readBooks } from './store';
+import { readBooks } from './engine/readBooks';
 
 export async function getMembership(
   services: Services,

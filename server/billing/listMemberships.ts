@@ -5,12 +5,12 @@ import type {
   MembershipsQuery,
   MembershipStatus,
 } from '@gym-finder/core/contract/memberships';
-import { type Books, byId } from '@gym-finder/core/rules/books';
-import { membershipView } from '@gym-finder/core/rules/views';
+import { type Books, byId } from '@gym-finder/core/rules/billing/books';
+import { membershipView } from '@gym-finder/core/rules/billing/views';
 import { beforeCursor, toPage } from '../db/page';
 import { memberships } from '../db/schema/billing';
 import type { Services } from '../services';
-import { readBooks } from './store';
+import { readBooks } from './engine/readBooks';
 
 /** A live row's stored status may be a midnight behind, so for those the books decide. */
 function hasStatus(books: Books, status: MembershipStatus): SQL | undefined {

@@ -1,8 +1,8 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { List, PageQuery } from '@gym-finder/core/contract/common';
 import type { Payment } from '@gym-finder/core/contract/payments';
-import { found } from '@gym-finder/core/rules/books';
-import { paymentView } from '@gym-finder/core/rules/views';
+import { found } from '@gym-finder/core/rules/billing/books';
+import { paymentView } from '@gym-finder/core/rules/billing/views';
 import { beforeCursor, toPage } from '../db/page';
 import { payments } from '../db/schema/billing';
 import type { Services } from '../services';

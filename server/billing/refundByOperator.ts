@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { id as idSchema } from '@gym-finder/core/contract/common';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { byId } from '@gym-finder/core/rules/books';
-import { actOnce } from '@gym-finder/core/rules/keyedRequest';
-import { refundByOperator as refundRule } from '@gym-finder/core/rules/owedRefunds';
-import { gatewayOrderId } from '@gym-finder/core/rules/views';
+import { byId } from '@gym-finder/core/rules/billing/books';
+import { actOnce } from '@gym-finder/core/rules/billing/keyedRequest';
+import { refundByOperator as refundRule } from '@gym-finder/core/rules/billing/owedRefunds';
+import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
 import { payments } from '../db/schema/billing';
 import type { Services } from '../services';
-import { applyRule } from './moneyPath';
+import { applyRule } from './engine/applyRule';
 
 export interface OperatorRefund {
   profileId: string;

@@ -2,7 +2,7 @@ import type { AddOn, Center, Plan, Region } from '@gym-finder/core/contract/cata
 import { addOnKind } from '@gym-finder/core/contract/catalog';
 import { boundsOf } from '@gym-finder/core/rules/bounds';
 import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
-import { oncePer } from '../db/batched';
+import { memoizeByOwner } from '../utils/memoizeByOwner';
 import type { CatalogSnapshot } from './snapshot';
 
 const collator = new Intl.Collator('ko');
@@ -15,7 +15,7 @@ export function withoutSecret({ qrSecret, ...center }: Center & { qrSecret: stri
   return center;
 }
 
-const activeCenters = oncePer((catalog: CatalogSnapshot) =>
+const activeCenters = memoizeByOwner((catalog: CatalogSnapshot) =>
   [...catalog.centers.values()].filter((center) => center.active),
 );
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { addOn, center, plan, region } from '@gym-finder/core/contract/catalog';
 import { id, idParams, listOf } from '@gym-finder/core/contract/common';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { oncePer } from '../db/batched';
+import { memoizeByOwner } from '../utils/memoizeByOwner';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { listAddOns, listCenters, listPlans, listRegions, withoutSecret } from './lists';
@@ -30,7 +30,7 @@ async function prepareBody(items: object[]): Promise<ReadyBody> {
 
 /** Builds a list's body once per catalogue version and region. */
 function kept(list: Lister): (catalog: CatalogSnapshot, regionId?: string) => Promise<ReadyBody> {
-  const bodiesOf = oncePer<CatalogSnapshot, Map<string | undefined, Promise<ReadyBody>>>(
+  const bodiesOf = memoizeByOwner<CatalogSnapshot, Map<string | undefined, Promise<ReadyBody>>>(
     () => new Map(),
   );
   return (catalog, regionId) => {

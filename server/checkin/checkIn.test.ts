@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readEntryPayload } from '@gym-finder/core/rules/entryCode';
+import { readEntryPayload } from '@gym-finder/core/rules/entry/entryCode';
 import { centers } from '../db/schema/catalog';
 import { everyDay, type Gym } from '../testing/catalog';
 import { type Client, ok } from '../testing/client';

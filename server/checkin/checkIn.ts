@@ -1,8 +1,8 @@
 import type { CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
 import { ENTRY_REJECTIONS } from '@gym-finder/core/contract/refusals';
-import { decideEntry } from '@gym-finder/core/rules/entry';
-import { refuseIfSpent, takeAttempt } from '../accounts/attempts';
-import { readBooks } from '../billing/store';
+import { decideEntry } from '@gym-finder/core/rules/entry/decideEntry';
+import { refuseIfSpent, takeAttempt } from '../db/attempts';
+import { readBooks } from '../billing/engine/readBooks';
 import type { Database } from '../db/open';
 import { checkIns } from '../db/schema/checkins';
 import type { Services } from '../services';

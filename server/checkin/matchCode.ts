@@ -2,10 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CheckInRequest } from '@gym-finder/core/contract/checkins';
 import type { Day, Instant } from '@gym-finder/core/contract/common';
 import { MINUTE_MS, seoulDay } from '@gym-finder/core/rules/calendar';
-import type { EntryCenter } from '@gym-finder/core/rules/entry';
-import { cleanEntryCode, entryCodeDays } from '@gym-finder/core/rules/entryCode';
+import type { EntryCenter } from '@gym-finder/core/rules/entry/decideEntry';
+import { cleanEntryCode, entryCodeDays } from '@gym-finder/core/rules/entry/entryCode';
 import type { CatalogSnapshot } from '../catalog/snapshot';
-import { oncePer } from '../db/batched';
+import { memoizeByOwner } from '../utils/memoizeByOwner';
 import { entryCodeFor } from './code';
 
 const CENTERS_PER_TURN = 500;
@@ -27,7 +27,7 @@ async function indexCodes(catalog: CatalogSnapshot, day: Day): Promise<CodeIndex
   return index;
 }
 
-const indexesOf = oncePer<CatalogSnapshot, Map<Day, Promise<CodeIndex>>>(() => new Map());
+const indexesOf = memoizeByOwner<CatalogSnapshot, Map<Day, Promise<CodeIndex>>>(() => new Map());
 
 async function centersWithCode(
   catalog: CatalogSnapshot,

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@gym-finder/core/rules/calendar';
-import { runBilling } from '../billing/run';
+import { runBilling } from '../runBilling';
 import type { Services } from '../services';
 
 /** So that a long queue of e-mails cannot put off the next run. */

@@ -14,7 +14,10 @@ interface Field {
 function fieldsOf(table: PgTable, omitted: string[]): Field[] {
   return Object.entries(getTableColumns(table))
     .filter(([key]) => !omitted.includes(key))
-    .map(([key, column]) => ({ key, column, name: sql`${sql.identifier(toSnakeCase(key))}` }));
+    .map(([key, column]) => {
+      const name = column.keyAsName ? toSnakeCase(key) : column.name;
+      return { key, column, name: sql`${sql.identifier(name)}` };
+    });
 }
 
 function listed(parts: SQL[]): SQL {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import QRCode from 'qrcode';
 import type { Day } from '@gym-finder/core/contract/common';
-import { entryPayload } from '@gym-finder/core/rules/entryCode';
+import { entryPayload } from '@gym-finder/core/rules/entry/entryCode';
 import { entryCodeFor } from '../checkin/code';
 
 interface Center {

@@ -10,7 +10,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { DAY_MS } from '@gym-finder/core/rules/calendar';
 import { LIMITS } from '../accounts/limits';
-import { digestOf } from '../accounts/secrets';
+import { digestOf } from '../utils/digest';
 import { runCommand, type RunningServer, startServer } from '../cli/testing/command';
 import { asMember, caller, subscribe } from '../testing/remote';
 import { openPostgres } from '../db/open';

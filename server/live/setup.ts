@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
-import type { Settings } from '../cli/settings';
 import type { Messenger, PaymentGateway } from '../ports';
 
 export interface LiveSetup {
@@ -68,7 +67,7 @@ const schema = z.object({
 });
 
 /** Loads the adapters, or refuses with all that is missing. */
-export async function loadLiveSetup(settings: Settings): Promise<LiveSetup> {
+export async function loadLiveSetup(settings: object): Promise<LiveSetup> {
   const { data, error } = await schema.safeParseAsync(settings);
   if (!data) {
     const problems = error.issues.map(({ path, message }) => `  - ${path.join()} ${message}`);

@@ -6,7 +6,8 @@ import { addresses, queueReminders } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
 import { claimNotices, firstFreeNotice } from './queue';
-import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
+import { AddressRejected } from './addressRejected';
+import { MAIL_CONNECTIONS } from './limits';
 
 let mailIsDown = false;
 const box = useSandbox({

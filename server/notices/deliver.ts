@@ -1,10 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { secondsFromNow } from '../accounts/secrets';
+import { secondsFromNow } from '../db/databaseTime';
 import { notices } from '../db/schema/notices';
 import type { Services } from '../services';
 import { claimNotices, firstFreeNotice, LEASE_SECONDS, type Notice, settleNotices } from './queue';
-import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
+import { AddressRejected } from './addressRejected';
+import { MAIL_CONNECTIONS } from './limits';
 import { writeNotice } from './writeNotice';
 
 const BATCH = 250;

@@ -3,8 +3,8 @@ import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
 import { grouped } from '@gym-finder/core/rules/digits';
-import { planName, vatIn } from '@gym-finder/core/rules/price';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import { planName, vatIn } from '@gym-finder/core/rules/billing/price';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 import { type Letter, type Letters, type Of, partsOf } from './letter';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');

@@ -4,8 +4,8 @@ import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
 import { grouped } from '@gym-finder/core/rules/digits';
-import { vatIn } from '@gym-finder/core/rules/price';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import { vatIn } from '@gym-finder/core/rules/billing/price';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 import { type Letter, type Letters, type Of, partsOf } from './letter';
 
 const WHERE = '앱의 내 이용권에서 해당 이용권을 열고';

@@ -1,8 +1,8 @@
-import type { Happening } from '@gym-finder/core/contract/timeline';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import type { MailedEvent } from '@gym-finder/core/contract/timeline';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 
-type Kind = Happening['kind'];
-export type Of<Wanted extends Kind> = Extract<Happening, { kind: Wanted }>;
+export type Mailed = MailedEvent['kind'];
+export type Of<Wanted extends Mailed> = Extract<MailedEvent, { kind: Wanted }>;
 
 /** A line is left out where it is false or null. */
 export interface Letter {
@@ -10,19 +10,8 @@ export interface Letter {
   lines: (string | false | null)[];
 }
 
-/** The kinds that are e-mailed. The others only show on the timeline. */
-export type Mailed =
-  | 'purchased'
-  | 'renewal_reminder'
-  | 'renewed'
-  | 'declined'
-  | 'canceled'
-  | 'change_scheduled'
-  | 'change_withdrawn'
-  | 'refunded';
-
 /** One language's e-mails. */
-export type Letters = { [Each in Mailed]: (happening: Of<Each>, about: NoticeFacts) => Letter };
+export type Letters = { [Each in Mailed]: (event: Of<Each>, about: NoticeFacts) => Letter };
 
 export function partsOf(day: string): { year: number; month: number; date: number } {
   return { year: +day.slice(0, 4), month: +day.slice(5, 7), date: +day.slice(8) };

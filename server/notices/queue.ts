@@ -3,7 +3,7 @@
  * always stale. With a kept plan, or a sort and a limit, every batch would read all of it.
  */
 import { and, between, gte, isNull, lte, min, or, type SQL, sql } from 'drizzle-orm';
-import { secondsFromNow } from '../accounts/secrets';
+import { secondsFromNow } from '../db/databaseTime';
 import type { Database } from '../db/open';
 import { notices } from '../db/schema/notices';
 

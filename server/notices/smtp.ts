@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Messenger } from '../ports';
-import { AddressRejected, MAIL_CONNECTIONS } from './rejection';
+import { AddressRejected } from './addressRejected';
+import { MAIL_CONNECTIONS } from './limits';
 
 const TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,5 @@
 import type { Language } from '@gym-finder/core/contract/common';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 import { ENGLISH } from './english';
 import { KOREAN } from './korean';
 import type { Letters, Mailed, Of } from './letter';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 import type { Database } from '../db/open';
 import { notices } from '../db/schema/notices';
 

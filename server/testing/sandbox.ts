@@ -7,10 +7,10 @@ import type {
   OutboxMessage,
   SandboxMember,
 } from '@gym-finder/core/contract/sandbox';
-import { finishPaymentsInFlight } from '../billing/moneyPath';
+import { finishPaymentsInFlight } from '../billing/engine/applyRule';
 import { openEmbedded, openPostgres } from '../db/open';
 import { sandboxState } from '../db/schema/sandbox';
-import { buildApp } from '../http/app';
+import { buildApp } from '../app';
 import { createLogger } from '../http/logger';
 import type { Messenger, PaymentGateway } from '../ports';
 import { seedSandbox } from '../sandbox/seed';

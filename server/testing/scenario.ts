@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { afterEach, beforeAll, beforeEach, expect } from 'vitest';
 import { seoulDay } from '@gym-finder/core/rules/calendar';
-import { audit } from '../billing/audit';
-import { finishPaymentsInFlight } from '../billing/moneyPath';
+import { audit } from '../billing/audit/audit';
+import { finishPaymentsInFlight } from '../billing/engine/applyRule';
 import type { PaymentGateway } from '../ports';
 import type { Gym } from './catalog';
 import { ok } from './client';

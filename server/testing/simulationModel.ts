@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import type { Payment } from '@gym-finder/core/contract/payments';
 import type { LedgerEntry } from '@gym-finder/core/contract/sandbox';
-import { sumOf } from '@gym-finder/core/rules/price';
+import { sumOf } from '@gym-finder/core/rules/billing/price';
 
 /** What one member agreed to, noted from their own requests and never from the server's records. */
 export class Consent {

@@ -1,6 +1,6 @@
 import { addOnKind, planType, tier } from '@gym-finder/core/contract/catalog';
 import { WEEKDAYS } from '@gym-finder/core/rules/calendar';
-import { oncePer } from '../../db/batched';
+import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { addOns, centers, plans, regions } from '../../db/schema/catalog';
 import { weekOf, writeDayHours } from '../hours';
 import { byName, byPlanOrder } from '../lists';
@@ -37,7 +37,7 @@ const requiring =
   (has) =>
     required.filter((column) => !has(column));
 
-const regionIdsByName = oncePer(
+const regionIdsByName = memoizeByOwner(
   (catalog: CatalogSnapshot) =>
     new Map([...catalog.regions.values()].map(({ id, name }) => [cell.fold(name), id])),
 );

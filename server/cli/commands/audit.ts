@@ -1,4 +1,4 @@
-import { audit, type Finding } from '../../billing/audit';
+import { audit, type Finding } from '../../billing/audit/audit';
 import { count, type OutputOptions, progress, tableLine, won, write } from '../output';
 import { withServices } from '../services';
 

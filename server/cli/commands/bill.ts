@@ -1,4 +1,4 @@
-import { runBilling } from '../../billing/run';
+import { runBilling } from '../../runBilling';
 import { count, type OutputOptions, print, progress, table } from '../output';
 import { withServices } from '../services';
 import { stopSignal } from '../stopSignal';

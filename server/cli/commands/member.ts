@@ -4,7 +4,7 @@ import type { MembershipDetail } from '@gym-finder/core/contract/memberships';
 import type { Payment } from '@gym-finder/core/contract/payments';
 import type { TimelineEntry } from '@gym-finder/core/contract/timeline';
 import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
-import { planName } from '@gym-finder/core/rules/price';
+import { planName } from '@gym-finder/core/rules/billing/price';
 import { memberReport } from '../../billing/memberReport';
 import { type OutputOptions, print, table, won } from '../output';
 import { withServices } from '../services';

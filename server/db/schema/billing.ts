@@ -12,8 +12,12 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Happening } from '@gym-finder/core/contract/timeline';
-import type { MembershipRecord, OrderRecord, PaymentRecord } from '@gym-finder/core/rules/records';
+import type { MembershipEvent } from '@gym-finder/core/contract/timeline';
+import type {
+  MembershipRecord,
+  OrderRecord,
+  PaymentRecord,
+} from '@gym-finder/core/rules/billing/records';
 import { memberId } from './accounts';
 import { instant, sequence } from './columns';
 
@@ -167,7 +171,7 @@ export const timelineEvents = pgTable(
     membershipId: uuid().notNull(),
     at: instant().notNull(),
     emailed: boolean().notNull(),
-    happening: jsonb().$type<Happening>().notNull(),
+    event: jsonb('happening').$type<MembershipEvent>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.membershipId, table.seq] })],
 );

@@ -1,6 +1,6 @@
 import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Language } from '@gym-finder/core/contract/common';
-import type { NoticeFacts } from '@gym-finder/core/rules/records';
+import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 import { instant, sequence } from './columns';
 
 /** E-mails still to send, queued by the write that causes them and deleted once sent. */

@@ -1,0 +1,53 @@
+import type { Day } from '../../contract/common';
+import type { MembershipStatus } from '../../contract/memberships';
+import type { MembershipRecord, OrderRecord } from './records';
+
+/** Every status change that may happen. */
+export const NEXT_STATUSES: Record<MembershipStatus, readonly MembershipStatus[]> = {
+  scheduled: ['active', 'canceled'],
+  active: ['past_due', 'cancel_pending', 'ended', 'canceled'],
+  past_due: ['active', 'canceled'],
+  cancel_pending: ['active', 'canceled'],
+  ended: [],
+  canceled: [],
+};
+
+export function isLive({ status }: { status: MembershipStatus }): boolean {
+  return NEXT_STATUSES[status].length > 0;
+}
+
+export function isUsable({ status }: { status: MembershipStatus }): boolean {
+  return status === 'active' || status === 'cancel_pending';
+}
+
+/** A subscription that will be charged again. */
+export function isRenewing(membership: {
+  status: MembershipStatus;
+  nextBillingDate: Day | null;
+}): boolean {
+  return membership.nextBillingDate !== null && membership.status !== 'cancel_pending';
+}
+
+export function isOpen({ state }: OrderRecord): boolean {
+  return state === 'waiting' || state === 'unknown';
+}
+
+export function isOpenCharge(order: OrderRecord): boolean {
+  return isOpen(order) && order.purpose !== 'refund';
+}
+
+/** Applies the changes that midnight makes by itself. Returns the same object if there are none. */
+export function asOf<
+  Dated extends Pick<MembershipRecord, 'status' | 'startDate' | 'endDate' | 'nextBillingDate'>,
+>(membership: Dated, today: Day): Dated {
+  const { status, startDate, endDate } = membership;
+  if (status === 'scheduled' && startDate <= today) {
+    return asOf({ ...membership, status: 'active' }, today);
+  }
+  if (!isUsable(membership) || endDate === null || endDate >= today) return membership;
+  return {
+    ...membership,
+    status: status === 'active' ? 'ended' : 'canceled',
+    nextBillingDate: null,
+  };
+}

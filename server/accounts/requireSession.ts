@@ -1,0 +1,22 @@
+import type { FastifyRequest } from 'fastify';
+import { Refusal } from '@gym-finder/core/contract/refusals';
+import { memberOfSession } from './sessions';
+import type { Services } from '../services';
+import type { Api } from '../http/api';
+import { describeGuard } from '../http/openapi';
+
+export function bearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (token === undefined) throw new Refusal('session_required');
+  return token;
+}
+
+/** Every route of this scope then has `request.profileId`. */
+export function requireSession(api: Api, services: Services): void {
+  describeGuard(api, 'session');
+  api.decorateRequest('profileId', '');
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    request.profileId = await memberOfSession(services, bearerToken(request));
+  });
+}

@@ -1,0 +1,197 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { accountOf, type Books, byId } from '@gym-finder/core/rules/billing/books';
+import { dueOn } from '@gym-finder/core/rules/billing/gatewayCalls';
+import { batched } from '../../db/batched';
+import { memoizeByOwner } from '../../utils/memoizeByOwner';
+import { insertJson, patchJson, patchOf } from '../../db/jsonRows';
+import type { Database } from '../../db/open';
+import {
+  cards,
+  keyedRequests,
+  memberships,
+  orders,
+  payments,
+  timelineEvents,
+} from '../../db/schema/billing';
+import { LEASE_END } from './leases';
+import type { StoredAccount } from './readBooks';
+
+const LISTS = [
+  'cards',
+  'membershipPatches',
+  'memberships',
+  'orderPatches',
+  'orders',
+  'payments',
+  'requests',
+  'events',
+  'notices',
+] as const;
+type Rows = Record<(typeof LISTS)[number], readonly object[]>;
+
+interface Write extends Rows {
+  head: Pick<StoredAccount, 'version' | 'dueOn' | 'leaseHolder'> & {
+    profileId: string;
+    now: string;
+    holds: boolean;
+    closes: boolean;
+  };
+}
+
+const given = (name: keyof Write): SQL => sql`${sql.placeholder(name)}`;
+const WON = sql`"profileId" = any(array(select profile_id from won))`;
+
+// Unique indexes are checked row by row, so a row that gives up a place goes before its taker.
+const wonAfter = (step: string): SQL =>
+  sql`${WON} and (select count(*) from ${sql.raw(step)}) >= 0`;
+
+// An upsert always goes through the primary key, and its order keeps batches from deadlocking.
+const RAISE_VERSIONS = sql`
+  insert into billing_accounts as held (profile_id, version, due_on, lease_holder, lease_until)
+  select "profileId", version, "dueOn", "leaseHolder", case when holds then ${LEASE_END} end
+  from heads order by "profileId"
+  on conflict (profile_id) do update set
+    version = excluded.version,
+    due_on = excluded.due_on,
+    lease_holder = excluded.lease_holder,
+    lease_until = case when excluded.lease_holder is not null
+      then coalesce(excluded.lease_until, held.lease_until) end
+  where held.version = excluded.version - 1
+    and (coalesce(held.lease_holder = excluded.lease_holder, true) or held.lease_until <= now())
+  returning profile_id`;
+
+const STEPS: Record<string, SQL> = {
+  heads: sql`select * from json_to_recordset(${given('head')}::json) as head("profileId" uuid,
+    version int, "dueOn" date, "leaseHolder" uuid, now timestamptz, holds boolean, closes boolean)`,
+  won: RAISE_VERSIONS,
+  closed: sql`update profiles
+    set deletion_requested_at = (select now from heads where "profileId" = profiles.id)
+    where id = any(array(select "profileId" from heads where closes and ${WON}))`,
+  put_cards: insertJson(cards, given('cards'), WON, ['id']),
+  patch_memberships: patchJson(memberships, given('membershipPatches'), WON),
+  patch_orders: patchJson(orders, given('orderPatches'), WON),
+  add_memberships: insertJson(memberships, given('memberships'), wonAfter('patch_memberships')),
+  add_orders: insertJson(orders, given('orders'), wonAfter('patch_orders')),
+  put_requests: insertJson(keyedRequests, given('requests'), WON, ['profileId', 'key']),
+  add_payments: insertJson(payments, given('payments'), WON),
+  add_events: insertJson(timelineEvents, given('events'), WON),
+  add_notices: sql`insert into notices (profile_id, recipient, language, facts, created_at)
+    select "profileId", email, language, facts, now
+    from jsonb_to_recordset(${given('notices')}::jsonb)
+      as notice("profileId" uuid, facts jsonb, now timestamptz),
+      lateral (select email, language from profiles where id = "profileId" offset 0) member
+    where ${WON} and email is not null`,
+};
+
+const writerFor = memoizeByOwner((db: Database) => {
+  const statement = db
+    .with(...Object.entries(STEPS).map(([name, step]) => db.$with(name, {}).as(step)))
+    .select({ profileId: sql<string>`profile_id` })
+    .from(sql`won`)
+    .prepare('save_accounts');
+
+  async function writeAll(writes: Write[]): Promise<Write[]> {
+    const values = LISTS.map((list) => [
+      list,
+      JSON.stringify(
+        writes.flatMap((write) =>
+          write[list].map((row) => ({ profileId: write.head.profileId, ...row })),
+        ),
+      ),
+    ]);
+    const head = JSON.stringify(writes.map((write) => write.head));
+    const rows = await statement.execute({ head, ...Object.fromEntries(values) });
+    const won = new Set(rows.map(({ profileId }) => profileId));
+    return writes.filter((write) => won.has(write.head.profileId));
+  }
+
+  return batched<Write, boolean>(async (writes) => {
+    // At most one write per member can win, so the others need not be sent.
+    const rivals = [...new Map(writes.toReversed().map((w) => [w.head.profileId, w])).values()];
+    try {
+      const won = new Set(await writeAll(rivals));
+      return writes.map((write) => won.has(write));
+    } catch (error) {
+      if (writes.length === 1 || !isBadData(error)) throw error;
+      // One member's bad row must not fail the rest of the batch.
+      return Promise.all(
+        writes.map((write) => writeAll([write]).then(({ length }) => length > 0, asError)),
+      );
+    }
+  });
+});
+
+/** SQLSTATE classes 22 and 23: the statement was refused whole, so nothing of it was written. */
+function isBadData(error: unknown): boolean {
+  return /^2[23]/.test((error as { cause?: { code?: string } }).cause?.code ?? '');
+}
+
+function asError(error: unknown): Error {
+  return error instanceof Error ? error : new Error(String(error));
+}
+
+export function changed<Item>(before: readonly Item[], after: readonly Item[]): Item[] {
+  if (before === after) return [];
+  const kept = new Set(before);
+  return after.filter((item) => !kept.has(item));
+}
+
+function patchesAndNew<Row extends { id: string }>(
+  before: readonly Row[],
+  after: readonly Row[],
+): { patches: object[]; added: Row[] } {
+  const split = { patches: [] as object[], added: [] as Row[] };
+  for (const row of changed(before, after)) {
+    const old = byId(before, row.id);
+    if (old) split.patches.push(patchOf(old, row));
+    else split.added.push(row);
+  }
+  return split;
+}
+
+/**
+ * Writes all that a decision changed in one atomic statement, provided that nobody else has
+ * written since `before` was read. Returns the account as now stored, or null if somebody has.
+ */
+export async function saveBooks(
+  db: Database,
+  before: StoredAccount,
+  books: Books,
+  { leaseHolder, holds }: { leaseHolder: string | null; holds: boolean },
+): Promise<StoredAccount | null> {
+  const { now, events, notices } = books;
+  const account = accountOf(books);
+  const was = before.account;
+  const head = {
+    leaseHolder,
+    holds,
+    profileId: account.profileId,
+    now,
+    version: before.version + 1,
+    dueOn: dueOn(books),
+    closes: account.closed && !was.closed,
+  };
+  const held = patchesAndNew(was.memberships, account.memberships);
+  const ordered = patchesAndNew(was.orders, account.orders);
+  const rows: Rows = {
+    // The old default gives up its place first.
+    cards: changed(was.cards, account.cards).sort(
+      (a, b) => Number(a.isDefault) - Number(b.isDefault),
+    ),
+    membershipPatches: held.patches,
+    memberships: held.added,
+    orderPatches: ordered.patches,
+    orders: ordered.added,
+    payments: changed(was.payments, account.payments),
+    requests: changed(was.requests, account.requests),
+    events,
+    notices: notices.map((facts) => ({ facts, now })),
+  };
+
+  const sameHead =
+    head.dueOn === before.dueOn && leaseHolder === before.leaseHolder && !head.closes;
+  if (sameHead && LISTS.every((list) => rows[list].length === 0)) return before;
+  if (!(await writerFor(db)({ head, ...rows }))) return null;
+  const { version } = head;
+  return { account, version, dueOn: head.dueOn, leaseHolder, leaseLive: leaseHolder !== null };
+}

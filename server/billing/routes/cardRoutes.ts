@@ -1,0 +1,59 @@
+import { card, cardInput } from '@gym-finder/core/contract/cards';
+import { idParams, listOf, pageQuery } from '@gym-finder/core/contract/common';
+import { makeDefault, removeCard } from '@gym-finder/core/rules/billing/cards';
+import { cardView } from '@gym-finder/core/rules/billing/views';
+import { takeAttempt } from '../../db/attempts';
+import { toPage } from '../../db/page';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { addCard } from '../addCard';
+import { applyRule } from '../engine/applyRule';
+import { readBooks } from '../engine/readBooks';
+
+/** Stolen numbers are tried by the hundred; a member adds a handful. */
+const CARD_ATTEMPTS = { max: 20, windowSeconds: 3600 };
+
+export function cardRoutes(api: Api, services: Services): void {
+  api.get(
+    '/cards',
+    { schema: { querystring: pageQuery, response: { 200: listOf(card) } } },
+    async ({ profileId, query }) => {
+      const books = await readBooks(services, profileId);
+      // Removed cards keep their places, so a place makes a steady cursor.
+      const rows = books.cards
+        .map((saved, seq) => ({ ...saved, seq }))
+        .filter(({ removed, seq }) => !removed && seq < Number(query.cursor ?? Infinity));
+      const { items, nextCursor } = toPage(rows.reverse(), query);
+      return { items: items.map((saved) => cardView(books, saved)), nextCursor };
+    },
+  );
+
+  api.post(
+    '/cards',
+    { schema: { body: cardInput, response: { 201: card } } },
+    async ({ profileId, body }, reply) => {
+      await takeAttempt(services, `card:${profileId}`, CARD_ATTEMPTS);
+      return reply.code(201).send(await addCard(services, profileId, body));
+    },
+  );
+
+  api.post(
+    '/cards/:id/default',
+    { schema: { params: idParams, response: { 200: card } } },
+    async ({ profileId, params }) => {
+      const { books, result } = await applyRule(services, { profileId }, (open) =>
+        makeDefault(open, params.id),
+      );
+      return cardView(books, result);
+    },
+  );
+
+  api.delete(
+    '/cards/:id',
+    { schema: { params: idParams } },
+    async ({ profileId, params }, reply) => {
+      await applyRule(services, { profileId }, (books) => removeCard(books, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,109 @@
+import { idParams, listOf } from '@gym-finder/core/contract/common';
+import * as contract from '@gym-finder/core/contract/memberships';
+import type { Books } from '@gym-finder/core/rules/billing/books';
+import { cancel, quoteCancel, resume } from '@gym-finder/core/rules/billing/cancellation';
+import { changeSubscriptionCard } from '@gym-finder/core/rules/billing/cards';
+import { quoteChange, withdrawChange } from '@gym-finder/core/rules/billing/planChange';
+import { quotePurchase } from '@gym-finder/core/rules/billing/purchase';
+import { membershipView } from '@gym-finder/core/rules/billing/views';
+import type { Api } from '../../http/api';
+import type { Services } from '../../services';
+import { getMembership } from '../getMembership';
+import { listMemberships } from '../listMemberships';
+import { applyRule } from '../engine/applyRule';
+import { readBooks } from '../engine/readBooks';
+
+interface About {
+  profileId: string;
+  params: { id: string };
+}
+
+/** The routes that charge nothing, and so need no Idempotency-Key. */
+export function membershipRoutes(api: Api, services: Services): void {
+  const params = idParams;
+  const response = { 200: contract.oneMembership };
+
+  const booksAbout = ({ profileId, params: { id } }: About): Promise<Books> =>
+    readBooks(services, profileId, [id]);
+
+  async function update<Result>(
+    { profileId, params: { id } }: About,
+    rule: (books: Books, id: string) => Result,
+  ): Promise<{ membership: contract.Membership; result: Result }> {
+    const { books, result } = await applyRule(
+      services,
+      { profileId, membershipIds: [id] },
+      (open) => rule(open, id),
+    );
+    return { membership: membershipView(books, id), result };
+  }
+
+  api.post(
+    '/quotes',
+    { schema: { body: contract.quoteRequest, response: { 200: contract.quote } } },
+    async ({ profileId, body }) => quotePurchase(await readBooks(services, profileId), body),
+  );
+
+  api.get(
+    '/memberships',
+    {
+      schema: {
+        querystring: contract.membershipsQuery,
+        response: { 200: listOf(contract.membership) },
+      },
+    },
+    ({ profileId, query }) => listMemberships(services, profileId, query),
+  );
+
+  api.get(
+    '/memberships/:id',
+    { schema: { params, response: { 200: contract.membershipDetail } } },
+    (request) => getMembership(services, request.profileId, request.params.id),
+  );
+
+  api.get(
+    '/memberships/:id/cancel-quote',
+    { schema: { params, response: { 200: contract.cancelQuote } } },
+    async (request) => quoteCancel(await booksAbout(request), request.params.id),
+  );
+
+  api.post(
+    '/memberships/:id/cancel',
+    { schema: { params, body: contract.cancelRequest, response: { 200: contract.canceled } } },
+    async (request) => {
+      const { membership, result } = await update(request, (books, id) =>
+        cancel(books, id, request.body),
+      );
+      return { membership, refundKrw: result };
+    },
+  );
+
+  api.post(
+    '/memberships/:id/resume',
+    { schema: { params, body: contract.resumeRequest, response } },
+    (request) => update(request, (books, id) => resume(books, id, request.body)),
+  );
+
+  api.post(
+    '/memberships/:id/card',
+    { schema: { params, body: contract.cardChoice, response } },
+    (request) =>
+      update(request, (books, id) => changeSubscriptionCard(books, id, request.body.cardId)),
+  );
+
+  api.post(
+    '/memberships/:id/change-quote',
+    {
+      schema: {
+        params,
+        body: contract.changeQuoteRequest,
+        response: { 200: contract.changeQuote },
+      },
+    },
+    async (request) => quoteChange(await booksAbout(request), request.params.id, request.body),
+  );
+
+  api.delete('/memberships/:id/change', { schema: { params, response } }, (request) =>
+    update(request, withdrawChange),
+  );
+}
