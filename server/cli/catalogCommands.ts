@@ -1,0 +1,63 @@
+import { Argument, InvalidArgumentError } from 'commander';
+import { KIND_NAMES } from '../catalog/csv/kindNames';
+import type { Pair } from '../catalog/csv/layout';
+import { command } from './program';
+
+function pairs(text: string, earlier: Pair[] = []): Pair[] {
+  const [, name, value] = /^([^=]+)=(.*)$/s.exec(text) ?? [];
+  if (name === undefined || value === undefined)
+    throw new InvalidArgumentError('Write NAME=VALUE.');
+  return [...earlier, [name, value]];
+}
+
+const kind = (): Argument => new Argument('<kind>').choices(KIND_NAMES);
+
+export function addCatalogCommands(): void {
+  command(
+    'import',
+    'publish catalogue rows from a CSV file of up to 50 MB',
+    'Columns (optional ones in brackets; any kind may have an id; lists are separated by |):',
+    '  regions  name, centroidLat, centroidLng',
+    '  centers  region, name, tier, address, lat, lng, hours or mon…sun,',
+    '           [facilities, photos, programs, acceptedPlanTypes, active]',
+    '  plans    region, type, months, tier, priceKrw, [active]',
+    '  add-ons  kind, name, monthlyPriceKrw, [centerIds]',
+    '\nExample:\n  gym-finder import centers gyms.csv --encoding euc-kr --only 영업상태명=영업중 \\',
+    '    --column name=사업장명 --set region=Seoul --set tier=standard --dry-run',
+  )
+    .addArgument(kind())
+    .argument('<file>')
+    .option('--encoding <name>', 'euc-kr for a file from Korean Excel', 'utf-8')
+    .option('--column <field=Header>', 'read a field from another header (repeatable)', pairs)
+    .option('--set <field=value>', 'give every row this value (repeatable)', pairs)
+    .option('--only <Header=value>', 'take only the rows with this value (repeatable)', pairs)
+    .option('--dry-run', 'check and count, but write nothing')
+    .option('--skip-invalid', 'publish the good rows even if some are bad')
+    .action(async (name, file, options) =>
+      (await import('./commands/import')).importFile(name, file, options),
+    );
+
+  command(
+    'export',
+    'write catalogue rows as CSV that opens in Excel and imports back',
+    'Example:\n  gym-finder export centers centers.csv',
+  )
+    .addArgument(kind())
+    .argument('[file]', 'where to write; standard output if left out')
+    .option('--force', 'replace the file if it exists')
+    .action(async (name, file, options) =>
+      (await import('./commands/export')).exportFile(name, file, options),
+    );
+
+  command(
+    'qr',
+    "make a center's printable code sheets, and give its door page's address",
+    'Example:\n  gym-finder qr "Anvil Gym City Hall" --days 14 --out sheets.html',
+  )
+    .argument('<center>', "the center's id or full name")
+    .option('--from <date>', 'the first date, as YYYY-MM-DD (default: today in Seoul)')
+    .option('--days <count>', 'how many sheets, up to 366', '7')
+    .option('--out <file>', 'the HTML file to write (default: qr-CENTER-DATE.html)')
+    .option('--rotate', 'replace the secret first, which voids all sheets and the door address')
+    .action(async (center, options) => (await import('./commands/qr')).qr(center, options));
+}
