@@ -11,6 +11,8 @@ export const REFUSALS = {
   not_found: [404, 'Not found'],
   email_taken: [409, 'An account with this e-mail address already exists'],
   already_verified: [409, 'Your identity is already verified'],
+  quote_changed: [409, 'Something has changed since this was shown. Nothing was done'],
+  update_required: [409, 'Update the app to see the current terms before you buy'],
   price_changed: [409, 'The price has changed. Nothing was charged'],
   refund_changed: [409, 'The refund has changed. Nothing was done'],
   date_changed: [409, 'The day on which the change starts has moved. Check the new dates'],
@@ -27,6 +29,7 @@ export const REFUSALS = {
   plan_unavailable: [422, 'This plan is not available at this center'],
   add_on_unavailable: [422, 'An add-on is not available at this center'],
   card_expired: [422, 'This card has expired'],
+  card_unusable: [422, 'This card can no longer be used. Choose another card'],
   too_many_cards: [422, 'You have too many saved cards. Remove one first'],
   refund_too_large: [422, 'The refund is more than what is left of the charge'],
   idempotency_key_reused: [422, 'This Idempotency-Key was used for another request'],
@@ -53,6 +56,10 @@ export interface RefusalDetails {
   startDate?: string;
   /** `add_on_unavailable`: the add-ons at fault. */
   addOnIds?: string[];
+  /** `card_declined`: why, where the gateway said. */
+  reason?: string;
+  /** The card that the refusal is about. */
+  card?: { brand: string; last4: string };
   /** `too_many_attempts` */
   retryAfterSeconds?: number;
 }
