@@ -12,6 +12,8 @@ export const card = cardFace.extend({
   expired: z.boolean(),
 });
 
+export const cardField = z.enum(['cvc', 'passwordDigits', 'birthOrBusinessNumber']);
+
 export const cardInput = z.object({
   number: field(FIELDS.cardNumber),
   expMonth: z.number().int().min(1).max(12),
@@ -22,4 +24,5 @@ export const cardInput = z.object({
 export type CardLabel = z.infer<typeof cardLabel>;
 export type CardFace = z.infer<typeof cardFace>;
 export type Card = z.infer<typeof card>;
+export type CardField = z.infer<typeof cardField>;
 export type CardInput = z.infer<typeof cardInput>;

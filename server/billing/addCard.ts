@@ -2,6 +2,7 @@ import type { Card, CardInput } from '@gym-finder/core/contract/cards';
 import { Refusal } from '@gym-finder/core/contract/refusals';
 import { addCard as addCardRule, checkNewCard } from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
+import { readCustomer } from '../gateway/customer';
 import type { RegisterResult } from '../ports';
 import type { Services } from '../services';
 import { applyRule } from './engine/applyRule';
@@ -11,12 +12,13 @@ import { withTimeout } from '../utils/withTimeout';
 const REGISTER_WITHIN_MS = 10_000;
 
 async function register(
-  { gateway, log }: Services,
+  { db, gateway, log }: Services,
   profileId: string,
   input: CardInput,
 ): Promise<RegisterResult | undefined> {
+  const customer = await readCustomer(db, profileId);
   try {
-    return await withTimeout(REGISTER_WITHIN_MS, gateway.registerCard(input, profileId));
+    return await withTimeout(REGISTER_WITHIN_MS, gateway.registerCard(input, profileId, customer));
   } catch {
     // An adapter's error may quote its request, and so the card number.
     log.warn({ profileId }, 'registering a card failed');

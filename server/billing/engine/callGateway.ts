@@ -1,6 +1,7 @@
 import type { CallOutcome, GatewayCall } from '@gym-finder/core/rules/billing/gatewayCalls';
 import { planName } from '@gym-finder/core/rules/billing/price';
 import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
+import { customerOf } from '../../gateway/customer';
 import type { ChargeResult, LookUpResult, PaymentGateway, RefundResult } from '../../ports';
 import type { Services } from '../../services';
 import { withTimeout } from '../../utils/withTimeout';
@@ -16,9 +17,18 @@ function send(gateway: PaymentGateway, profileId: string, call: GatewayCall): Pr
   const order = { orderId: gatewayOrderId(id), profileId, amountKrw };
   switch (call.kind) {
     case 'charge':
-      return gateway.charge({ ...order, token: call.token, orderName: planName(agreement.plan) });
+      return gateway.charge({
+        ...order,
+        token: call.token,
+        orderName: planName(agreement.plan),
+        customer: customerOf(profileId, { legalName: null, phone: null, email: null }),
+      });
     case 'refund':
-      return gateway.refund({ ...order, chargeReference: call.chargeRef });
+      return gateway.refund({
+        ...order,
+        chargeReference: call.chargeRef,
+        expectedBalanceKrw: amountKrw,
+      });
     case 'look_up':
       return gateway.lookUp(order.orderId);
   }
