@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createInstance } from 'i18next';
 import type { Page } from 'playwright-core';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { WORDING } from '../core/wording/wording';
 import { ok } from '../server/testing/client';
 import { faultsOf } from './support/inspect';
 import { useProduct } from './support/product';
@@ -119,7 +120,7 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
     await press('common.later');
 
     await screen('home.choose.region');
-    await page.getByRole('radio', { name: t('names.gyeonggi') }).click();
+    await page.getByRole('radio', { name: WORDING[language].name('Gyeonggi') }).click();
     await screen('home.empty');
     await press('titles.checkIn', 'tab');
     await screen('titles.checkIn');
@@ -151,7 +152,7 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
     await see(page, t('checkout.terms.title'));
     await screen('titles.checkout');
     await page.getByRole('checkbox').click();
-    await tap(page, t('checkout.confirm', { amount: t('won', { amount: '69,000' }) }));
+    await tap(page, t('checkout.confirm', { amount: WORDING[language].won(69_000) }));
     await screen('titles.memberships');
 
     await press('titles.checkIn', 'tab');

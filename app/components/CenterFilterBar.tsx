@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function CenterFilterBar({ picker, centers, filters, onChange }: Props): ReactNode {
-  const { t, name, day } = useWording();
+  const { t, name, day, tierName } = useWording();
   const today = useToday();
   const [open, setOpen] = useState<'region' | keyof CenterFilters>();
   const { tier, program, startDate } = filters;
@@ -65,7 +65,7 @@ export function CenterFilterBar({ picker, centers, filters, onChange }: Props): 
           label={region ? name(region.name) : t('home.nearMe')}
           onPress={() => setOpen('region')}
         />
-        {chip('tier', tier && t(`tier.${tier}`))}
+        {chip('tier', tier && tierName(tier))}
         {chip('program', program && name(program))}
         {chip('startDate', startDate && t('home.starts', { date: day(startDate) }))}
       </ChipRow>
@@ -97,8 +97,8 @@ export function CenterFilterBar({ picker, centers, filters, onChange }: Props): 
           )}
           {open === 'tier' && [
             option('tier', undefined, t('home.anyTier')),
-            option('tier', 'standard', t('tier.standard')),
-            option('tier', 'premium', t('tier.premium')),
+            option('tier', 'standard', tierName('standard')),
+            option('tier', 'premium', tierName('premium')),
           ]}
           {open === 'program' && [
             option('program', undefined, t('home.anyProgram')),

@@ -28,7 +28,7 @@ const OVERVIEW_ZOOM = 15;
 const ONE_POINT_ZOOM = MAX_ZOOM + 1;
 
 export function CenterMap({ centers, overview, size, position, onOpen }: Props): ReactNode {
-  const { t, number } = useWording();
+  const { t, number, tierName } = useWording();
   const { page, border } = usePalette();
   // Until the member moves the map, it follows the overview.
   const [moved, setMoved] = useState<Viewpoint>();
@@ -65,7 +65,7 @@ export function CenterMap({ centers, overview, size, position, onOpen }: Props):
           <View key={tier} style={styles.key}>
             <TierMark tier={tier} size={16} />
             <AppText variant="tag" allowFontScaling={false} style={styles.keyText}>
-              {t(`tier.${tier}`)}
+              {tierName(tier)}
             </AppText>
           </View>
         ))}

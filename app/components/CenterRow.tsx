@@ -15,7 +15,7 @@ interface Props {
 }
 
 export const CenterRow = memo(function CenterRow({ center, position, onOpen }: Props): ReactNode {
-  const { t, name } = useWording();
+  const { name, tierName } = useWording();
   const { tier, programs } = center;
   return (
     <Row
@@ -28,7 +28,7 @@ export const CenterRow = memo(function CenterRow({ center, position, onOpen }: P
         {position && (
           <AppText variant="strong">{distanceText(metresBetween(position, center))}</AppText>
         )}
-        <Badge kind={tier === 'premium' ? 'filled' : 'outlined'} label={t(`tier.${tier}`)} />
+        <Badge kind={tier === 'premium' ? 'filled' : 'outlined'} label={tierName(tier)} />
         {programs.length > 0 && (
           <AppText variant="caption" tone="muted" style={styles.programs}>
             {programs.map(name).join(' · ')}

@@ -7,9 +7,9 @@ import type { Wording } from '../utils/wording';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function pinLabel({ center, count }: Pin, { t }: Wording): string {
+export function pinLabel({ center, count }: Pin, { t, tierName }: Wording): string {
   return center
-    ? t('home.pin', { name: center.name, tier: t(`tier.${center.tier}`) })
+    ? t('home.pin', { name: center.name, tier: tierName(center.tier) })
     : t('home.cluster', { total: count });
 }
 

@@ -4,7 +4,6 @@ import { signOut } from '../store/session';
 import { expectText, holding, tap } from '../testing/memberships';
 import { settle } from '../testing/render';
 import { MONTHLY, PASS, PREMIUM_MONTHLY, TODAY } from '../testing/samples';
-import { i18n } from '../utils/i18n';
 import { plannedReminders } from '../utils/renewalReminders';
 import { createWording } from '../utils/wording';
 
@@ -97,7 +96,7 @@ test.each([
 ])('on %s, a subscription from 31 March is reminded of %j', async (day, expected) => {
   const held = await holding(MONTHLY, { startDate: '2027-03-31' });
   held.clock.day = day;
-  const words = createWording(i18n.getFixedT('en'), day);
+  const words = createWording('en', day);
   const reminders = plannedReminders(words, [await held.stored()], new Date(day));
   expect(reminders.map(({ title }) => title.split(' on ')[1])).toEqual(expected);
 });

@@ -28,12 +28,12 @@ interface FaceProps {
 /** Apart from its tile, so that choosing another term does not draw it again. */
 const TierFace = memo(function TierFace(props: FaceProps): ReactNode {
   const { tier, chosen, gap, centerCount, fromKrw } = props;
-  const { t, won, number } = useWording();
+  const { t, won, number, tierName } = useWording();
   return (
     <>
       <View style={styles.name}>
         <AppText variant="label" tone={gap ? 'muted' : 'text'} style={styles.heavy}>
-          {t(`tier.${tier}`)}
+          {tierName(tier)}
         </AppText>
         {chosen && <Icon name="checkmark-circle" size={22} />}
       </View>

@@ -63,7 +63,7 @@ function Tags({ title, names }: { title: string; names: string[] }): ReactNode {
 }
 
 function About({ center }: { center: Center }): ReactNode {
-  const { t } = useWording();
+  const { t, tierName } = useWording();
   const position = usePosition();
   const now = useServerNow();
   const open = center.active && isOpenAt(center.hours, now);
@@ -73,7 +73,7 @@ function About({ center }: { center: Center }): ReactNode {
   return (
     <>
       <View style={[styles.tags, styles.centered]}>
-        <Badge kind={premium ? 'filled' : 'outlined'} label={t(`tier.${center.tier}`)} />
+        <Badge kind={premium ? 'filled' : 'outlined'} label={tierName(center.tier)} />
         <Badge kind={open ? 'filled' : 'grey'} label={t(open ? 'center.open' : 'center.closed')} />
       </View>
       {!center.active && <Notice title={t('center.gone')} />}

@@ -1,6 +1,5 @@
 import { membershipEvent } from '@gym-finder/core/contract/timeline';
 import { CARD, PREMIUM_MONTHLY, TODAY } from '../testing/samples';
-import { i18n } from './i18n';
 import { timelineWords } from './timelineWords';
 import { createWording } from './wording';
 
@@ -33,7 +32,7 @@ const entries = membershipEvent.options.flatMap(({ shape }: any) => {
   }));
 });
 const wordsIn = (language, entry) =>
-  Object.values(timelineWords(createWording(i18n.getFixedT(language), TODAY), entry)).join('\n');
+  Object.values(timelineWords(createWording(language, TODAY), entry)).join('\n');
 
 test.each(['en', 'ko'])('every kind of entry has words of its own in %s', (language) => {
   const texts = entries.map((entry) => wordsIn(language, entry));

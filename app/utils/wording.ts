@@ -1,10 +1,9 @@
 import type { CardFace, CardLabel } from '@gym-finder/core/contract/cards';
-import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Day, Instant, Language } from '@gym-finder/core/contract/common';
 import type { LineItem, Period } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
-import { grouped as number } from '@gym-finder/core/rules/digits';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { grouped as number } from '@gym-finder/core/wording/digits';
+import { WORDING, type Wording as SharedWording } from '@gym-finder/core/wording/wording';
 import type { TFunction } from 'i18next';
 import { useLanguage } from '../context/LanguageContext';
 import { useToday } from '../store/hooks';
@@ -12,25 +11,18 @@ import { failureOf } from './failure';
 import { i18n } from './i18n';
 
 /** Amounts, dates and names in the member's language. Dates and times are Seoul's. */
-export interface Wording {
+export interface Wording extends Omit<SharedWording, 'day' | 'period'> {
   t: TFunction;
   /** 3,141 */
   number(value: number): string;
-  /** ₩61,000 or 61,000원 */
-  won(amountKrw: number): string;
   /** 6 Feb, with the year when it is not this one. */
   day(day: Day): string;
-  /** 6 Feb 2027 */
-  fullDay(day: Day): string;
   /** Sat 6 Feb */
   weekdayAndDay(day: Day): string;
   /** 6 Feb – 5 Mar */
   period(period: Period): string;
   /** 6 Feb, 14:05 */
   instant(at: Instant): string;
-  plan(plan: Pick<PlanTerms, 'type' | 'tier' | 'months'>): string;
-  /** A region, add-on, program or facility: translated if it is a common one, else as published. */
-  name(published: string): string;
   line(item: LineItem): string;
   /** Visa •••• 4242 */
   card(card: CardLabel): string;
@@ -40,39 +32,21 @@ export interface Wording {
   failure(error: unknown): string;
 }
 
-export function createWording(t: TFunction, today: Day): Wording {
-  const months = t('date.months', { returnObjects: true });
-  const names = new Map(Object.entries(t('names', { returnObjects: true })));
+export function createWording(language: Language, today: Day): Wording {
+  const t = i18n.getFixedT(language);
+  const shared = WORDING[language];
+  const { name, plan } = shared;
+  const day: Wording['day'] = (value) => shared.day(value, today);
   const failures = new Map(Object.entries(t('failure', { returnObjects: true })));
 
-  // The same few amounts and dates are asked for at every draw, and a look-up is slow.
-  const won = weakMapMemoize(
-    (amount: number): string =>
-      (amount < 0 ? '−' : '') + t('won', { amount: number(Math.abs(amount)) }),
-  );
-  const date = weakMapMemoize((day: Day, withYear: boolean): string =>
-    t(withYear ? 'date.withYear' : 'date.short', {
-      year: day.slice(0, 4),
-      month: months[Number(day.slice(5, 7)) - 1],
-      day: Number(day.slice(8)),
-    }),
-  );
-  const day: Wording['day'] = (value) => date(value, value.slice(0, 4) !== today.slice(0, 4));
-  const name: Wording['name'] = (published) => names.get(published.toLowerCase()) ?? published;
-  const plan: Wording['plan'] = ({ type, tier, months }) =>
-    t(`planName.${type}`, { tier: t(`tier.${tier}`), months });
-
   return {
+    ...shared,
     t,
     number,
     day,
-    name,
-    plan,
-    won,
-    fullDay: (value) => date(value, true),
     weekdayAndDay: (value) =>
       t('date.withWeekday', { date: day(value), weekday: t(`weekday.${weekdayOf(value)}`) }),
-    period: ({ start, end }) => t('date.period', { start: day(start), end: day(end) }),
+    period: (period) => shared.period(period, today),
     instant: (at) => t('date.withTime', { date: day(seoulDay(at)), time: seoulTime(at) }),
     card: ({ brand, last4 }) => `${name(brand)} ••••\u00a0${last4}`,
     expiry: ({ expMonth, expYear }) =>
@@ -100,7 +74,7 @@ const wordings = new Map<string, Wording>();
 
 function wordingFor(language: Language, today: Day): Wording {
   const key = language + today;
-  const wording = wordings.get(key) ?? createWording(i18n.getFixedT(language), today);
+  const wording = wordings.get(key) ?? createWording(language, today);
   wordings.set(key, wording);
   return wording;
 }

@@ -1,13 +1,13 @@
 import type { CardLabel } from '@gym-finder/core/contract/cards';
-import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
-import { grouped } from '@gym-finder/core/rules/digits';
-import { planName, vatIn } from '@gym-finder/core/rules/billing/price';
+import { vatIn } from '@gym-finder/core/rules/billing/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
-import { type Letter, type Letters, type Of, partsOf } from './letter';
+import { WORDING } from '@gym-finder/core/wording/wording';
+import type { Letter, Letters, Of } from './letter';
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const { won, fullDay, name, plan: planName } = WORDING.en;
+
 const WHERE = 'open the membership under My Memberships in the app';
 const HOW_TO_STOP = `To stop at any time, ${WHERE} and tap Cancel.`;
 const ENDINGS: Record<CancelCause, string> = {
@@ -17,24 +17,21 @@ const ENDINGS: Record<CancelCause, string> = {
   account_deleted: 'is canceled, because you deleted your account',
 };
 
-const won = (amountKrw: number): string => `₩${grouped(amountKrw)}`;
 const cardName = ({ brand, last4 }: CardLabel): string => `${brand} ending in ${last4}`;
 const yours = ({ plan, centerName }: NoticeFacts): string =>
   `Your ${planName(plan)} membership at ${centerName}`;
 
-function dated(day: Day): string {
-  const { year, month, date } = partsOf(day);
-  return `${date} ${MONTHS[month - 1]} ${year}`;
-}
-
 function dropped(names: string[]): string | false {
   return (
-    names.length > 0 && `No longer offered at your center, so not charged: ${names.join(', ')}.`
+    names.length > 0 &&
+    `No longer offered at your center, so not charged: ${names.map(name).join(', ')}.`
   );
 }
 
 function itemised(items: LineItem[]): string[] {
-  return items.map((item) => `${item.name}: ${won(item.amountKrw)}`);
+  return items.map(
+    (item) => `${item.kind === 'plan' ? planName(item) : name(item.name)}: ${won(item.amountKrw)}`,
+  );
 }
 
 function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
@@ -44,11 +41,11 @@ function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
     ...itemised(items),
     `Total: ${won(amountKrw)}, including VAT of ${won(vatIn(amountKrw))}`,
     `Card: ${cardName(card)}`,
-    `Covers: ${dated(period.start)} to ${dated(period.end)}`,
+    `Covers: ${fullDay(period.start)} to ${fullDay(period.end)}`,
     '',
     nextBillingDate === null
       ? 'This pass is paid once and does not renew.'
-      : `It renews automatically every month, next on ${dated(nextBillingDate)} for ${won(amountKrw)}.`,
+      : `It renews automatically every month, next on ${fullDay(nextBillingDate)} for ${won(amountKrw)}.`,
     HOW_TO_STOP,
   ];
 }
@@ -56,13 +53,13 @@ function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
 export const ENGLISH: Letters = {
   purchased: (paid, about) => ({
     subject: `Your receipt for ${won(paid.amountKrw)}`,
-    lines: [`${yours(about)} starts on ${dated(paid.period.start)}.`, ...receipt(paid)],
+    lines: [`${yours(about)} starts on ${fullDay(paid.period.start)}.`, ...receipt(paid)],
   }),
 
   renewal_reminder: ({ date, amountKrw, card, cardWillHaveExpired, droppedAddOns }, about) => ({
-    subject: `We will charge ${won(amountKrw)} on ${dated(date)}`,
+    subject: `We will charge ${won(amountKrw)} on ${fullDay(date)}`,
     lines: [
-      `${yours(about)} is next charged on ${dated(date)}: ${won(amountKrw)} to your ${cardName(card)}.`,
+      `${yours(about)} is next charged on ${fullDay(date)}: ${won(amountKrw)} to your ${cardName(card)}.`,
       cardWillHaveExpired && `That card will have expired by then. To choose another, ${WHERE}.`,
       dropped(droppedAddOns),
       '',
@@ -94,8 +91,8 @@ export const ENGLISH: Letters = {
       lines: [
         opening,
         `${yours(about)} is paused until it is paid, and you pay nothing for the days between.`,
-        `We try again on ${retryDates.map(dated).join(' and ')}.`,
-        `If it is still unpaid on ${dated(lastTry)}, it is canceled with nothing owed.`,
+        `We try again on ${retryDates.map(fullDay).join(' and ')}.`,
+        `If it is still unpaid on ${fullDay(lastTry)}, it is canceled with nothing owed.`,
         '',
         `To pay with any saved card, ${WHERE} and tap Pay now.`,
         HOW_TO_STOP,
@@ -109,16 +106,16 @@ export const ENGLISH: Letters = {
       `${yours(about)} ${ENDINGS[cause]}. It will not be charged again.`,
       lastDay !== null &&
         (endsNow
-          ? `It has ended, and its last day was ${dated(lastDay)}.`
-          : `You can use it through ${dated(lastDay)}. Until then, Keep subscription in the app undoes this.`),
+          ? `It has ended, and its last day was ${fullDay(lastDay)}.`
+          : `You can use it through ${fullDay(lastDay)}. Until then, Keep subscription in the app undoes this.`),
       refundKrw > 0 && `We are refunding ${won(refundKrw)} to the card that you paid with.`,
     ],
   }),
 
   change_scheduled: ({ plan, items, totalKrw, date }, { centerName }) => ({
-    subject: `Your plan changes on ${dated(date)}`,
+    subject: `Your plan changes on ${fullDay(date)}`,
     lines: [
-      `On ${dated(date)} your membership changes to ${planName(plan)} at ${centerName}.`,
+      `On ${fullDay(date)} your membership changes to ${planName(plan)} at ${centerName}.`,
       '',
       ...itemised(items),
       '',
@@ -133,7 +130,7 @@ export const ENGLISH: Letters = {
   change_withdrawn: ({ totalKrw, date }, about) => ({
     subject: 'Your plan change is withdrawn',
     lines: [
-      `${yours(about)} stays as it is. We charge ${won(totalKrw)} on ${dated(date)}.`,
+      `${yours(about)} stays as it is. We charge ${won(totalKrw)} on ${fullDay(date)}.`,
       '',
       HOW_TO_STOP,
     ],

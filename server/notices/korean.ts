@@ -1,12 +1,12 @@
 import type { CardLabel } from '@gym-finder/core/contract/cards';
-import type { PlanTerms } from '@gym-finder/core/contract/catalog';
-import type { Day } from '@gym-finder/core/contract/common';
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import type { CancelCause } from '@gym-finder/core/contract/timeline';
-import { grouped } from '@gym-finder/core/rules/digits';
 import { vatIn } from '@gym-finder/core/rules/billing/price';
 import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
-import { type Letter, type Letters, type Of, partsOf } from './letter';
+import { WORDING } from '@gym-finder/core/wording/wording';
+import type { Letter, Letters, Of } from './letter';
+
+const { won, fullDay, name, plan: planName } = WORDING.ko;
 
 const WHERE = '앱의 내 이용권에서 해당 이용권을 열고';
 const HOW_TO_STOP = `언제든지 ${WHERE} 해지할 수 있습니다.`;
@@ -17,29 +17,19 @@ const ENDINGS: Record<CancelCause, string> = {
   account_deleted: '계정 삭제에 따라 해지되었습니다',
 };
 
-const won = (amountKrw: number): string => `${grouped(amountKrw)}원`;
 const cardName = ({ brand, last4 }: CardLabel): string => `${brand}(끝자리 ${last4}) 카드`;
-
-function titleOf({ type, tier, months }: Pick<PlanTerms, 'type' | 'tier' | 'months'>): string {
-  const level = tier === 'premium' ? '프리미엄' : '스탠다드';
-  return type === 'monthly' ? `${level} 월 구독` : `${level} ${months}개월권`;
-}
-
-// Every title ends in a consonant, so the particles 은, 이 and 으로 always fit.
-const yours = ({ plan, centerName }: NoticeFacts): string => `${centerName}의 ${titleOf(plan)}`;
-
-function dated(day: Day): string {
-  const { year, month, date } = partsOf(day);
-  return `${year}년 ${month}월 ${date}일`;
-}
+const yours = ({ plan, centerName }: NoticeFacts): string => `${centerName}의 ${planName(plan)}`;
 
 function dropped(names: string[]): string | false {
-  return names.length > 0 && `센터에서 더 이상 제공하지 않아 결제에서 제외: ${names.join(', ')}`;
+  return (
+    names.length > 0 &&
+    `센터에서 더 이상 제공하지 않아 결제에서 제외: ${names.map(name).join(', ')}`
+  );
 }
 
 function itemised(items: LineItem[]): string[] {
   return items.map(
-    (item) => `${item.kind === 'plan' ? titleOf(item) : item.name}: ${won(item.amountKrw)}`,
+    (item) => `${item.kind === 'plan' ? planName(item) : name(item.name)}: ${won(item.amountKrw)}`,
   );
 }
 
@@ -50,11 +40,11 @@ function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
     ...itemised(items),
     `합계: ${won(amountKrw)} (부가세 ${won(vatIn(amountKrw))} 포함)`,
     `결제 수단: ${cardName(card)}`,
-    `이용 기간: ${dated(period.start)} ~ ${dated(period.end)}`,
+    `이용 기간: ${fullDay(period.start)} ~ ${fullDay(period.end)}`,
     '',
     nextBillingDate === null
       ? '한 번만 결제되며 자동으로 갱신되지 않습니다.'
-      : `매월 자동으로 갱신되며, 다음에는 ${dated(nextBillingDate)}에 ${won(amountKrw)}이 결제됩니다.`,
+      : `매월 자동으로 갱신되며, 다음에는 ${fullDay(nextBillingDate)}에 ${won(amountKrw)}이 결제됩니다.`,
     HOW_TO_STOP,
   ];
 }
@@ -62,13 +52,13 @@ function receipt(paid: Of<'purchased' | 'renewed'>): Letter['lines'] {
 export const KOREAN: Letters = {
   purchased: (paid, about) => ({
     subject: `${won(paid.amountKrw)} 결제 영수증`,
-    lines: [`${yours(about)}이 ${dated(paid.period.start)}에 시작됩니다.`, ...receipt(paid)],
+    lines: [`${yours(about)}이 ${fullDay(paid.period.start)}에 시작됩니다.`, ...receipt(paid)],
   }),
 
   renewal_reminder: ({ date, amountKrw, card, cardWillHaveExpired, droppedAddOns }, about) => ({
-    subject: `${dated(date)}에 ${won(amountKrw)}이 결제됩니다`,
+    subject: `${fullDay(date)}에 ${won(amountKrw)}이 결제됩니다`,
     lines: [
-      `${yours(about)} 요금 ${won(amountKrw)}이 ${dated(date)}에 ${cardName(card)}로 결제됩니다.`,
+      `${yours(about)} 요금 ${won(amountKrw)}이 ${fullDay(date)}에 ${cardName(card)}로 결제됩니다.`,
       cardWillHaveExpired &&
         `이 카드는 결제일 전에 유효기간이 끝납니다. ${WHERE} 다른 카드를 선택해 주세요.`,
       dropped(droppedAddOns),
@@ -101,8 +91,8 @@ export const KOREAN: Letters = {
       lines: [
         opening,
         `${yours(about)}은 결제될 때까지 이용이 중지되며, 그동안의 요금은 받지 않습니다.`,
-        `${retryDates.map(dated).join('과 ')}에 다시 결제를 시도합니다.`,
-        `${dated(lastTry)}에도 결제되지 않으면 내실 금액 없이 해지됩니다.`,
+        `${retryDates.map(fullDay).join('과 ')}에 다시 결제를 시도합니다.`,
+        `${fullDay(lastTry)}에도 결제되지 않으면 내실 금액 없이 해지됩니다.`,
         '',
         `${WHERE} '지금 결제'를 누르면 저장된 어느 카드로든 결제할 수 있습니다.`,
         HOW_TO_STOP,
@@ -116,16 +106,16 @@ export const KOREAN: Letters = {
       `${yours(about)}이 ${ENDINGS[cause]}. 이 이용권은 더 이상 결제되지 않습니다.`,
       lastDay !== null &&
         (endsNow
-          ? `이용이 종료되었으며, 마지막 이용일은 ${dated(lastDay)}입니다.`
-          : `${dated(lastDay)}까지 이용할 수 있습니다. 그때까지는 앱에서 '구독 유지'로 되돌릴 수 있습니다.`),
+          ? `이용이 종료되었으며, 마지막 이용일은 ${fullDay(lastDay)}입니다.`
+          : `${fullDay(lastDay)}까지 이용할 수 있습니다. 그때까지는 앱에서 '구독 유지'로 되돌릴 수 있습니다.`),
       refundKrw > 0 && `결제하신 카드로 ${won(refundKrw)}을 환불해 드립니다.`,
     ],
   }),
 
   change_scheduled: ({ plan, items, totalKrw, date }, { centerName }) => ({
-    subject: `${dated(date)}에 요금제가 변경됩니다`,
+    subject: `${fullDay(date)}에 요금제가 변경됩니다`,
     lines: [
-      `이용권이 ${dated(date)}에 ${centerName} ${titleOf(plan)}으로 변경됩니다.`,
+      `이용권이 ${fullDay(date)}에 ${centerName} ${planName(plan)}으로 변경됩니다.`,
       '',
       ...itemised(items),
       '',
@@ -140,7 +130,7 @@ export const KOREAN: Letters = {
   change_withdrawn: ({ totalKrw, date }, about) => ({
     subject: '요금제 변경이 취소되었습니다',
     lines: [
-      `${yours(about)}이 그대로 유지되며, ${dated(date)}에 ${won(totalKrw)}이 결제됩니다.`,
+      `${yours(about)}이 그대로 유지되며, ${fullDay(date)}에 ${won(totalKrw)}이 결제됩니다.`,
       '',
       HOW_TO_STOP,
     ],

@@ -12,7 +12,3 @@ export interface Letter {
 
 /** One language's e-mails. */
 export type Letters = { [Each in Mailed]: (event: Of<Each>, about: NoticeFacts) => Letter };
-
-export function partsOf(day: string): { year: number; month: number; date: number } {
-  return { year: +day.slice(0, 4), month: +day.slice(5, 7), date: +day.slice(8) };
-}

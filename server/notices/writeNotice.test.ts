@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import type { OutboxMessage } from '@gym-finder/core/contract/sandbox';
 import { ok } from '../testing/client';
 import { startSandbox } from '../testing/sandbox';
+import { writeNotice } from './writeNotice';
 
 /** Takes one member through everything that sends an e-mail, and gives those oldest first. */
 async function lifeOf(language: 'en' | 'ko'): Promise<OutboxMessage[]> {
@@ -87,4 +88,20 @@ describe.each(['en', 'ko'] as const)('e-mails in %s', (language) => {
   test('only the reminder for an expiring card warns of it', () => {
     expect(mails[7]!.text).not.toMatch(/expired|유효기간/);
   });
+});
+
+test('a Korean e-mail names common add-ons in Korean, charged or dropped', () => {
+  const plan = { type: 'monthly', tier: 'standard', months: 1 };
+  const renewed = {
+    kind: 'renewed',
+    amountKrw: 3_000,
+    card: { brand: 'Visa', last4: '4242' },
+    items: [{ kind: 'add_on', name: 'Towel', amountKrw: 3_000 }],
+    period: { start: '2027-04-10', end: '2027-05-09' },
+    nextBillingDate: '2027-05-10',
+    droppedAddOns: ['Yoga', 'Aerial hoop'],
+  };
+  const { text } = writeNotice({ plan, centerName: 'Gym', happening: renewed }, 'ko');
+  expect(text).toContain('수건: 3,000원');
+  expect(text).toContain('제외: 요가, Aerial hoop');
 });
