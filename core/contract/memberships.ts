@@ -50,6 +50,8 @@ export const membership = agreement.extend({
       cardWillHaveExpired: z.boolean(),
     })
     .nullable(),
+  /** The days of the next 12 automatic charges, if none is declined. */
+  billingDates: z.array(day),
   /** While `cancel_pending`: what "Keep subscription" would charge on `nextBillingDate`. */
   chargeIfKept: krw.nullable(),
   pastDue: z.object({ amountKrw: krw, retryDates: z.array(day), cancelsOn: day }).nullable(),

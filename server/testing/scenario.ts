@@ -14,7 +14,7 @@ export const OTHER_CARD = '5555555555554444';
 
 type Script = Partial<Pick<PaymentGateway, 'charge' | 'refund' | 'lookUp'>>;
 
-export async function auditFindings(sandbox: Sandbox) {
+export async function auditFindings(sandbox: Pick<Sandbox, 'services'>) {
   const findings = [];
   for await (const finding of audit(sandbox.services)) findings.push(finding);
   return findings;

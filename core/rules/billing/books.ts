@@ -69,6 +69,11 @@ export function membershipIn(books: Books, id: string | null): MembershipRecord 
   return found(byId(books.memberships, id));
 }
 
+/** The order that paid for the membership's current period. */
+export function chargeOf(books: Books, { chargeId }: MembershipRecord): OrderRecord {
+  return found(byId(books.orders, chargeId));
+}
+
 export function replacing<Item extends { id: string }>(items: readonly Item[], next: Item): Item[] {
   return items.map((item) => (item.id === next.id ? next : item));
 }

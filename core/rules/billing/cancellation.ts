@@ -9,7 +9,7 @@ import type { LineItem } from '../../contract/payments';
 import { Refusal } from '../../contract/refusals';
 import type { CancelCause } from '../../contract/timeline';
 import { confirmTotal } from './agreement';
-import { type Books, membershipIn, note, notify, updateMembership } from './books';
+import { type Books, chargeOf, membershipIn, note, notify, updateMembership } from './books';
 import { cardIn, chargeableCard, moveToCard } from './cards';
 import { refuseDuplicate } from './duplicates';
 import { oweRefund, withinCharge } from './owedRefunds';
@@ -32,18 +32,17 @@ function lastDayUsed({ today }: Books, membership: MembershipRecord): Day | null
 
 function refundItemsOf(books: Books, membership: MembershipRecord): LineItem[] {
   const { status, agreement, periodStart: start, periodEnd: end, chargeId } = membership;
-  if (status === 'scheduled') {
-    return withinCharge(books, chargeId, fullRefundItems(totalOf(agreement)));
-  }
+  const paidKrw = chargeOf(books, membership).amountKrw;
+  if (status === 'scheduled') return withinCharge(books, chargeId, fullRefundItems(paidKrw));
   if (status !== 'active' || agreement.plan.type === 'monthly') return [];
-  const items = passRefundItems(totalOf(agreement), { start, end }, books.today);
+  const items = passRefundItems(paidKrw, { start, end }, books.today);
   return withinCharge(books, chargeId, items);
 }
 
 export function quoteCancel(books: Books, membershipId: string): CancelQuote {
   const membership = membershipIn(books, membershipId);
   const items = refundItemsOf(books, membership);
-  const money = { items, refundKrw: sumOf(items), paidKrw: totalOf(membership.agreement) };
+  const money = { items, refundKrw: sumOf(items), paidKrw: chargeOf(books, membership).amountKrw };
   if (isAlreadyLeaving(membership))
     return { ...money, lastDay: membership.endDate, endsNow: false };
 

@@ -35,6 +35,7 @@ export function sumOf(lines: readonly { amountKrw: number }[]): number {
   return lines.reduce((total, line) => total + line.amountKrw, 0);
 }
 
+/** The price of one cycle or pass. What was really paid is the charge's amount. */
 export function totalOf(priced: Priced): number {
   return sumOf(itemsOf(priced));
 }

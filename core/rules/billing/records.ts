@@ -106,7 +106,7 @@ export interface RequestRecord {
 
 /**
  * The part of one member's books that a decision needs: their cards, live memberships, open
- * orders, the charges that a cancel could refund, and whatever else the request names.
+ * orders, the charge behind each membership, and whatever else the request names.
  */
 export interface Account {
   profileId: string;

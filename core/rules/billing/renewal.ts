@@ -2,6 +2,8 @@ import type { AddOnTerms } from '../../contract/catalog';
 import type { Day } from '../../contract/common';
 import type { Agreement, Membership, PayRequest } from '../../contract/memberships';
 import { Refusal } from '../../contract/refusals';
+import { daysFrom, laterOf, plusDays, plusMonths } from '../calendar';
+import { isOfferedAt } from '../coverage';
 import { confirmTotal } from './agreement';
 import {
   addOrder,
@@ -12,17 +14,19 @@ import {
   updateMembership,
   updateOrder,
 } from './books';
-import { laterOf, plusDays, plusMonths } from '../calendar';
 import { cardIn, chargeableCard, isExpired, labelOf } from './cards';
-import { isOfferedAt } from '../coverage';
 import { itemsOf, totalOf } from './price';
 import type { MembershipRecord, OrderRecord } from './records';
 import { isRenewing } from './statuses';
+import { termOf } from './term';
 
 export const REMINDER_DAYS_AHEAD = 3;
 
 /** Days from the first decline to the first retry, and from that to the second. */
 export const RETRY_GAPS: readonly number[] = [1, 2];
+
+/** A renewal that an outage delays by more than this starts a fresh cycle. */
+const LATE_DAYS_KEEPING_ANCHOR = 7;
 
 /** What the next charge buys: the agreed plan, less add-ons that the home center no longer has. */
 export function nextAgreement(
@@ -60,6 +64,25 @@ export function nextChargeOf(books: Books, membership: MembershipRecord): Member
     droppedAddOns: dropped.map(({ name }) => name),
     cardWillHaveExpired: isExpired(cardIn(books, membership.cardId), date),
   };
+}
+
+/** The next automatic charge and the renewals that follow it. */
+export function billingDatesOf(books: Books, membership: MembershipRecord): Day[] {
+  const due = nextChargeDay(membership);
+  if (due === null) return [];
+  const date = laterOf(due, books.today);
+  const { anchor, cycle } = freshAnchor(membership, date) ? { anchor: date, cycle: 0 } : membership;
+  const { plan } = membership.pendingChange ?? membership.agreement;
+  return [date, ...termOf(plan, anchor, cycle).billingDates.slice(0, -1)];
+}
+
+/** Why paying on this day starts a fresh cycle: nobody pays for a lock-out or a long outage. */
+export function freshAnchor(
+  { dunning, anchor, cycle }: MembershipRecord,
+  paidOn: Day,
+): 'locked_out' | 'outage' | null {
+  if (dunning && paidOn > dunning.since) return 'locked_out';
+  return daysFrom(plusMonths(anchor, cycle), paidOn) > LATE_DAYS_KEEPING_ANCHOR ? 'outage' : null;
 }
 
 export function retryDatesOf({ declines, retryOn }: { declines: number; retryOn: Day }): Day[] {

@@ -1,6 +1,7 @@
 import type { CardLabel } from '../../contract/cards';
 import type { Day } from '../../contract/common';
 import type { DeclineReason, Period } from '../../contract/payments';
+import { laterOf, plusDays, seoulDay } from '../calendar';
 import {
   type Books,
   byId,
@@ -10,19 +11,15 @@ import {
   updateMembership,
   updateOrder,
 } from './books';
-import { daysFrom, laterOf, plusDays, seoulDay } from '../calendar';
 import { endNow } from './cancellation';
 import { labelOf, moveToCard } from './cards';
 import { purchaseKeyOf } from './duplicates';
 import { oweRefund } from './owedRefunds';
 import type { MembershipRecord, OrderRecord } from './records';
 import { fullRefundItems } from './refund';
-import { RETRY_GAPS, retryDatesOf } from './renewal';
+import { freshAnchor, RETRY_GAPS, retryDatesOf } from './renewal';
 import { isRenewing } from './statuses';
 import { periodOf, type Schedule } from './term';
-
-/** A renewal that an outage delays by more than this starts a fresh cycle. */
-const LATE_DAYS_KEEPING_ANCHOR = 7;
 
 interface Moved {
   paymentId: string;
@@ -124,24 +121,14 @@ function sentOn(books: Books, order: OrderRecord): Day {
   return seoulDay(order.sentAt ?? books.now);
 }
 
-/** Nobody pays for days on which they were locked out, or for a long outage of ours. */
-function freshAnchor(
-  books: Books,
-  { dunning }: MembershipRecord,
-  order: OrderRecord,
-): { to: Day; cause: 'locked_out' | 'outage' } | null {
-  if (dunning && books.today > dunning.since) return { to: books.today, cause: 'locked_out' };
-  const paidOn = sentOn(books, order);
-  const tooLate = daysFrom(order.dueDate, paidOn) > LATE_DAYS_KEEPING_ANCHOR;
-  return tooLate ? { to: paidOn, cause: 'outage' } : null;
-}
-
 function renewMembership(books: Books, order: OrderRecord): void {
   const before = membershipIn(books, order.membershipId);
   const { id, pendingChange } = before;
   const { plan, addOns } = order.agreement;
-  const moved = freshAnchor(books, before, order);
-  const paid = paidThrough(order, moved ? { anchor: moved.to, cycle: 0 } : before);
+  // A lock-out lasts until we learn of the payment, however long ago that was sent.
+  const paidOn = before.dunning ? books.today : sentOn(books, order);
+  const cause = freshAnchor(before, paidOn);
+  const paid = paidThrough(order, cause ? { anchor: paidOn, cycle: 0 } : before);
   const after = updateMembership(books, id, {
     ...paid,
     status: 'active',
@@ -150,7 +137,7 @@ function renewMembership(books: Books, order: OrderRecord): void {
   });
 
   if (order.purpose === 'pay_now') moveToCard(books, id, order.cardId);
-  if (moved) note(books, id, { kind: 'billing_day_moved', from: order.dueDate, ...moved });
+  if (cause) note(books, id, { kind: 'billing_day_moved', from: order.dueDate, to: paidOn, cause });
   if (pendingChange) note(books, id, { kind: 'change_applied', plan });
   const droppedAddOns = (pendingChange ?? before.agreement).addOns
     .filter((addOn) => !byId(addOns, addOn.id))

@@ -1,6 +1,6 @@
 import type { Day } from '../../contract/common';
 import type { MembershipStatus } from '../../contract/memberships';
-import type { MembershipRecord, OrderRecord } from './records';
+import type { MembershipRecord, OrderRecord, OrderState } from './records';
 
 /** Every status change that may happen. */
 export const NEXT_STATUSES: Record<MembershipStatus, readonly MembershipStatus[]> = {
@@ -12,8 +12,17 @@ export const NEXT_STATUSES: Record<MembershipStatus, readonly MembershipStatus[]
   canceled: [],
 };
 
+export const LIVE_STATUSES = (Object.keys(NEXT_STATUSES) as MembershipStatus[]).filter(
+  (status) => NEXT_STATUSES[status].length > 0,
+);
+
+/** A status that is not named here is never charged. */
+export const RENEWING_STATUSES: readonly MembershipStatus[] = ['scheduled', 'active', 'past_due'];
+
+export const OPEN_STATES: readonly OrderState[] = ['waiting', 'unknown'];
+
 export function isLive({ status }: { status: MembershipStatus }): boolean {
-  return NEXT_STATUSES[status].length > 0;
+  return LIVE_STATUSES.includes(status);
 }
 
 export function isUsable({ status }: { status: MembershipStatus }): boolean {
@@ -25,11 +34,11 @@ export function isRenewing(membership: {
   status: MembershipStatus;
   nextBillingDate: Day | null;
 }): boolean {
-  return membership.nextBillingDate !== null && membership.status !== 'cancel_pending';
+  return membership.nextBillingDate !== null && RENEWING_STATUSES.includes(membership.status);
 }
 
 export function isOpen({ state }: OrderRecord): boolean {
-  return state === 'waiting' || state === 'unknown';
+  return OPEN_STATES.includes(state);
 }
 
 export function isOpenCharge(order: OrderRecord): boolean {

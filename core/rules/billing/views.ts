@@ -6,7 +6,7 @@ import { type Books, membershipIn, openChargeFor } from './books';
 import { cardIn, isExpired } from './cards';
 import { sumOf, totalOf, vatIn } from './price';
 import type { CardRecord, EventRecord, MembershipRecord, PaymentRecord } from './records';
-import { nextAgreement, nextChargeOf, retryDatesOf } from './renewal';
+import { billingDatesOf, nextAgreement, nextChargeOf, retryDatesOf } from './renewal';
 import { isOpen } from './statuses';
 
 /** The 32 hex characters by which the gateway knows an order. */
@@ -73,6 +73,7 @@ export function membershipView(books: Books, id: string): Membership {
     period: { start: membership.periodStart, end: membership.periodEnd },
     card: { brand, last4, expMonth, expYear, removed },
     ...whatComesNext(books, membership),
+    billingDates: billingDatesOf(books, membership),
     refundOwedKrw: sumOf(owed),
     paymentInProgress: openCharge?.state === 'unknown',
   };

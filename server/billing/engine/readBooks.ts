@@ -2,10 +2,9 @@ import { sql } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { Day } from '@gym-finder/core/contract/common';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { type Books, type RuleContext, openBooks } from '@gym-finder/core/rules/billing/books';
+import { type Books, openBooks, type RuleContext } from '@gym-finder/core/rules/billing/books';
 import type { Account } from '@gym-finder/core/rules/billing/records';
 import { batched } from '../../db/batched';
-import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { jsonRecords } from '../../db/jsonRows';
 import type { Database } from '../../db/open';
 import {
@@ -18,6 +17,7 @@ import {
   payments,
 } from '../../db/schema/billing';
 import type { Services } from '../../services';
+import { memoizeByOwner } from '../../utils/memoizeByOwner';
 
 /** Whose account to read, and which closed records to read with it. */
 export interface AccountQuery {
@@ -35,7 +35,8 @@ export interface StoredAccount {
   leaseLive: boolean;
 }
 
-// Every look-up is a subquery on one member's keys, so the plan holds at any size.
+// Every look-up is a subquery on one member's keys, so the plan holds at any size. `offset 0` stops
+// the planner from flattening one into a join, for which it could read a whole table or index.
 const ASKED_FOR = sql`json_to_recordset(${sql.placeholder('asked')}::json)
     as ask(place int, "profileId" uuid, "membershipIds" uuid[], "orderId" uuid, key text)
   left join lateral (
@@ -52,10 +53,7 @@ const ASKED_FOR = sql`json_to_recordset(${sql.placeholder('asked')}::json)
     ) wanted
   ) named
   cross join lateral (
-    select ${jsonRecords(memberships, sql`seq`)} as records,
-      array_agg(charge_id) filter (
-        where status = 'scheduled' or next_billing_date is null or id = any(named.membership_ids)
-      ) as refundable_ids
+    select ${jsonRecords(memberships, sql`seq`)} as records, array_agg(charge_id) as charge_ids
     from memberships
     where profile_id = ask."profileId"
       and (${IS_LIVE} or id = any(ask."membershipIds" || named.membership_ids || request.membership_id))
@@ -78,7 +76,7 @@ const STORED_ACCOUNT = sql<StoredAccount | null>`(
         ),
         'orders', (
           select ${jsonRecords(orders, sql`id`)} from (
-            select * from orders where id = any(named.ids || held.refundable_ids) offset 0
+            select * from orders where id = any(named.ids || held.charge_ids) offset 0
           ) chosen where profile_id = ask."profileId"
         ),
         'payments', (

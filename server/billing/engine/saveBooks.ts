@@ -2,7 +2,6 @@ import { type SQL, sql } from 'drizzle-orm';
 import { accountOf, type Books, byId } from '@gym-finder/core/rules/billing/books';
 import { dueOn } from '@gym-finder/core/rules/billing/gatewayCalls';
 import { batched } from '../../db/batched';
-import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { insertJson, patchJson, patchOf } from '../../db/jsonRows';
 import type { Database } from '../../db/open';
 import {
@@ -13,6 +12,7 @@ import {
   payments,
   timelineEvents,
 } from '../../db/schema/billing';
+import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { LEASE_END } from './leases';
 import type { StoredAccount } from './readBooks';
 
@@ -41,7 +41,8 @@ interface Write extends Rows {
 const given = (name: keyof Write): SQL => sql`${sql.placeholder(name)}`;
 const WON = sql`"profileId" = any(array(select profile_id from won))`;
 
-// Unique indexes are checked row by row, so a row that gives up a place goes before its taker.
+// Unique indexes are checked row by row, so a row that gives up a place must go before its taker.
+// The steps of one statement run in no set order unless one reads another, hence this idle count.
 const wonAfter = (step: string): SQL =>
   sql`${WON} and (select count(*) from ${sql.raw(step)}) >= 0`;
 
@@ -75,6 +76,7 @@ const STEPS: Record<string, SQL> = {
   put_requests: insertJson(keyedRequests, given('requests'), WON, ['profileId', 'key']),
   add_payments: insertJson(payments, given('payments'), WON),
   add_events: insertJson(timelineEvents, given('events'), WON),
+  // `offset 0` keeps this a look-up by key for each notice, as in readBooks.
   add_notices: sql`insert into notices (profile_id, recipient, language, facts, created_at)
     select "profileId", email, language, facts, now
     from jsonb_to_recordset(${given('notices')}::jsonb)

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { runBilling } from '../../runBilling';
 import { ok } from '../../testing/client';
 import { auditFindings, OTHER_CARD, useScenario } from '../../testing/scenario';
-import { runBilling } from '../../runBilling';
 
 const scene = useScenario();
 const FIRST = '03-10 succeeded 59000';
@@ -61,7 +61,7 @@ describe('an outage', () => {
 });
 
 describe('a billing run', () => {
-  it('case 20: bills 99 when the gateway throws on one, and shows that one to the operator', async () => {
+  it('bills 99 when the gateway throws on one, and shows that one to the operator', async () => {
     const [unlucky] = await subscribeMany(100);
     await scene.sandbox.setClock('2027-04-10');
     scene.script.charge = async (order) => {

@@ -12,7 +12,7 @@ const passFromMarch = async () => {
 };
 
 describe('cancelling a subscription', () => {
-  it('case 8: leaves it usable to the end of its cycle in Seoul, with no new charge', async () => {
+  it('leaves it usable to the end of its cycle in Seoul, with no new charge', async () => {
     await scene.sandbox.setClock('2027-03-01T00:30:00+09:00');
     const path = await scene.buy(scene.sub());
     expect(await scene.read(`${path}/cancel-quote`)).toMatchObject({
@@ -48,7 +48,7 @@ describe('cancelling a subscription', () => {
     expect(await scene.history()).toEqual(['03-10 succeeded 59000', '04-10 succeeded 59000']);
   });
 
-  it('case 12: ends it at once while past due, with no further call', async () => {
+  it('ends it at once while past due, with no further call', async () => {
     const path = await scene.pastDue();
     expect(await cancel(path)).toMatchObject({ membership: { status: 'canceled' }, refundKrw: 0 });
     await scene.sandbox.moveClock('2027-04-20');
@@ -65,7 +65,7 @@ describe('cancelling a subscription', () => {
     expect(await scene.ledger()).toHaveLength(1);
   });
 
-  it('case 14: refunds a charge that was already under way', async () => {
+  it('refunds a charge that was already under way', async () => {
     const path = await scene.buy(scene.sub());
     await scene.sandbox.setClock('2027-04-10');
     const held = scene.holdNextCharge();
@@ -82,7 +82,7 @@ describe('cancelling a subscription', () => {
   });
 
   it.each(['the cancel', 'the decline'])(
-    'case 16: ends it once when it meets the third decline, %s first',
+    'ends it once when it meets the third decline, %s first',
     async (first) => {
       const path = await scene.pastDue();
       await scene.sandbox.moveClock('2027-04-12');
@@ -100,7 +100,7 @@ describe('cancelling a subscription', () => {
     },
   );
 
-  it('case 21: cannot be undone beside a new subscription to the same plan', async () => {
+  it('cannot be undone beside a new subscription to the same plan', async () => {
     const path = await scene.buy(scene.sub());
     await cancel(path);
     await scene.buy(scene.sub({ startDate: '2027-03-11' }));
@@ -134,7 +134,7 @@ describe('a refund', () => {
     ['2027-03-20', [116_217]],
     ['2027-05-24', [11_298]],
     ['2027-05-31', []],
-  ])('case 18: of a pass cancelled on %s is %j', async (day, amounts) => {
+  ])('of a pass cancelled on %s is %j', async (day, amounts) => {
     const path = await passFromMarch();
     await scene.sandbox.setClock(day);
     expect(await cancel(path)).toMatchObject({

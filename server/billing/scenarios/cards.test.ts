@@ -31,7 +31,7 @@ it.each([
   ['scheduled', () => scene.buy(scene.sub({ startDate: '2027-03-20' }))],
   ['active', () => scene.buy(scene.sub())],
   ['past-due', () => scene.pastDue()],
-])('case 19: keeps the card of a %s subscription until another is chosen', async (_, subscribe) => {
+])('keeps the card of a %s subscription until another is chosen', async (_, subscribe) => {
   const path = await subscribe();
   const card = `/cards/${(await scene.read(path)).cardId}`;
   expect(await scene.member.delete(card)).toMatchObject(refusal(409, 'card_in_use'));

@@ -6,7 +6,7 @@ const scene = useScenario();
 const toPremium = () => ({ planId: scene.gym.premium.id });
 
 describe("changing a subscription's plan", () => {
-  it('case 17: applies from the next cycle, with one charge', async () => {
+  it('applies from the next cycle, with one charge', async () => {
     const path = await scene.buy(scene.sub());
     await scene.sandbox.setClock('2027-03-20');
     await ok(scene.change(path, toPremium()));
@@ -190,7 +190,7 @@ describe('a change that is a new purchase', () => {
     expect(await scene.read(path)).toEqual(before);
   });
 
-  it('case 22: moves nothing after midnight until the new refund is confirmed', async () => {
+  it('moves nothing after midnight until the new refund is confirmed', async () => {
     await scene.sandbox.setClock('2027-03-01');
     const path = await scene.buy(scene.pass());
     await scene.sandbox.setClock('2027-03-20T23:50:00+09:00');

@@ -128,7 +128,7 @@ describe('a purchase', () => {
     expect((await scene.member.tryToBuy(scene.pass({ startDate: '2027-03-11' }))).status).toBe(201);
   });
 
-  it('case 4: charges nothing until a changed price is confirmed, then keeps its price', async () => {
+  it('charges nothing until a changed price is confirmed, then keeps its price', async () => {
     const body = await scene.member.purchaseBody(scene.sub());
     await setPlan(scene.gym.monthly.id, { priceKrw: 69_000 });
     expect(await confirm(body)).toMatchObject(refusal(409, 'price_changed', { totalKrw: 69_000 }));
@@ -167,7 +167,7 @@ describe('an interrupted purchase', () => {
     expect(await scene.payments()).toHaveLength(1);
   };
 
-  it('case 1: is finished by repeating its request, weeks later too', async () => {
+  it('is finished by repeating its request, weeks later too', async () => {
     const body = await scene.member.purchaseBody(scene.pass());
     const first = await confirm(body);
     await scene.sandbox.moveClock('2027-04-15');
@@ -178,7 +178,7 @@ describe('an interrupted purchase', () => {
     await expectOnePurchase();
   });
 
-  it('case 2: answers "processing" while a slow gateway outlasts the lease, then succeeds once', async () => {
+  it('answers "processing" while a slow gateway outlasts the lease, then succeeds once', async () => {
     await scene.sandbox.setGateway('approve', 17_000);
     const body = await scene.member.purchaseBody(scene.sub());
     scene.script.lookUp = () => expect.unreachable('a call that is under way is waited for');
@@ -193,7 +193,7 @@ describe('an interrupted purchase', () => {
     await expectOnePurchase();
   });
 
-  it('case 3: is found by its order id when the reply is lost', async () => {
+  it('is found by its order id when the reply is lost', async () => {
     await scene.sandbox.setGateway('lose_reply');
     const body = await scene.member.purchaseBody(scene.sub());
     expect((await confirm(body)).status).toBe(202);

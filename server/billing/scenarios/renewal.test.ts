@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { addOns, centers } from '../../db/schema/catalog';
+import { runBilling } from '../../runBilling';
 import { ok } from '../../testing/client';
 import { DECLINING_CARD, OTHER_CARD, refusal, useScenario } from '../../testing/scenario';
-import { runBilling } from '../../runBilling';
 
 const scene = useScenario();
 const FIRST = '03-10 succeeded 59000';
@@ -26,14 +26,14 @@ describe('a renewal', () => {
     expect(await scene.history()).toEqual([FIRST, '04-10 succeeded 59000']);
   });
 
-  it('case 5: is charged once by two runs that start together', async () => {
+  it('is charged once by two runs that start together', async () => {
     await scene.buy(scene.sub());
     await scene.sandbox.setClock('2027-04-10');
     await Promise.all([runBilling(scene.sandbox.services), runBilling(scene.sandbox.services)]);
     expect(await scene.ledger()).toHaveLength(2);
   });
 
-  it('case 6: returns to the 31st after a short month', async () => {
+  it('returns to the 31st after a short month', async () => {
     await scene.sandbox.setClock('2027-01-31');
     await scene.buy(scene.sub());
     await scene.sandbox.moveClock('2027-05-01');
@@ -45,7 +45,7 @@ describe('a renewal', () => {
     ]);
   });
 
-  it('case 7: covers 29 February to 29 March in a leap year', async () => {
+  it('covers 29 February to 29 March in a leap year', async () => {
     await scene.sandbox.setClock('2028-01-30');
     await scene.buy(scene.sub());
     await scene.sandbox.moveClock('2028-02-29');
@@ -96,7 +96,7 @@ describe('a renewal', () => {
 });
 
 describe('a declined renewal', () => {
-  it('case 9: is tried on days 0, 1 and 3 only, however often billing runs', async () => {
+  it('is tried on days 0, 1 and 3 only, however often billing runs', async () => {
     const path = await scene.pastDue();
     expect((await scene.read(path)).pastDue).toEqual({
       amountKrw: 59_000,
@@ -121,7 +121,7 @@ describe('a declined renewal', () => {
     });
   });
 
-  it('case 10: is settled by Pay now, which starts a full cycle on that card', async () => {
+  it('is settled by Pay now, which starts a full cycle on that card', async () => {
     const path = await scene.pastDue();
     await scene.sandbox.moveClock('2027-04-12');
     const paid = await ok(scene.member.pay(`${path}/pay`, { cardId: scene.member.cardId }));
@@ -161,7 +161,7 @@ describe('a declined renewal', () => {
     });
   });
 
-  it('case 11: is retried on the new card, under a new order id', async () => {
+  it('is retried on the new card, under a new order id', async () => {
     const path = await scene.pastDue();
     await scene.switchCard(path, OTHER_CARD);
     await scene.sandbox.moveClock('2027-04-11');
@@ -171,7 +171,7 @@ describe('a declined renewal', () => {
     expect((await scene.read(path)).nextBillingDate).toBe('2027-05-11');
   });
 
-  it('case 13: spaces its attempts after an outage', async () => {
+  it('spaces its attempts after an outage', async () => {
     await scene.switchCard(await scene.buy(scene.sub()), DECLINING_CARD);
     await scene.sandbox.moveClock('2027-04-08');
     await scene.sandbox.moveClock('2027-04-14', { runBilling: false });
@@ -185,7 +185,7 @@ describe('a declined renewal', () => {
     ]);
   });
 
-  it('case 15: has the same retries when a look-up finds the decline', async () => {
+  it('has the same retries when a look-up finds the decline', async () => {
     const path = await scene.buy(scene.sub());
     await scene.switchCard(path, DECLINING_CARD);
     await scene.sandbox.setGateway('lose_reply');

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -18,8 +18,18 @@ import type {
   OrderRecord,
   PaymentRecord,
 } from '@gym-finder/core/rules/billing/records';
+import {
+  LIVE_STATUSES,
+  OPEN_STATES,
+  RENEWING_STATUSES,
+} from '@gym-finder/core/rules/billing/statuses';
 import { memberId } from './accounts';
 import { instant, sequence } from './columns';
+
+/** As literals, since the planner takes a partial index only for a condition that it can read. */
+function oneOf(column: string, values: readonly string[]): SQL {
+  return sql.raw(`${column} in (${values.map((value) => `'${value}'`).join(', ')})`);
+}
 
 /** One row per profile, made by a trigger. Every write to a member's books raises `version`. */
 export const billingAccounts = pgTable(
@@ -62,7 +72,7 @@ export const cards = pgTable(
   ],
 );
 
-export const IS_LIVE = sql`status in ('scheduled', 'active', 'past_due', 'cancel_pending')`;
+export const IS_LIVE = oneOf('status', LIVE_STATUSES);
 
 export const memberships = pgTable(
   'memberships',
@@ -94,13 +104,13 @@ export const memberships = pgTable(
     uniqueIndex('memberships_one_renewing')
       .on(table.profileId, sql`(coalesce(pending_change, agreement) #>> '{plan,id}')`)
       .where(
-        sql`status in ('scheduled', 'active', 'past_due')
+        sql`${oneOf('status', RENEWING_STATUSES)}
           and coalesce(pending_change, agreement) #>> '{plan,type}' = 'monthly'`,
       ),
   ],
 );
 
-export const IS_OPEN = sql`state in ('waiting', 'unknown')`;
+export const IS_OPEN = oneOf('state', OPEN_STATES);
 
 export const orders = pgTable(
   'orders',
@@ -132,7 +142,7 @@ export const orders = pgTable(
       .where(sql`purpose = 'purchase' and ${IS_OPEN}`),
     uniqueIndex('orders_one_charge_per_cycle')
       .on(table.membershipId, table.dueDate)
-      .where(sql`purpose <> 'refund' and state in ('waiting', 'unknown', 'approved')`),
+      .where(sql`purpose <> 'refund' and ${oneOf('state', [...OPEN_STATES, 'approved'])}`),
     check('orders_amount', sql`amount_krw > 0 and refunded_krw between 0 and amount_krw`),
   ],
 );
