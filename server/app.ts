@@ -12,6 +12,7 @@ import { catalogRoutes } from './catalog/routes';
 import { checkInRoutes } from './checkin/routes';
 import { doorRoutes } from './door/routes';
 import { type SandboxOptions, sandboxRoutes } from './sandbox/routes';
+import { serviceRoutes } from './service/routes';
 import type { Services } from './services';
 import type { Api } from './http/api';
 import { answerError } from './http/errors';
@@ -62,6 +63,7 @@ export async function buildApp(
 
   await app.register(async (api: Api) => {
     healthRoute(api, services);
+    serviceRoutes(api, services);
     signInRoutes(api, services);
     catalogRoutes(api, services);
     doorRoutes(api, services);

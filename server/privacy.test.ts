@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 const withKey = () => ({ 'idempotency-key': crypto.randomUUID() });
 
-test('only the catalogue, the health check and the ways to sign in are open to all', async () => {
+test('only the catalogue, the seller, the health check and the ways to sign in are open to all', async () => {
   const open = routes.filter(({ guard }) => !guard).map(({ path }) => path);
   expect(open.filter((path) => !path.startsWith('/sample-photos')).sort()).toEqual([
     '/add-ons',
@@ -25,6 +25,7 @@ test('only the catalogue, the health check and the ways to sign in are open to a
     '/health',
     '/plans',
     '/regions',
+    '/service',
   ]);
 
   const { requestFor, token } = await subscriberWithRequests(box);

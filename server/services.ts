@@ -1,7 +1,16 @@
 import type { Logger } from 'pino';
+import type { Business } from '@gym-finder/core/contract/service';
+import type { BillingHours } from '@gym-finder/core/rules/billing/billingHours';
 import type { CatalogSource } from './catalog/snapshot';
 import type { Database } from './db/open';
-import type { Clock, Messenger, PaymentGateway } from './ports';
+import type { Clock, PaymentGateway } from './ports';
+import type { BusinessSettings } from './service/business';
+import type { MemberMessenger } from './service/signedMessenger';
+
+/** The settings that the sandbox and live mode both follow. */
+export interface ServiceSettings extends BusinessSettings {
+  BILLING_HOURS: BillingHours;
+}
 
 /** What every use case is given. */
 export interface Services {
@@ -9,7 +18,9 @@ export interface Services {
   sandbox: boolean;
   clock: Clock;
   gateway: PaymentGateway;
-  messenger: Messenger;
+  messenger: MemberMessenger;
+  business: Business;
+  billingHours: BillingHours;
   catalog: CatalogSource;
   log: Logger;
 }

@@ -18,6 +18,7 @@ async function sendResetCode({ db, messenger }: Services, email: string): Promis
     channel: 'email',
     to: email,
     profileId: member.id,
+    language: member.language,
     kind: 'password_reset',
     code,
     ...resetEmail(member.language, code),

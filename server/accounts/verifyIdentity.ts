@@ -30,7 +30,15 @@ export async function sendVerificationCode(
   const text = verificationText(language, code);
   try {
     const to = identity.phone;
-    await messenger.send({ channel: 'sms', to, profileId, kind: 'verification', text, code });
+    await messenger.send({
+      channel: 'sms',
+      to,
+      profileId,
+      language,
+      kind: 'verification',
+      text,
+      code,
+    });
   } catch (error) {
     log.error({ err: error }, 'a verification code could not be sent');
     const message = 'The code could not be sent. Try again in a moment';

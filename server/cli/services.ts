@@ -16,8 +16,8 @@ export function withServices<Result>(
       throw new Error('This database has never been served. Run "gym-finder serve" first.');
     const services =
       mode === 'sandbox'
-        ? sandboxServices(db, log)
-        : liveServices(db, log, await loadLiveSetup(settings));
+        ? sandboxServices(db, log, settings)
+        : liveServices(db, log, await loadLiveSetup(settings), settings);
     return work(services, settings);
   });
 }

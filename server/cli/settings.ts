@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { DEFAULT_BILLING_HOURS } from '@gym-finder/core/rules/billing/billingHours';
+import { businessSettings } from '../service/business';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 const BUILT_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
@@ -12,6 +14,19 @@ function wholeNumber(least: number, most: number): z.ZodType<number> {
 
 const folder = z.string().transform((path) => resolve(path));
 const optionalText = z.string().optional();
+
+const TIME = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
+const billingHours = z.string().transform((typed, context) => {
+  const times = typed.split(/[-–~]/).map((time) => time.trim().padStart(5, '0'));
+  const [from = '', until = ''] = times;
+  const isRange = times.length === 2 && times.every((time) => TIME.test(time));
+  if (isRange && from < until) return { from, until };
+  const message = isRange
+    ? 'must start before it ends, within one day; the end of the day is 24:00'
+    : 'must be two times in Seoul, such as 10:00-22:00';
+  context.addIssue({ code: 'custom', message });
+  return z.NEVER;
+});
 
 const schema = z.object({
   PORT: wholeNumber(0, 65_535).default(4000),
@@ -25,6 +40,8 @@ const schema = z.object({
   SANDBOX_KEY: optionalText,
   GATEWAY_CONCURRENCY: wholeNumber(1, 5_000).optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).optional(),
+  BILLING_HOURS: billingHours.default(DEFAULT_BILLING_HOURS),
+  ...businessSettings.shape,
   // Checked in server/live, which lists all that live mode lacks at once.
   PUBLIC_URL: optionalText,
   GATEWAY_ADAPTER: optionalText,

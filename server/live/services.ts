@@ -2,18 +2,31 @@ import type { Logger } from 'pino';
 import { catalogSource } from '../catalog/snapshot';
 import type { Database } from '../db/open';
 import { smtpMessenger } from '../notices/smtp';
-import type { Services } from '../services';
+import { businessOf } from '../service/business';
+import { signedMessenger } from '../service/signedMessenger';
+import type { Services, ServiceSettings } from '../services';
 import type { LiveSetup } from './setup';
 
-export function liveServices(db: Database, log: Logger, setup: LiveSetup): Services {
+export function liveServices(
+  db: Database,
+  log: Logger,
+  setup: LiveSetup,
+  settings: ServiceSettings,
+): Services {
   const channels = { sms: setup.sms, email: smtpMessenger(setup.smtpUrl, setup.mailFrom) };
+  const business = businessOf(settings);
   return {
     db,
     log,
     sandbox: false,
     clock: { now: () => Promise.resolve(new Date()) },
     gateway: setup.gateway,
-    messenger: { send: (message) => channels[message.channel].send(message) },
+    messenger: signedMessenger(
+      { send: (message) => channels[message.channel].send(message) },
+      business,
+    ),
+    business,
+    billingHours: settings.BILLING_HOURS,
     catalog: catalogSource(db),
   };
 }

@@ -6,7 +6,7 @@ import { addresses, queueReminders } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
 import { claimNotices, firstFreeNotice } from './queue';
-import { AddressRejected } from './addressRejected';
+import { PermanentFailure } from './permanentFailure';
 import { MAIL_CONNECTIONS } from './limits';
 
 let mailIsDown = false;
@@ -60,7 +60,7 @@ test('an outage ends the delivery after a few tries, and loses nothing', async (
 
 test('rejected addresses hold up nobody, wait their turn and are given up in the end', async () => {
   await queueReminders(box.db, [...addresses('bad', 20), ...addresses('good', 5)]);
-  const rejectBad = (to: string) => to.startsWith('bad') && new AddressRejected(`No user ${to}`);
+  const rejectBad = (to: string) => to.startsWith('bad') && new PermanentFailure(`No user ${to}`);
   expect(await deliver(rejectBad)).toMatchObject({ sent: 5, failed: 20 });
   expect((await deliver(rejectBad)).tried).toEqual([]);
   expect(box.logLines.join()).toContain('No user [address]');

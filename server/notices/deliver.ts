@@ -4,7 +4,7 @@ import { secondsFromNow } from '../db/databaseTime';
 import { notices } from '../db/schema/notices';
 import type { Services } from '../services';
 import { claimNotices, firstFreeNotice, LEASE_SECONDS, type Notice, settleNotices } from './queue';
-import { AddressRejected } from './addressRejected';
+import { PermanentFailure } from './permanentFailure';
 import { MAIL_CONNECTIONS } from './limits';
 import { writeNotice } from './writeNotice';
 
@@ -22,7 +22,7 @@ export interface Delivery {
 
 async function putOff({ db, log }: Services, notice: Notice, error: unknown): Promise<void> {
   const { seq, failures, profileId } = notice;
-  if (error instanceof AddressRejected && failures >= MAX_REJECTIONS) {
+  if (error instanceof PermanentFailure && failures >= MAX_REJECTIONS) {
     log.error({ err: error, profileId }, 'an e-mail was given up');
     await db.delete(notices).where(eq(notices.seq, seq));
     return;
@@ -53,6 +53,7 @@ export async function deliverNotices(services: Services, signal?: AbortSignal): 
       const message = {
         to,
         profileId,
+        language,
         kind: facts.happening.kind,
         ...writeNotice(facts, language),
       };
@@ -60,7 +61,7 @@ export async function deliverNotices(services: Services, signal?: AbortSignal): 
       failuresInARow = 0;
       return 'sent';
     } catch (error) {
-      if (!(error instanceof AddressRejected)) failuresInARow++;
+      if (!(error instanceof PermanentFailure)) failuresInARow++;
       await putOff(services, notice, error);
       return 'failed';
     }

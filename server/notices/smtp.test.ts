@@ -4,14 +4,22 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { notices } from '../db/schema/notices';
+import { signedMessenger } from '../service/signedMessenger';
 import { addresses, queueReminders } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
+import { PermanentFailure } from './permanentFailure';
 import { smtpMessenger } from './smtp';
 
 const box = useSandbox();
 
-async function mailServer(password = 'secret') {
+type Stage = 'MAIL' | 'RCPT' | 'DATA';
+
+async function mailServer(password = 'secret', fault?: { stage: Stage; answer: string }) {
+  const faultAt = (stage: Stage) =>
+    fault?.stage === stage
+      ? Object.assign(new Error(fault.answer.slice(4)), { responseCode: parseInt(fault.answer) })
+      : null;
   const received: { to: string[]; head: string; body: string }[] = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -20,23 +28,25 @@ async function mailServer(password = 'secret') {
     closeTimeout: 100,
     onAuth: (auth, _session, done) =>
       auth.password === 'secret' ? done(null, { user: auth.username }) : done(new Error('Wrong')),
+    onMailFrom: (_address, _session, done) => done(faultAt('MAIL')),
     onRcptTo: ({ address }, _session, done) =>
-      done(address.startsWith('bad') ? new Error(`<${address}>: no such user`) : null),
+      done(address.startsWith('bad') ? new Error(`<${address}>: no such user`) : faultAt('RCPT')),
     async onData(stream, { envelope }, done) {
       const [head = '', body = ''] = (await text(stream)).split('\r\n\r\n');
       const to = envelope.rcptTo.map(({ address }) => address);
       received.push({ to, head, body: Buffer.from(body, 'base64').toString() });
-      done();
+      done(faultAt('DATA'));
     },
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.server.address() as AddressInfo;
   const url = `smtp://gym:${password}@127.0.0.1:${port}`;
-  const messenger = smtpMessenger(url, 'Gym Finder <billing@example.com>');
+  const smtp = smtpMessenger(url, 'Gym Finder <billing@example.com>');
+  const messenger = signedMessenger(smtp, box.services.business);
   const stop = () => new Promise<void>((resolve) => server.close(resolve));
-  onTestFinished(() => (messenger.close(), stop()));
+  onTestFinished(() => (smtp.close(), stop()));
   const deliver = () => deliverNotices({ ...box.services, sandbox: false, messenger });
-  return { received, stop, deliver };
+  return { received, stop, deliver, smtp };
 }
 
 test('a Korean e-mail arrives whole, as plain text, for its one recipient', async () => {
@@ -47,6 +57,7 @@ test('a Korean e-mail arrives whole, as plain text, for its one recipient', asyn
   expect(to).toEqual(["o'neil+gym@example.com"]);
   expect(head).toContain('From: Gym Finder <billing@example.com>');
   expect(head).toContain('Content-Type: text/plain; charset=utf-8');
+  expect(head).toContain('Reply-To: sample-support@example.com');
   expect(head).not.toContain('Bcc');
   expect(body).toContain('59,000원이 2027년 4월 10일에');
   expect(body).toContain('결제에서 제외: 필라테스');
@@ -59,6 +70,26 @@ test('rejected addresses hold up nobody, and stay out of the log', async () => {
   expect(received).toHaveLength(8);
   expect(box.logLines.join()).toContain('no such user');
   expect(box.logLines.join()).not.toContain('@example.com');
+});
+
+test.each<[Stage, string, boolean]>([
+  ['RCPT', '550 5.1.1 User unknown in relay recipient table', true],
+  ['DATA', '552 5.3.4 Message too big', true],
+  ['DATA', '554 5.7.1 Message looks like spam', true],
+  ['RCPT', '450 4.2.0 Greylisted', false],
+  ['DATA', '451 4.3.0 Try again later', false],
+  ['MAIL', '550 No', false],
+  ['RCPT', '530 5.7.0 Must issue a STARTTLS command first', false],
+  ['RCPT', '554 5.7.1 Relay access denied', false],
+  ['RCPT', '553 5.7.1 Sender address rejected', false],
+  ['DATA', '554 Message rejected: Email address is not verified', false],
+])('at %s, "%s" is a permanent failure: %s', async (stage, answer, isPermanent) => {
+  const { smtp } = await mailServer('secret', { stage, answer });
+  const error = await smtp
+    .send({ channel: 'email', to: 'one@example.com', profileId: '', kind: '', text: 'Hello' })
+    .catch((thrown: Error) => thrown);
+  expect(error).toBeInstanceOf(Error);
+  expect(error instanceof PermanentFailure).toBe(isPermanent);
 });
 
 test.each(['is down', 'refuses our password'])(

@@ -15,6 +15,7 @@ import { createLogger } from '../http/logger';
 import type { Messenger, PaymentGateway } from '../ports';
 import { seedSandbox } from '../sandbox/seed';
 import { sandboxServices } from '../sandbox/services';
+import type { ServiceSettings } from '../services';
 import { catalogHelpers } from './catalog';
 import { clientOf, ok } from './client';
 import { createTestDatabase } from './database';
@@ -32,6 +33,7 @@ export interface SandboxSetup {
   webDir?: string;
   /** Returns the operations to replace. */
   wrapGateway?: (standIn: PaymentGateway) => Partial<PaymentGateway>;
+  settings?: Partial<ServiceSettings>;
   wrapMessenger?: (outbox: Messenger) => Messenger;
 }
 
@@ -59,7 +61,7 @@ export async function startSandbox(setup: SandboxSetup = {}) {
   }
   await setClock(setup.now ?? '2027-03-10');
 
-  const plain = sandboxServices(db, log);
+  const plain = sandboxServices(db, log, setup.settings);
   const services = {
     ...plain,
     gateway: { ...plain.gateway, ...setup.wrapGateway?.(plain.gateway) },

@@ -14,6 +14,7 @@ import { liveServices } from '../../live/services';
 import { loadLiveSetup } from '../../live/setup';
 import { SAMPLE_MEMBER, seedSandbox } from '../../sandbox/seed';
 import { sandboxServices } from '../../sandbox/services';
+import { unsetBusinessSettings } from '../../service/business';
 import { billEveryMinute } from '../billingLoop';
 import { openDatabase } from '../database';
 import { type OutputOptions, table, write } from '../output';
@@ -70,13 +71,19 @@ export async function serve(options: ServeOptions): Promise<void> {
   try {
     await checkAddress(settings);
     await claimMode(db, live ? 'live' : 'sandbox');
-    const services = live ? liveServices(db, log, live) : sandboxServices(db, log);
+    const services = live
+      ? liveServices(db, log, live, settings)
+      : sandboxServices(db, log, settings);
     if (!live) await seedSandbox(services);
 
     const hasWebApp = existsSync(join(settings.WEB_DIR, 'index.html'));
     if (!hasWebApp) log.warn('WEB_DIR holds no web app, so only the API is served');
     if (live?.trustedProxies.length === 0) {
       log.warn("TRUSTED_PROXIES is not set, so all of a proxy's clients share its limits");
+    }
+    const unset = live ? unsetBusinessSettings(settings) : [];
+    if (unset.length > 0) {
+      log.warn(`Members are not shown all of the seller's details. Set ${unset.join(', ')}`);
     }
     const key = settings.SANDBOX_KEY ?? randomBytes(16).toString('hex');
     const billing = { signal, maxInFlight: settings.GATEWAY_CONCURRENCY };
