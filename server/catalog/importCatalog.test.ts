@@ -191,7 +191,8 @@ describe('an export', () => {
     const published = async () => {
       const catalog = await readSnapshot(db);
       for (const center of catalog.centers.values()) center.qrSecret = '';
-      return catalog;
+      const { regions, centers, plans, addOns } = catalog;
+      return { regions, centers, plans, addOns };
     };
     await empty();
     await loadSampleCatalog(db);

@@ -1,7 +1,7 @@
 import type { AddOn, Center, Plan, Region } from '@gym-finder/core/contract/catalog';
 import { addOnKind } from '@gym-finder/core/contract/catalog';
 import { boundsOf } from '@gym-finder/core/rules/bounds';
-import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
+import { isOfferedAt } from '@gym-finder/core/rules/coverage';
 import { memoizeByOwner } from '../utils/memoizeByOwner';
 import type { CatalogSnapshot } from './snapshot';
 
@@ -16,7 +16,7 @@ export function withoutSecret({ qrSecret, ...center }: Center & { qrSecret: stri
 }
 
 const activeCenters = memoizeByOwner((catalog: CatalogSnapshot) =>
-  [...catalog.centers.values()].filter((center) => center.active),
+  [...catalog.activeByRegion.values()].flat(),
 );
 
 function inRegion<Row extends { regionId: string }>(rows: Row[], regionId?: string): Row[] {
@@ -52,9 +52,8 @@ export function listPlans(catalog: CatalogSnapshot, regionId?: string): Plan[] {
     .filter((plan) => plan.active)
     .sort(byPlanOrder)
     .map((plan) => {
-      const admitting = activeCenters(catalog).filter((center) => !coverageGap(plan, center));
-      const regionIds = [...new Set(admitting.map((center) => center.regionId))].sort();
-      return { ...plan, admits: { centerCount: admitting.length, regionIds } };
+      const { centerCount, regionIds } = catalog.reachOf(plan);
+      return { ...plan, admits: { centerCount, regionIds } };
     });
 }
 

@@ -30,7 +30,10 @@ export interface Kind<Fields extends object = object, Stored = Fields & { id: st
   write(record: Stored, catalog: CatalogSnapshot): Cells;
 }
 
-type KindOf<Table extends CatalogTable> = Kind<Table['$inferInsert'], Table['$inferSelect']>;
+type KindOf<Table extends CatalogTable> = Kind<
+  Table['$inferInsert'],
+  Omit<Table['$inferSelect'], 'registerKey'>
+>;
 
 const requiring =
   (...required: string[]): Kind['missing'] =>

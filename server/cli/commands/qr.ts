@@ -2,9 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { isRealDay, plusDays, seoulDay } from '@gym-finder/core/rules/calendar';
 import { fold, quoted } from '../../catalog/csv/cells';
-import type { CatalogSnapshot } from '../../catalog/snapshot';
+import type { CatalogSnapshot, PublishedCenter } from '../../catalog/snapshot';
 import { entryCodeFor } from '../../checkin/code';
-import type { centers } from '../../db/schema/catalog';
 import { doorPath } from '../../door/key';
 import { codeSheet, page } from '../../door/page';
 import { rotateSecret } from '../../door/rotateSecret';
@@ -23,7 +22,7 @@ interface QrOptions extends OutputOptions {
 }
 
 /** Never by a part of the name, since rotating the wrong center's secret would shut its door. */
-function findCenter(catalog: CatalogSnapshot, idOrName: string): typeof centers.$inferSelect {
+function findCenter(catalog: CatalogSnapshot, idOrName: string): PublishedCenter {
   const wanted = fold(idOrName);
   const all = [...catalog.centers.values()];
   const [found, ...others] = all.filter(({ id, name }) => id === wanted || fold(name) === wanted);

@@ -4,15 +4,18 @@ import {
   boolean,
   check,
   doublePrecision,
+  index,
   integer,
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Hours } from '@gym-finder/core/contract/catalog';
+import { instant, sequence } from './columns';
 
 export const tierType = pgEnum('tier', ['standard', 'premium']);
 export const planTypeType = pgEnum('plan_type', ['monthly', 'period']);
@@ -66,6 +69,8 @@ export const centers = pgTable(
       .notNull()
       .default(sql`replace(gen_random_uuid()::text || gen_random_uuid()::text, '-', '')`),
     active: boolean().notNull().default(true),
+    /** What a public register calls it, from an import's `--key`. */
+    registerKey: text(),
   },
   (table) => [
     unique().on(table.name, table.address),
@@ -100,6 +105,7 @@ export const addOns = pgTable(
     kind: addOnKindType().notNull(),
     name: text().notNull(),
     monthlyPriceKrw: integer().notNull(),
+    /** Null is everywhere, and an empty list nowhere. */
     centerIds: uuid().array(),
   },
   (table) => [
@@ -113,3 +119,37 @@ export const addOns = pgTable(
 export const catalogVersion = pgTable('catalog_version', {
   version: bigint({ mode: 'number' }).notNull(),
 });
+
+/** The version at which each record was last written or deleted, so servers reread only those. */
+export const catalogEdits = pgTable(
+  'catalog_edits',
+  {
+    tableName: text().notNull(),
+    id: uuid().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tableName, table.id] }), index().on(table.version)],
+);
+
+/**
+ * What an active center was until it was deactivated or deleted, or changed its region, tier or
+ * accepted plan types. Triggers add the rows, in the order of their commits.
+ */
+export const centerClosures = pgTable(
+  'center_closures',
+  {
+    seq: sequence().primaryKey(),
+    centerId: uuid().notNull(),
+    regionId: uuid().notNull(),
+    tier: tierType().notNull(),
+    acceptedPlanTypes: planTypeType().array().notNull(),
+    at: instant().notNull(),
+    /** Billing sets this once it has seen to the members. */
+    announced: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('center_closures_unannounced')
+      .on(table.seq)
+      .where(sql`not announced`),
+  ],
+);
