@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { seoulDay } from '@gym-finder/core/rules/calendar';
 import { buildApp } from '../app';
 import { refundByOperator } from '../billing/refundByOperator';
 import type { OpenDatabase } from '../db/open';
@@ -62,7 +63,10 @@ export function describeFormat1(open: () => Promise<Omit<OpenDatabase, 'engine'>
         since[name] = items
           .reverse()
           .slice(before)
-          .map(({ paidAt, status, amountKrw }) => `${paidAt.slice(5, 10)} ${status} ${amountKrw}`);
+          .map(
+            ({ paidAt, status, amountKrw }) =>
+              `${seoulDay(paidAt).slice(5)} ${status} ${amountKrw}`,
+          );
       }
       expect(since).toEqual({
         ended: [],
