@@ -120,12 +120,12 @@ describe('live mode', () => {
   test('gives no SMS code back, and limits the texts to one phone', async () => {
     const live = await clientWith({ sandbox: false });
     const answers = [];
-    for (let sent = 0; sent <= LIMITS.textsToOnePhone.max; sent++) {
+    for (let sent = 0; sent <= LIMITS.codesToOneRecipient.max; sent++) {
       const authorization = `Bearer ${(await box.signUp()).token}`;
       answers.push((await live.post('/verify/sms', IDENTITY, { authorization })).body);
     }
     expect(answers.pop().code).toBe('too_many_attempts');
-    expect(answers).toEqual(Array(LIMITS.textsToOnePhone.max).fill({}));
+    expect(answers).toEqual(Array(LIMITS.codesToOneRecipient.max).fill({}));
   });
 
   test.each([

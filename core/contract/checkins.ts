@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addOnTerms, planTerms } from './catalog';
 import { id, instant, pageQuery } from './common';
 import { ENTRY_REJECTIONS, type EntryRejection } from './refusals';
 
@@ -18,6 +19,10 @@ export const checkInResult = z.object({
   reasonCode: reasonCode.optional(),
   centerName: z.string().nullable(),
   at: instant,
+  /** With a success, for the desk. `addOns` are those that are good at this center. */
+  admitted: z
+    .object({ memberName: z.string().nullable(), plan: planTerms, addOns: z.array(addOnTerms) })
+    .optional(),
 });
 
 export const checkIn = z.object({

@@ -7,17 +7,21 @@ import type { Database } from '../db/open';
 import { profiles } from '../db/schema/accounts';
 import type { Services } from '../services';
 
-type ProfileRow = typeof profiles.$inferSelect;
+export type ProfileRow = typeof profiles.$inferSelect;
 
 /** Writes go through this, so that none can put personal data back after an erasure. */
 export function isMember(profileId: string): SQL | undefined {
   return and(eq(profiles.id, profileId), isNull(profiles.deletionRequestedAt));
 }
 
+export function hasEmail(email: string): SQL | undefined {
+  return and(eq(profiles.email, email), isNull(profiles.deletionRequestedAt));
+}
+
 /** A deletion may have ended the session since its request began. */
 export function toProfile(row: ProfileRow | undefined): Profile {
   if (!row?.email) throw new Refusal('session_required');
-  const { passwordHash, erased, ...shown } = row;
+  const { passwordHash, partingEmail, erased, ...shown } = row;
   return { ...shown, email: row.email };
 }
 
@@ -30,10 +34,7 @@ export async function memberWithEmail(
   db: Database,
   email: string,
 ): Promise<ProfileRow | undefined> {
-  const [row] = await db
-    .select()
-    .from(profiles)
-    .where(and(eq(profiles.email, email), isNull(profiles.deletionRequestedAt)));
+  const [row] = await db.select().from(profiles).where(hasEmail(email));
   return row;
 }
 

@@ -5,6 +5,13 @@ import type { Api } from '../http/api';
 import { bearerToken } from './requireSession';
 import type { Services } from '../services';
 import { takeAttempt } from '../db/attempts';
+import {
+  confirmEmailChange,
+  confirmPhoneChange,
+  requestEmailChange,
+  requestPhoneChange,
+} from './changeContact';
+import { confirmEmail, sendEmailCode } from './confirmEmail';
 import { deleteAccount } from './deleteAccount';
 import { LIMITS } from './limits';
 import { readMe, setLanguage } from './profile';
@@ -54,26 +61,49 @@ export function signInRoutes(api: Api, services: Services): void {
   );
 }
 
+/** Each pair sends a code, and then takes it. */
+function codeRoutes(api: Api, services: Services): void {
+  const preHandler = limitedPerAddress(services);
+  const response = { 200: contract.codeSent };
+  api.post(
+    '/verify/sms',
+    { preHandler, schema: { body: contract.verifyRequest, response } },
+    ({ profileId, body }) => sendVerificationCode(services, profileId, body),
+  );
+  api.post('/verify/email', { preHandler, schema: { response } }, ({ profileId }) =>
+    sendEmailCode(services, profileId),
+  );
+  api.post(
+    '/me/email',
+    { preHandler, schema: { body: contract.emailChangeRequest, response } },
+    ({ profileId, body }) => requestEmailChange(services, profileId, body),
+  );
+  api.post(
+    '/me/phone',
+    { preHandler, schema: { body: contract.phoneChangeRequest, response } },
+    ({ profileId, body }) => requestPhoneChange(services, profileId, body),
+  );
+
+  for (const [path, confirm] of Object.entries({
+    '/verify/confirm': confirmVerification,
+    '/verify/email/confirm': confirmEmail,
+    '/me/email/confirm': confirmEmailChange,
+    '/me/phone/confirm': confirmPhoneChange,
+  })) {
+    api.post(
+      path,
+      { schema: { body: contract.codeRequest, response: { 200: contract.confirmed } } },
+      async ({ profileId, body }) => ({ profile: await confirm(services, profileId, body.code) }),
+    );
+  }
+}
+
 export function accountRoutes(api: Api, services: Services): void {
   api.post('/auth/sign-out', { schema: { response: NO_CONTENT } }, async (request, reply) => {
     await endSession(services, bearerToken(request));
     return reply.code(204).send();
   });
-  api.post(
-    '/verify/sms',
-    {
-      preHandler: limitedPerAddress(services),
-      schema: { body: contract.verifyRequest, response: { 200: contract.codeSent } },
-    },
-    ({ profileId, body }) => sendVerificationCode(services, profileId, body),
-  );
-  api.post(
-    '/verify/confirm',
-    { schema: { body: contract.verifyConfirmRequest, response: { 200: contract.verified } } },
-    async ({ profileId, body }) => ({
-      profile: await confirmVerification(services, profileId, body.code),
-    }),
-  );
+  codeRoutes(api, services);
   api.get('/me', { schema: { response: { 200: contract.me } } }, ({ profileId }) =>
     readMe(services, profileId),
   );

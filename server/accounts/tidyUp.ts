@@ -1,20 +1,16 @@
-import { and, eq, gt, inArray, lt, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, not, notExists, type SQL, sql } from 'drizzle-orm';
 import { plusMonths, seoulDay, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
 import type { Database } from '../db/open';
 import { attempts, IS_BEING_ERASED, oneTimeCodes, profiles, sessions } from '../db/schema/accounts';
-import { IS_OPEN, orders, payments } from '../db/schema/billing';
+import { payments } from '../db/schema/billing';
 import { notices } from '../db/schema/notices';
 import type { Services } from '../services';
-import { eraseMembers } from './deleteAccount';
+import { eraseMembers, MAY_BE_REFUNDED } from './deleteAccount';
 
 const RETENTION_MONTHS = 5 * 12;
 const ERASURES_AT_ONCE = 200;
 
-function hasNone(
-  db: Database,
-  table: typeof orders | typeof payments | typeof notices,
-  condition?: SQL,
-): SQL {
+function hasNone(db: Database, table: typeof payments | typeof notices, condition?: SQL): SQL {
   return notExists(
     db
       .select({ one: sql`1` })
@@ -31,7 +27,7 @@ async function finishErasures(db: Database, afterId?: string): Promise<void> {
   const members = await db
     .select({
       id: profiles.id,
-      isQuiet: sql<boolean>`${and(hasNone(db, orders, IS_OPEN), hasNone(db, notices))}`,
+      isQuiet: sql<boolean>`${and(not(MAY_BE_REFUNDED), hasNone(db, notices))}`,
     })
     .from(profiles)
     .where(and(IS_BEING_ERASED, afterId === undefined ? undefined : gt(profiles.id, afterId)))
@@ -42,7 +38,11 @@ async function finishErasures(db: Database, afterId?: string): Promise<void> {
   const ids = members.map(({ id }) => id);
   await eraseMembers(db, ids);
   const finished = members.filter(({ isQuiet }) => isQuiet).map(({ id }) => id);
-  await db.update(profiles).set({ erased: true }).where(inArray(profiles.id, finished));
+  // Where an address was kept, one more run erases the messages that went to it.
+  await db
+    .update(profiles)
+    .set({ erased: sql`parting_email is null`, partingEmail: null })
+    .where(inArray(profiles.id, finished));
   if (ids.length === ERASURES_AT_ONCE) await finishErasures(db, ids.at(-1));
 }
 
@@ -57,7 +57,7 @@ async function purgePaymentRecords({ db, clock }: Services): Promise<void> {
         sql`erased`,
         lt(profiles.deletionRequestedAt, cutoff),
         hasNone(db, payments, gt(payments.paidAt, cutoff)),
-        hasNone(db, orders, IS_OPEN),
+        not(MAY_BE_REFUNDED),
       ),
     );
 }

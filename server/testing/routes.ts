@@ -46,6 +46,7 @@ export async function subscriberWithRequests(box: Sandbox) {
     email: 'someone@example.com',
     password: PASSWORD,
     language: 'ko',
+    consent: true,
     code: '123456',
     method: 'qr',
     centerId: gym.center.id,

@@ -2,10 +2,10 @@ import type { Center } from '../../contract/catalog';
 import type { EntryRejection } from '../../contract/refusals';
 import type { Books } from '../billing/books';
 import { missingStep } from '../billing/cards';
-import { type CenterFacts, coverageGap } from '../coverage';
+import { type CenterFacts, type CoverageGap, coverageGap } from '../coverage';
 import { isOpenAt } from './hours';
 import type { MembershipRecord } from '../billing/records';
-import { isUsable } from '../billing/statuses';
+import { isLive, isUsable } from '../billing/statuses';
 
 export type EntryCenter = CenterFacts & Pick<Center, 'hours'>;
 
@@ -16,23 +16,53 @@ export interface EntryDecision {
   membership?: MembershipRecord;
 }
 
-function decideAt(books: Books, center: EntryCenter): EntryDecision {
-  const gapOf = (held: MembershipRecord) => coverageGap(held.agreement.plan, center);
-  const usable = books.memberships.filter(isUsable);
-  const covering = usable.filter((held) => gapOf(held) === null);
-  const membership =
-    covering.find(({ agreement }) => agreement.homeCenterId === center.id) ?? covering[0];
-  if (membership) {
-    const rejection = isOpenAt(center.hours, books.now) ? null : 'center_closed';
-    return { rejection, center, membership };
-  }
+interface Chance {
+  membership: MembershipRecord;
+  /** What keeps it from being used anywhere. */
+  block: 'past_due' | 'not_started' | null;
+  gap: CoverageGap | null;
+}
 
-  const [elsewhere] = usable;
-  if (elsewhere) return { rejection: gapOf(elsewhere), center, membership: elsewhere };
-  const unpaid = books.memberships.find(({ status }) => status === 'past_due');
-  if (unpaid) return { rejection: 'past_due', center, membership: unpaid };
-  const coming = books.memberships.find(({ status }) => status === 'scheduled');
-  return { rejection: coming ? 'not_started' : 'no_membership', center, membership: coming };
+/** Both run from the nearest miss to the farthest. */
+const BLOCKS: Chance['block'][] = [null, 'past_due', 'not_started'];
+const GAPS: Chance['gap'][] = [
+  null,
+  'plan_type_not_accepted',
+  'region_not_covered',
+  'premium_not_covered',
+];
+
+function chanceOf(membership: MembershipRecord, center: EntryCenter): Chance {
+  const { status, agreement, pendingChange } = membership;
+  if (status === 'past_due') {
+    // Paying buys the plan that it is changing to.
+    return {
+      membership,
+      block: 'past_due',
+      gap: coverageGap((pendingChange ?? agreement).plan, center),
+    };
+  }
+  const block = isUsable(membership) ? null : 'not_started';
+  return { membership, block, gap: coverageGap(agreement.plan, center) };
+}
+
+function decideAt(books: Books, center: EntryCenter): EntryDecision {
+  const isHome = ({ membership }: Chance): boolean =>
+    membership.agreement.homeCenterId === center.id;
+  const [closest] = books.memberships
+    .filter(isLive)
+    .map((membership) => chanceOf(membership, center))
+    .sort(
+      (one, other) =>
+        Number(one.gap !== null) - Number(other.gap !== null) ||
+        BLOCKS.indexOf(one.block) - BLOCKS.indexOf(other.block) ||
+        GAPS.indexOf(one.gap) - GAPS.indexOf(other.gap) ||
+        Number(isHome(other)) - Number(isHome(one)),
+    );
+  if (!closest) return { rejection: 'no_membership', center };
+  const { membership, block, gap } = closest;
+  const rejection = block ?? gap ?? (isOpenAt(center.hours, books.now) ? null : 'center_closed');
+  return { rejection, center, membership };
 }
 
 /**

@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { VerifyRequest } from '@gym-finder/core/contract/accounts';
+import type { Profile } from '@gym-finder/core/contract/accounts';
 import type { Language } from '@gym-finder/core/contract/common';
 import { instant } from './columns';
 
@@ -22,12 +22,16 @@ export const profiles = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().unique(),
+    emailConfirmedAt: instant(),
+    /** A deleted member's address, kept only while a refund may still have to be reported. */
+    partingEmail: text(),
     passwordHash: text(),
     legalName: text(),
     birthDate: date(),
     phone: text(),
     language: text().$type<Language>().notNull().default('en'),
     verifiedAt: instant(),
+    consentedAt: instant(),
     deletionRequestedAt: instant(),
     /** The deletion is complete: no payment or e-mail is left that could leave a new trace. */
     erased: boolean().notNull().default(false),
@@ -56,15 +60,21 @@ export const sessions = pgTable(
   (table) => [index().on(table.profileId), index().on(table.expiresAt)],
 );
 
+export type CodePurpose = 'verify' | 'reset' | 'confirm_email' | 'change_email' | 'change_phone';
+
+/** Where a code was sent, and what else it would confirm. */
+export type CodeFacts =
+  | { email: string }
+  | ({ phone: string } & Partial<Pick<Profile, 'legalName' | 'birthDate' | 'consentedAt'>>);
+
 /** The latest six-digit code that a member was sent for each purpose. */
 export const oneTimeCodes = pgTable(
   'one_time_codes',
   {
     profileId: memberId(),
-    purpose: text().$type<'verify' | 'reset'>().notNull(),
+    purpose: text().$type<CodePurpose>().notNull(),
     codeHash: text().notNull(),
-    /** The identity that the code would confirm. */
-    identity: jsonb().$type<VerifyRequest>(),
+    facts: jsonb('identity').$type<CodeFacts>(),
     expiresAt: instant().notNull(),
   },
   (table) => [

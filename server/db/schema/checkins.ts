@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { CheckIn } from '@gym-finder/core/contract/checkins';
 import type { EntryRejection } from '@gym-finder/core/contract/refusals';
 import { memberId } from './accounts';
@@ -20,4 +20,16 @@ export const checkIns = pgTable(
     reasonCode: text().$type<EntryRejection>(),
   },
   (table) => [index().on(table.profileId, table.seq)],
+);
+
+/** All that remains of deleted members' successful check-ins. */
+export const anonymousVisits = pgTable(
+  'anonymous_visits',
+  {
+    centerId: uuid().notNull(),
+    day: date().notNull(),
+    centerName: text(),
+    visits: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.centerId, table.day] })],
 );
