@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { PASSWORD } from '../testing/member';
+import { ok } from '../testing/client';
+import { IDENTITY, PASSWORD } from '../testing/member';
 import { useSandbox } from '../testing/useSandbox';
 import { takeAttempt } from '../db/attempts';
 
@@ -35,4 +37,30 @@ test('a sign-in with the old password that races a reset leaves no session', asy
       401,
     );
   }
+});
+
+test("a reset by mail that races a verification never gets a verified member's account", async () => {
+  for (let round = 0; round < 10; round++) {
+    const member = await box.signUp();
+    const { email } = member;
+    const { sandboxCode } = await ok(member.post('/verify/sms', IDENTITY));
+    await box.guest.post('/auth/reset', { email });
+    const { code } = (await box.outbox(email))[0]!;
+    const answers = await Promise.all([
+      box.guest.post('/auth/reset/confirm', { email, code, password: 'a brand new password' }),
+      // The pause sweeps across the time that hashing the new password takes.
+      sleep(round * 3).then(() => member.post('/verify/confirm', { code: sandboxCode })),
+    ]);
+    expect(answers.filter(({ status }) => status < 300)).toHaveLength(1);
+  }
+});
+
+test('of members who change to one address at once, one gets it', async () => {
+  const members = await Promise.all(atOnce(5, () => box.signUp()));
+  const body = { email: 'wanted@example.com', password: PASSWORD };
+  const sent = await Promise.all(members.map((member) => ok(member.post('/me/email', body))));
+  const answers = await Promise.all(
+    members.map((member, n) => member.post('/me/email/confirm', { code: sent[n].sandboxCode })),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
 });

@@ -22,6 +22,8 @@ test('a new member is signed in, unverified, and their password is an Argon2id h
       birthDate: null,
       phone: null,
       verifiedAt: null,
+      emailConfirmedAt: null,
+      consentedAt: null,
       deletionRequestedAt: null,
       createdAt: expect.stringMatching(/^2027-03-10T01:0/),
     },

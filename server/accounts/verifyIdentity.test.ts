@@ -49,6 +49,16 @@ test.each([
   expect((await send(await box.signUp(), { birthDate })).body.code).toBe(code);
 });
 
+test('consent is recorded with the time at which it was given, if the request says so', async () => {
+  const [asked, unasked] = [await box.signUp(), await box.signUp()];
+  const codes = [await ok(send(asked, { consent: true })), await ok(send(unasked))];
+  await box.setClock('2027-03-10T10:05:00+09:00');
+  const { profile } = await ok(confirm(asked, codes[0].sandboxCode));
+  expect(profile.consentedAt).toMatch(/^2027-03-10T01:00/);
+  expect((await ok(confirm(unasked, codes[1].sandboxCode))).profile.consentedAt).toBeNull();
+  expect((await send(await box.signUp(), { consent: false })).body.field).toBe('consent');
+});
+
 test('a code expires by real time', async () => {
   const member = await box.signUp();
   const { sandboxCode } = await ok(send(member));

@@ -5,7 +5,7 @@ import { centers } from '../db/schema/catalog';
 import { everyDay, type Gym } from '../testing/catalog';
 import { type Client, ok } from '../testing/client';
 import { useSandbox } from '../testing/useSandbox';
-import { WRONG_CODES } from './checkIn';
+import { REJECTIONS, WRONG_CODES } from './checkIn';
 
 const box = useSandbox();
 let gym: Gym;
@@ -26,10 +26,15 @@ async function outcomeAt(member: Client, center = gym.center) {
   return reasonCode ?? result;
 }
 
-test('acceptance check 7: a premium plan scans in at a premium center', async () => {
+test('a premium plan scans in at a premium center', async () => {
   const member = await holderOf(gym.premium);
   const scanned = readEntryPayload((await box.centerCode(gym.premiumCenter.id)).payload);
-  const answer = await ok(member.post('/checkin', { ...scanned, method: 'qr' }));
+  const { admitted, ...answer } = await ok(member.post('/checkin', { ...scanned, method: 'qr' }));
+  expect(admitted).toMatchObject({
+    memberName: 'Sample Member',
+    plan: { id: gym.premium.id, tier: 'premium' },
+    addOns: [],
+  });
   expect(answer).toEqual({ result: 'ok', centerName: 'Test Club', at: expect.any(String) });
   expect((await ok(member.get(`/checkins?membershipId=${member.membershipId}`))).items).toEqual([
     {
@@ -44,7 +49,7 @@ test('acceptance check 7: a premium plan scans in at a premium center', async ()
   ]);
 });
 
-test('acceptance check 8: a standard plan is rejected at a premium center', async () => {
+test('a standard plan is rejected at a premium center', async () => {
   expect(await typeAt(await holderOf(gym.monthly), gym.premiumCenter)).toMatchObject({
     result: 'rejected',
     reason: 'Plan does not cover premium centers',
@@ -120,6 +125,72 @@ test('a past-due subscription is refused, but never hides a valid pass', async (
   expect((await ok(member.get('/checkins'))).items[0].membershipId).toBe(membership.id);
 });
 
+test('the desk is shown the add-ons that are good at this center', async () => {
+  const [locker, everywhere, atHome] = [
+    await box.addAddOn({ kind: 'locker' }),
+    await box.addAddOn({ kind: 'uniform' }),
+    await box.addAddOn({ kind: 'program', centerIds: [gym.center.id] }),
+  ];
+  const member = await box.newMember();
+  const homeCenterId = gym.center.id;
+  await member.buy({
+    planId: gym.premium.id,
+    homeCenterId,
+    addOnIds: [locker.id, everywhere.id, atHome.id],
+  });
+  await member.buy({ planId: gym.pass.id, homeCenterId, addOnIds: [gym.towel.id, everywhere.id] });
+  const shownAt = async (center: Gym['center']) =>
+    (await typeAt(member, center)).admitted.addOns.map(({ id }) => id).sort();
+
+  expect(await shownAt(gym.center)).toEqual(
+    [locker.id, everywhere.id, atHome.id, gym.towel.id].sort(),
+  );
+  // The towel is offered here too, but came with a plan that does not admit here.
+  expect(await shownAt(gym.premiumCenter)).toEqual([everywhere.id]);
+  expect(await typeAt(member)).not.toHaveProperty('admitted');
+});
+
+describe('a refusal gives the reason of the membership that came closest', () => {
+  test('one that covers the center and is past due, before one that has not started', async () => {
+    const member = await holderOf(gym.premium);
+    const homeCenterId = gym.center.id;
+    await member.buy({ planId: gym.pass.id, homeCenterId });
+    await box.setGateway('decline');
+    await box.moveClock('2027-04-10');
+    await box.setGateway('approve');
+    const premiumPass = await box.addPlan(gym.region.id, { tier: 'premium', type: 'period' });
+    await member.buy({ planId: premiumPass.id, homeCenterId, startDate: '2027-04-20' });
+    expect(await outcomeAt(member, gym.premiumCenter)).toBe('past_due');
+  });
+
+  test('one that covers the center and has not started, before one that does not cover it', async () => {
+    const member = await holderOf(gym.pass);
+    await member.buy({
+      planId: gym.premium.id,
+      homeCenterId: gym.center.id,
+      startDate: '2027-03-20',
+    });
+    expect(await outcomeAt(member, gym.premiumCenter)).toBe('not_started');
+  });
+
+  test("one of the center's region, before one of another", async () => {
+    const [member, far] = [await holderOf(gym.pass), await box.addGym()];
+    await member.buy({ planId: far.monthly.id, homeCenterId: far.center.id });
+    const passesOnly = await box.addCenter(far.region.id, { acceptedPlanTypes: ['period'] });
+    expect(await outcomeAt(member, passesOnly)).toBe('plan_type_not_accepted');
+  });
+});
+
+test('rejections are limited, but a member who has mended the cause gets in', async () => {
+  const member = await box.newMember();
+  const { code } = await box.centerCode(gym.center.id);
+  for (let tried = 0; tried < REJECTIONS.max; tried++) await ok(type(member, code));
+  expect((await type(member, code)).body.code).toBe('too_many_attempts');
+  await member.buy({ planId: gym.monthly.id, homeCenterId: gym.center.id });
+  expect(await outcomeAt(member)).toBe('ok');
+  expect((await ok(member.get('/checkins?limit=200'))).items).toHaveLength(REJECTIONS.max + 1);
+});
+
 test('an expired card still meets the gate, and a pass ends at midnight', async () => {
   const member = await box.signUp();
   await member.verify();
@@ -131,8 +202,8 @@ test('an expired card still meets the gate, and a pass ends at midnight', async 
   expect(await outcomeAt(member)).toBe('no_membership');
 });
 
-describe('billing cases', () => {
-  test('8: subscribed at 00:30 on 1 March and cancelled, it admits through 31 March', async () => {
+describe('a subscription', () => {
+  test('subscribed at 00:30 on 1 March and cancelled, it admits through 31 March', async () => {
     await box.setClock('2027-03-01T00:30:00+09:00');
     const member = await holderOf(gym.monthly);
     await ok(member.post(`/memberships/${member.membershipId}/cancel`));
@@ -142,7 +213,7 @@ describe('billing cases', () => {
     expect(await outcomeAt(member)).toBe('no_membership');
   });
 
-  test('12: declined on 10 April and cancelled that evening, it is refused', async () => {
+  test('declined on 10 April and cancelled that evening, it is refused', async () => {
     const member = await holderOf(gym.monthly);
     await box.setGateway('decline');
     await box.moveClock('2027-04-10T19:00:00+09:00');
@@ -150,7 +221,7 @@ describe('billing cases', () => {
     expect(await outcomeAt(member)).toBe('no_membership');
   });
 
-  test('17: changed to premium on 20 March, it stays standard through 9 April', async () => {
+  test('changed to premium on 20 March, it stays standard through 9 April', async () => {
     const member = await holderOf(gym.monthly);
     await box.moveClock('2027-03-20');
     const change = { planId: gym.premium.id, addOnIds: [], expectedTotalKrw: 99_000 };
