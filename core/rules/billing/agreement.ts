@@ -1,7 +1,7 @@
 import type { Agreement, QuoteRequest } from '../../contract/memberships';
 import { ENTRY_REJECTIONS, Refusal } from '../../contract/refusals';
 import { type CatalogFacts, coverageGap, isOfferedAt } from '../coverage';
-import { totalOf } from './price';
+import { type Priced, totalOf } from './price';
 
 /** Change this whenever the terms that Checkout shows change. */
 export const TERMS_VERSION = '2027-01';
@@ -35,15 +35,19 @@ export function agreementFor(
   };
 }
 
+/** The same plan and add-ons, whatever they cost. */
+export function isSameChoice(one: Priced, other: Priced): boolean {
+  const ids = ({ plan, addOns }: Priced): string =>
+    [plan.id, ...addOns.map(({ id }) => id).sort()].join();
+  return ids(one) === ids(other);
+}
+
 export function isSameAgreement(one: Agreement, other: Agreement): boolean {
-  const summary = (agreement: Agreement): string =>
-    [
-      agreement.plan.id,
-      agreement.homeCenterId,
-      totalOf(agreement),
-      ...agreement.addOns.map(({ id }) => id).sort(),
-    ].join();
-  return summary(one) === summary(other);
+  return (
+    isSameChoice(one, other) &&
+    one.homeCenterId === other.homeCenterId &&
+    totalOf(one) === totalOf(other)
+  );
 }
 
 export function confirmTotal(agreement: Agreement, expectedTotalKrw: number | undefined): void {

@@ -49,18 +49,33 @@ export function checkNewCard(books: Books, card: Pick<CardFace, 'expMonth' | 'ex
   if (savedCards(books).length >= MAX_CARDS) throw new Refusal('too_many_cards');
 }
 
-export function addCard(books: Books, face: CardFace, gatewayToken: string): CardRecord {
-  checkNewCard(books, face);
-  const card: CardRecord = {
-    ...face,
+function newCard(books: Books, face: CardFace, gatewayToken: string): CardRecord {
+  const { brand, last4, expMonth, expYear } = face;
+  return {
     id: books.newId(),
+    brand,
+    last4,
+    expMonth,
+    expYear,
     gatewayToken,
-    isDefault: savedCards(books).length === 0,
+    isDefault: false,
     removed: false,
     createdAt: books.now,
   };
+}
+
+export function addCard(books: Books, face: CardFace, gatewayToken: string): CardRecord {
+  checkNewCard(books, face);
+  const card = { ...newCard(books, face, gatewayToken), isDefault: savedCards(books).length === 0 };
   books.cards = [...books.cards, card];
   return card;
+}
+
+/** Keeps a token that no card will use as a removed card, which the money path then revokes. */
+export function discardToken(books: Books, face: CardFace, gatewayToken: string): void {
+  if (books.cards.some((card) => card.gatewayToken === gatewayToken)) return;
+  const card = { ...newCard(books, face, gatewayToken), removed: true };
+  books.cards = [...books.cards, card];
 }
 
 export function moveToCard(books: Books, membershipId: string, cardId: string): void {

@@ -6,9 +6,9 @@ import type {
   ChangeRequest,
 } from '../../contract/memberships';
 import { Refusal } from '../../contract/refusals';
+import { laterOf } from '../calendar';
 import { agreementFor, confirmTotal, isSameAgreement } from './agreement';
 import { type Books, byId, found, membershipIn, note, notify, updateMembership } from './books';
-import { laterOf } from '../calendar';
 import { confirmRefund, quoteCancel, resume } from './cancellation';
 import { chargeableCard, moveToCard, passGate, savedCards } from './cards';
 import { refuseDuplicate } from './duplicates';
@@ -26,18 +26,26 @@ export function changeApplies(
   return status === 'scheduled' || plan.type === 'period' ? 'new_purchase' : 'next_cycle';
 }
 
+/** The day on which a change takes effect, or null where the member picks it. */
+export function changeStart(
+  status: MembershipRecord['status'],
+  nextCycle: Day | null,
+  today: Day,
+): Day | null {
+  // A running pass has no next cycle: its replacement starts today, so that there is no gap.
+  return status === 'scheduled' ? null : laterOf(nextCycle ?? today, today);
+}
+
 function changedTerm(
   books: Books,
   membership: MembershipRecord,
   { plan }: Agreement,
   { startDate = membership.startDate }: ChangeQuoteRequest,
 ): Term {
-  if (membership.status === 'scheduled') return termOf(plan, checkStart(books, startDate));
-  // A running pass's replacement starts today, so that there is no gap.
-  if (membership.agreement.plan.type === 'period') return termOf(plan, books.today);
-  const due = nextChargeDay(membership) ?? books.today;
-  if (membership.dunning || due < books.today) return termOf(plan, laterOf(due, books.today));
-  return termOf(plan, membership.anchor, membership.cycle);
+  const { status, nextBillingDate, dunning, anchor, cycle } = membership;
+  const start = changeStart(status, nextChargeDay(membership) ?? nextBillingDate, books.today);
+  if (start === null) return termOf(plan, checkStart(books, startDate));
+  return !dunning && start === nextBillingDate ? termOf(plan, anchor, cycle) : termOf(plan, start);
 }
 
 function weighChange(

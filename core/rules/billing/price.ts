@@ -1,24 +1,16 @@
 import type { AddOnTerms, PlanTerms } from '../../contract/catalog';
 import type { LineItem } from '../../contract/payments';
+import { WORDING } from '../../wording/wording';
 
 export interface Priced {
   plan: PlanTerms;
   addOns: readonly AddOnTerms[];
 }
 
-export function planName({
-  type,
-  tier,
-  months,
-}: Omit<PlanTerms, 'id' | 'regionId' | 'priceKrw'>): string {
-  const level = tier === 'premium' ? 'Premium' : 'Standard';
-  return type === 'monthly' ? `${level} monthly` : `${level} ${months}-month pass`;
-}
-
 export function itemsOf({ plan, addOns }: Priced): LineItem[] {
   const { type, tier, months } = plan;
   return [
-    { kind: 'plan', name: planName(plan), amountKrw: plan.priceKrw, type, tier, months },
+    { kind: 'plan', name: WORDING.en.plan(plan), amountKrw: plan.priceKrw, type, tier, months },
     ...addOns.map(({ id, kind, name, monthlyPriceKrw }): LineItem => ({
       kind: 'add_on',
       name,

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Books, byId } from '@gym-finder/core/rules/billing/books';
 import { isOpen } from '@gym-finder/core/rules/billing/statuses';
-import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import type { Services } from '../../services';
-import { AccountJob, type Step } from './accountJob';
-import { changed } from './saveBooks';
-import type { AccountQuery } from './readBooks';
+import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { withTimeout } from '../../utils/withTimeout';
+import { AccountJob, type Step } from './accountJob';
+import type { AccountQuery } from './readBooks';
+import { changed } from './saveBooks';
 
 const ANSWER_WITHIN_MS = 10_000;
 const POLL_MS = 100;
@@ -23,6 +23,13 @@ const requestsOf = memoizeByOwner<Services, { inFlight: Set<Promise<unknown>>; l
 /** Whether members are buying or cancelling through this process just now. */
 export function isServingMembers(services: Services): boolean {
   return performance.now() - requestsOf(services).lastAt < BUSY_FOR_MS;
+}
+
+/** A process that is stopping waits for `work`, which must not reject. */
+export function trackInFlight<Result>(services: Services, work: Promise<Result>): Promise<Result> {
+  const { inFlight } = requestsOf(services);
+  inFlight.add(work);
+  return work.finally(() => inFlight.delete(work));
 }
 
 /** Waits while another job holds the lease and has yet to deal with these orders. */
@@ -47,8 +54,7 @@ export async function applyRule<Result>(
   query: AccountQuery,
   rule: (books: Books) => Result,
 ): Promise<Step<Result>> {
-  const requests = requestsOf(services);
-  requests.lastAt = performance.now();
+  requestsOf(services).lastAt = performance.now();
   const lease = { profileId: query.profileId, holder: randomUUID(), confirmedAt: 0 };
   const job = new AccountJob(services, query, lease);
   const { books, result: decided } = await job.step((open) => {
@@ -64,16 +70,13 @@ export async function applyRule<Result>(
       );
       await job.finish();
     });
-    requests.inFlight.add(work);
-    await withTimeout(
-      ANSWER_WITHIN_MS,
-      work.finally(() => requests.inFlight.delete(work)),
-    );
+    await withTimeout(ANSWER_WITHIN_MS, trackInFlight(services, work));
   }
   return { result: decided.result, books: job.books ?? books };
 }
 
 /** Resolves once no request's gateway call is under way in this process. */
 export async function finishPaymentsInFlight(services: Services): Promise<void> {
-  await Promise.all(requestsOf(services).inFlight);
+  const { inFlight } = requestsOf(services);
+  while (inFlight.size > 0) await Promise.all(inFlight);
 }

@@ -1,6 +1,6 @@
 import type { CallOutcome, GatewayCall } from '@gym-finder/core/rules/billing/gatewayCalls';
-import { planName } from '@gym-finder/core/rules/billing/price';
 import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
+import { WORDING } from '@gym-finder/core/wording/wording';
 import { customerOf } from '../../gateway/customer';
 import type { ChargeResult, LookUpResult, PaymentGateway, RefundResult } from '../../ports';
 import type { Services } from '../../services';
@@ -20,7 +20,7 @@ function send(gateway: PaymentGateway, profileId: string, call: GatewayCall): Pr
       return gateway.charge({
         ...order,
         token: call.token,
-        orderName: planName(agreement.plan),
+        orderName: WORDING.en.plan(agreement.plan),
         customer: customerOf(profileId, { legalName: null, phone: null, email: null }),
       });
     case 'refund':

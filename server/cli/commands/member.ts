@@ -4,7 +4,7 @@ import type { MembershipDetail } from '@gym-finder/core/contract/memberships';
 import type { Payment } from '@gym-finder/core/contract/payments';
 import type { TimelineEntry } from '@gym-finder/core/contract/timeline';
 import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
-import { planName } from '@gym-finder/core/rules/billing/price';
+import { WORDING } from '@gym-finder/core/wording/wording';
 import { memberReport } from '../../billing/memberReport';
 import { type OutputOptions, print, table, won } from '../output';
 import { withServices } from '../services';
@@ -16,7 +16,7 @@ const labelled = (label: string, value: string | null): string | false =>
 
 function detailOf(entry: TimelineEntry): string {
   return [
-    'plan' in entry && planName(entry.plan),
+    'plan' in entry && WORDING.en.plan(entry.plan),
     'amountKrw' in entry && won(entry.amountKrw),
     'totalKrw' in entry && won(entry.totalKrw),
     'card' in entry && cardName(entry.card),
@@ -40,14 +40,17 @@ function describeMembership(held: MembershipDetail): string[] {
   const { nextCharge, pendingChange, pastDue } = held;
   const facts = [
     ['Membership', held.id],
-    ['Plan', [planName(held.plan), ...held.addOns.map(({ name }) => name)].join(' + ')],
+    ['Plan', [WORDING.en.plan(held.plan), ...held.addOns.map(({ name }) => name)].join(' + ')],
     ['Price', `${won(held.totalKrw)} on ${cardName(held.card)}`],
     ['Center', held.homeCenterName],
     ['Status', held.status],
     ['Dates', `${held.startDate} to ${held.endDate ?? 'further notice'}`],
     ['Next charge', nextCharge && `${won(nextCharge.amountKrw)} on ${nextCharge.date}`],
     ['Past due', pastDue && `${won(pastDue.amountKrw)}, ends on ${pastDue.cancelsOn} if unpaid`],
-    ['Changes to', pendingChange && `${planName(pendingChange.plan)} on ${pendingChange.date}`],
+    [
+      'Changes to',
+      pendingChange && `${WORDING.en.plan(pendingChange.plan)} on ${pendingChange.date}`,
+    ],
     ['Refund owed', held.refundOwedKrw > 0 ? won(held.refundOwedKrw) : null],
   ];
   return [
