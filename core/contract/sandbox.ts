@@ -8,12 +8,21 @@ export const clockMove = z.object({
   }),
   runBilling: z.boolean().default(true),
 });
-export const clockReading = z.object({ now: instant, today: day, monthAhead: day });
+export const clockReading = z.object({
+  now: instant,
+  today: day,
+  monthAhead: day,
+  billingHours: z.object({ from: z.string(), until: z.string() }),
+});
 
 export const gatewayMode = z.enum(['approve', 'decline', 'unavailable', 'lose_reply']);
+/** `korean` asks for the password digits and a birth date or business number, in place of the CVC. */
+export const cardForm = z.enum(['cvc', 'korean']);
 export const gatewaySwitch = z.object({
   mode: gatewayMode,
   latencyMs: z.number().int().min(0).max(120_000).default(0),
+  /** Stays as it is if left out. */
+  cardForm: cardForm.optional(),
 });
 
 /** Without a `limit` the list comes whole; with one, only that many of the latest entries. */
@@ -58,6 +67,7 @@ export const sandboxMember = z.object({
 export type ClockMove = z.infer<typeof clockMove>;
 export type ClockReading = z.infer<typeof clockReading>;
 export type GatewayMode = z.infer<typeof gatewayMode>;
+export type CardForm = z.infer<typeof cardForm>;
 export type GatewaySwitch = z.infer<typeof gatewaySwitch>;
 export type LedgerQuery = z.infer<typeof ledgerQuery>;
 export type LedgerEntry = z.infer<typeof ledgerEntry>;

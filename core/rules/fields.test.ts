@@ -28,6 +28,18 @@ it.each([
   ['cardNumber', '4242-4242 4242-4242', '4242424242424242'],
   ['cardNumber', '4242424242424241', null],
   ['cvc', '12', null],
+  ['passwordDigits', ' ０７', '07'],
+  ['passwordDigits', '1234', null],
+  ['birthOrBusinessNumber', '900517', '900517'],
+  ['birthOrBusinessNumber', '000229', '000229'],
+  ['birthOrBusinessNumber', '90.5.17', '900517'],
+  ['birthOrBusinessNumber', '19900517', '900517'],
+  ['birthOrBusinessNumber', '1990-05-17', '900517'],
+  ['birthOrBusinessNumber', '1990년 5월 17일', '900517'],
+  ['birthOrBusinessNumber', '901317', null],
+  ['birthOrBusinessNumber', '900517-1234567', null],
+  ['birthOrBusinessNumber', '123-45-67890', '1234567890'],
+  ['birthOrBusinessNumber', '123-45-6789', null],
 ])('reads the %s %j as %j', (field, typed, clean) => {
   expect(FIELDS[field].read(typed)).toBe(clean);
 });

@@ -40,6 +40,15 @@ function readBirthDate(typed: string): Day | null {
   return isRealDay(day) && day >= '1900' ? day : null;
 }
 
+/** As gateways take it: YYMMDD, or a business number's ten digits. */
+function readBirthOrBusinessNumber(typed: string): string | null {
+  const text = typed.normalize('NFKC').trim();
+  // The 2000s have every day that the 1900s had, so the century makes no difference.
+  const birthDate = readBirthDate(text) ?? readBirthDate(`20${text}`);
+  if (birthDate !== null) return birthDate.replaceAll('-', '').slice(2);
+  return matching(withoutSeparators(text), /^\d{10}$/);
+}
+
 export const FIELDS = {
   email: {
     read: (typed) =>
@@ -81,6 +90,14 @@ export const FIELDS = {
   cvc: {
     read: (typed) => matching(withoutSeparators(typed), /^\d{3,4}$/),
     expects: 'must be 3 or 4 digits',
+  },
+  passwordDigits: {
+    read: (typed) => matching(withoutSeparators(typed), /^\d\d$/),
+    expects: "must be the first 2 digits of the card's password",
+  },
+  birthOrBusinessNumber: {
+    read: readBirthOrBusinessNumber,
+    expects: 'must be a birth date, such as 900517, or a business number of 10 digits',
   },
 } satisfies Record<string, FieldRule>;
 

@@ -1,9 +1,9 @@
-import type { Card, CardInput } from '@gym-finder/core/contract/cards';
+import type { Card } from '@gym-finder/core/contract/cards';
 import { Refusal } from '@gym-finder/core/contract/refusals';
 import { addCard as addCardRule, checkNewCard } from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
 import { readCustomer } from '../gateway/customer';
-import type { RegisterResult } from '../ports';
+import type { CardDetails, RegisterResult } from '../ports';
 import type { Services } from '../services';
 import { applyRule } from './engine/applyRule';
 import { readBooks } from './engine/readBooks';
@@ -14,11 +14,14 @@ const REGISTER_WITHIN_MS = 10_000;
 async function register(
   { db, gateway, log }: Services,
   profileId: string,
-  input: CardInput,
+  input: CardDetails<never>,
 ): Promise<RegisterResult | undefined> {
   const customer = await readCustomer(db, profileId);
   try {
-    return await withTimeout(REGISTER_WITHIN_MS, gateway.registerCard(input, profileId, customer));
+    return await withTimeout(
+      REGISTER_WITHIN_MS,
+      gateway.registerCard(input as CardDetails, profileId, customer),
+    );
   } catch {
     // An adapter's error may quote its request, and so the card number.
     log.warn({ profileId }, 'registering a card failed');
@@ -29,7 +32,7 @@ async function register(
 export async function addCard(
   services: Services,
   profileId: string,
-  input: CardInput,
+  input: CardDetails<never>,
 ): Promise<Card> {
   checkNewCard(await readBooks(services, profileId), input);
   const registered = await register(services, profileId, input);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { cardFieldsOf } from '../gateway/cardFields';
 import type { GatewayOrder } from '../ports';
 import { useSandbox } from '../testing/useSandbox';
 
@@ -21,6 +22,7 @@ async function refundOrder(amountKrw: number) {
     profileId: order.profileId,
     chargeReference: reference,
     amountKrw,
+    expectedBalanceKrw: order.amountKrw,
   };
 }
 
@@ -55,7 +57,32 @@ test('a number ending in 0002 and a removed card are declined, beside one that i
   const orders = [await chargeOrder('4000000000000002'), await chargeOrder(), await chargeOrder()];
   await gateway().removeCard(orders[1]!.token);
   const replies = await Promise.all(orders.map((order) => gateway().charge(order)));
-  expect(replies.map(({ result }) => result)).toEqual(['declined', 'declined', 'approved']);
+  expect(replies).toEqual([
+    { result: 'declined' },
+    { result: 'declined', reason: 'card_unusable' },
+    { result: 'approved', reference: expect.any(String) },
+  ]);
+});
+
+test.each([
+  ['4000000000000010', 'insufficient_funds'],
+  ['4000000000000028', 'over_limit'],
+  ['4000000000000036', 'card_unusable'],
+])('%s is declined as %s, also in its look-up', async (number, reason) => {
+  const order = await chargeOrder(number);
+  expect(await gateway().charge(order)).toEqual({ result: 'declined', reason });
+  expect(await gateway().lookUp(order.orderId)).toEqual({ result: 'declined', reason });
+});
+
+test('the card form is switched, and stays through a switch that does not name it', async () => {
+  expect(await cardFieldsOf(gateway())).toEqual(['cvc']);
+  await box.control.put('/sandbox/gateway', { mode: 'approve', cardForm: 'korean' });
+  expect(await box.setGateway('decline')).toEqual({
+    mode: 'decline',
+    latencyMs: 0,
+    cardForm: 'korean',
+  });
+  expect(await cardFieldsOf(gateway())).toEqual(['passwordDigits', 'birthOrBusinessNumber']);
 });
 
 test.each([
@@ -79,9 +106,14 @@ test.each([
 
 test('refunds never pass their charge, and a repeat counts once', async () => {
   const first = await refundOrder(6000);
-  const next = (amountKrw: number) => ({ ...first, orderId: newOrderId(), amountKrw });
+  const next = (amountKrw: number, expectedBalanceKrw = 4000) => ({
+    ...first,
+    orderId: newOrderId(),
+    amountKrw,
+    expectedBalanceKrw,
+  });
   const results = [];
-  for (const order of [first, first, next(4001), next(4000), next(1)]) {
+  for (const order of [first, first, next(4001), next(4000), next(1, 0)]) {
     results.push((await gateway().refund(order)).result);
   }
   expect(results).toEqual(['refunded', 'refunded', 'refused', 'refunded', 'refused']);

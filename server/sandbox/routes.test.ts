@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { seoulDay } from '@gym-finder/core/rules/calendar';
+import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
 import { plans } from '../db/schema/catalog';
 import { ok } from '../testing/client';
 import { dumpDatabase } from '../testing/dump';
@@ -40,6 +40,20 @@ test('moving the clock bills each day on the way, and every process sees it', as
   });
   expect(await member.chargeDays()).toEqual(['2027-03-10', '2027-04-10', '2027-05-10']);
   expect(seoulDay(await sandboxServices(box.db, box.services.log).clock.now())).toBe('2027-05-31');
+});
+
+test.each([
+  ['2027-04-09T23:30', '2027-04-12T03:00'],
+  ['2027-04-10T02:00', '2027-04-11T02:00'],
+  ['2027-04-09T12:00', '2027-04-10T23:00'],
+])('a move from %s to %s renews at the opening of billing hours', async (from, to) => {
+  const { profileId } = await subscriber();
+  await box.setClock(`${from}:00+09:00`);
+  await box.moveClock(`${to}:00+09:00`);
+  const [, ...renewals] = await box.ledger(profileId);
+  expect(renewals.map(({ at }) => `${seoulDay(at)} ${seoulTime(at)}`)).toEqual([
+    '2027-04-10 10:00',
+  ]);
 });
 
 test('without billing, a move imitates an outage until the next run', async () => {

@@ -4,6 +4,7 @@ import { makeDefault, removeCard } from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
 import { takeAttempt } from '../../db/attempts';
 import { toPage } from '../../db/page';
+import { cardFieldsOf, readCard } from '../../gateway/cardFields';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { addCard } from '../addCard';
@@ -32,8 +33,9 @@ export function cardRoutes(api: Api, services: Services): void {
     '/cards',
     { schema: { body: cardInput, response: { 201: card } } },
     async ({ profileId, body }, reply) => {
+      const details = readCard(body, await cardFieldsOf(services.gateway));
       await takeAttempt(services, `card:${profileId}`, CARD_ATTEMPTS);
-      return reply.code(201).send(await addCard(services, profileId, body));
+      return reply.code(201).send(await addCard(services, profileId, details));
     },
   );
 

@@ -1,7 +1,7 @@
 /** The world outside the product, as the sandbox plays it. Nothing here refers to our own tables. */
 import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { GatewayMode, LedgerEntry } from '@gym-finder/core/contract/sandbox';
-import type { Message } from '../../ports';
+import type { CardForm, GatewayMode, LedgerEntry } from '@gym-finder/core/contract/sandbox';
+import type { DeclineCause, Message } from '../../ports';
 import { instant, sequence } from './columns';
 
 /** One row. */
@@ -9,6 +9,7 @@ export const sandboxState = pgTable('sandbox_state', {
   clockOffsetMs: bigint({ mode: 'number' }).notNull().default(0),
   mode: text().$type<GatewayMode>().notNull().default('approve'),
   latencyMs: integer().notNull().default(0),
+  cardForm: text().$type<CardForm>().notNull().default('cvc'),
 });
 
 export const sandboxLedger = pgTable(
@@ -18,6 +19,7 @@ export const sandboxLedger = pgTable(
     seq: sequence(),
     kind: text().$type<LedgerEntry['kind']>().notNull(),
     result: text().$type<LedgerEntry['result']>().notNull(),
+    reason: text().$type<DeclineCause>(),
     profileId: uuid().notNull(),
     last4: text().notNull(),
     amountKrw: integer().notNull(),

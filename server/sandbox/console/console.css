@@ -139,7 +139,8 @@ input {
   border-radius: 8px;
   background: var(--page);
 }
-label[for] {
+label[for],
+dt {
   font-weight: 700;
 }
 fieldset {
@@ -198,6 +199,13 @@ fieldset {
   outline: 2px solid var(--ink);
   outline-offset: 2px;
 }
+.panel summary {
+  padding: 11px 0;
+  font-weight: 700;
+}
+dd {
+  margin-bottom: 8px;
+}
 
 .rows {
   display: flex;
@@ -231,7 +239,7 @@ fieldset {
   display: block;
   font-size: 14px;
 }
-.rows summary {
+summary {
   cursor: pointer;
 }
 .rows details p {

@@ -40,6 +40,7 @@
         <label class="tick">
           <input id="outage" type="checkbox" /> Skip billing on the way, as in an outage
         </label>
+        <p id="hours" class="hint"></p>
         <p id="progress" class="hint" role="status">The clock only moves forward.</p>
       </section>
 
@@ -48,8 +49,8 @@
         <form id="gateway">
           <fieldset class="options" aria-labelledby="gateway-title">
             <label
-              ><input type="radio" name="mode" value="approve" /><b>Approve</b> Cards ending in 0002
-              are still declined</label
+              ><input type="radio" name="mode" value="approve" /><b>Approve</b> The sample cards
+              below are still declined</label
             >
             <label
               ><input type="radio" name="mode" value="decline" /><b>Decline</b> Every charge and
@@ -66,7 +67,33 @@
           </fieldset>
           <label for="latency">Latency in milliseconds</label>
           <input id="latency" name="latencyMs" type="number" min="0" max="120000" required />
+          <b id="card-form-title">Add Card asks for</b>
+          <fieldset class="options" aria-labelledby="card-form-title">
+            <label
+              ><input type="radio" name="cardForm" value="cvc" /><b>CVC</b> The digits on the back
+              of the card</label
+            >
+            <label
+              ><input type="radio" name="cardForm" value="korean" /><b>Korean form</b> Password
+              digits, and a birth date or business number</label
+            >
+          </fieldset>
         </form>
+        <details>
+          <summary>Sample cards</summary>
+          <dl>
+            <dt>4242 4242 4242 4242</dt>
+            <dd>Approved</dd>
+            <dt>4000 0000 0000 0002</dt>
+            <dd>Declined, with no reason</dd>
+            <dt>4000 0000 0000 0010</dt>
+            <dd>Too little money</dd>
+            <dt>4000 0000 0000 0028</dt>
+            <dd>Over the limit</dd>
+            <dt>4000 0000 0000 0036</dt>
+            <dd>Can no longer be used</dd>
+          </dl>
+        </details>
       </section>
 
       <section aria-labelledby="outbox-title">
