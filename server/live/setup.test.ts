@@ -11,6 +11,9 @@ const WHOLE = {
   SMTP_URL: 'smtps://user:secret@mail.example.com',
   PUBLIC_URL: 'https://gyms.example.com/',
 };
+const ASKS_FOR_A_PIN = `data:text/javascript,${encodeURIComponent(
+  `export default { cardFields: ['pin'], registerCard() {}, charge() {}, refund() {}, lookUp() {}, listOrders() {}, removeCard() {} }`,
+)}`;
 const load = async (environment: NodeJS.ProcessEnv) => loadLiveSetup(readSettings(environment));
 
 test('lists all that is missing at once', async () => {
@@ -31,6 +34,7 @@ test.each([
   [{ PUBLIC_URL: 'http://gyms.example.com' }, /PUBLIC_URL must be the public https address/],
   [{ SMTP_URL: 'user:secret@mail.example.com' }, /SMTP_URL must name/],
   [{ GATEWAY_ADAPTER: adapter('sms') }, /lacks registerCard, charge, refund/],
+  [{ GATEWAY_ADAPTER: ASKS_FOR_A_PIN }, /cardFields is not a list of any of cvc, passwordDigits/],
   [{ SMS_ADAPTER: adapter('absent') }, /SMS_ADAPTER .* did not load/],
   [{ TRUSTED_PROXIES: 'true' }, /TRUSTED_PROXIES must list addresses/],
   [{ DATABASE_URL: 'mysql://user:secret@127.0.0.1' }, /DATABASE_URL must start with postgres/],

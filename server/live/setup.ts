@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
+import { cardField } from '@gym-finder/core/contract/cards';
 import type { Messenger, PaymentGateway } from '../ports';
 
 export interface LiveSetup {
@@ -42,10 +43,17 @@ function adapter<Adapter>(what: string, methods: (keyof Adapter & string)[]): z.
     });
 }
 
+const gatewayAdapter = adapter<PaymentGateway>('payment gateway adapter', GATEWAY_METHODS).refine(
+  // A function may need the gateway, which need not be up for us to start.
+  ({ cardFields = [] }) =>
+    typeof cardFields === 'function' || z.array(cardField).safeParse(cardFields).success,
+  `names an adapter whose cardFields is not a list of any of ${cardField.options.join(', ')}`,
+);
+
 // No message repeats a value, since an address may hold a password.
 const schema = z.object({
   DATABASE_URL: z.string('is not set: live mode needs PostgreSQL'),
-  GATEWAY_ADAPTER: adapter<PaymentGateway>('payment gateway adapter', GATEWAY_METHODS),
+  GATEWAY_ADAPTER: gatewayAdapter,
   SMS_ADAPTER: adapter<Messenger>('SMS adapter', ['send']),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -65,6 +73,13 @@ const schema = z.object({
       'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
     ),
 });
+
+/** The gateway adapter alone, for a command that needs nothing else of live mode. */
+export async function loadGateway(settings: { GATEWAY_ADAPTER?: string }): Promise<PaymentGateway> {
+  const { data, error } = await gatewayAdapter.safeParseAsync(settings.GATEWAY_ADAPTER);
+  if (!data) throw new Error(`GATEWAY_ADAPTER ${error.issues[0]?.message}.`);
+  return data;
+}
 
 /** Loads the adapters, or refuses with all that is missing. */
 export async function loadLiveSetup(settings: object): Promise<LiveSetup> {
