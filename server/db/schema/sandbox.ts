@@ -26,7 +26,7 @@ export const sandboxLedger = pgTable(
     refundedKrw: integer().notNull().default(0),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.profileId)],
+  (table) => [index().on(table.profileId), index().on(table.at, table.orderId)],
 );
 
 export const sandboxRevokedTokens = pgTable('sandbox_revoked_tokens', {
