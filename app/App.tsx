@@ -2,12 +2,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Navigator } from './components/Navigator';
-import { Providers } from './components/Providers';
+import { Providers } from './components/frame/Providers';
 import { usePalette } from './context/AppearanceContext';
+import { Navigator } from './Navigator';
 import { restore, watchDevice } from './store/launch';
 import { createStore } from './store/store';
-import { startCrashReports } from './utils/crashReports';
+import { startCrashReports } from './utils/device/crashReports';
 import { MAX_WIDTH } from './utils/look';
 
 startCrashReports();

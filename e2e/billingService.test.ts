@@ -7,7 +7,7 @@ import { createHttp } from '../app/utils/http';
 import { startSandbox } from '../server/testing/sandbox';
 
 vi.mock('react-native', () => ({ Platform: { OS: 'web' } }));
-vi.mock('../app/utils/crashReports', () => ({ reportFailedCall() {} }));
+vi.mock('../app/utils/device/crashReports', () => ({ reportFailedCall() {} }));
 vi.stubGlobal('__DEV__', false);
 
 const TODAY = '2027-03-10';

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
+import { usePreference } from '../utils/device/preference';
 import { type Palette, PALETTES } from '../utils/look';
-import { usePreference } from '../utils/preference';
 
 export type AppearanceChoice = 'system' | Palette['scheme'];
 

@@ -3,8 +3,8 @@ import { useLocales } from 'expo-localization';
 import { createContext, type ReactNode, use, useLayoutEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
-import { i18n } from '../utils/i18n';
-import { usePreference } from '../utils/preference';
+import { usePreference } from '../utils/device/preference';
+import { i18n } from '../utils/text/i18n';
 
 export type LanguageChoice = 'device' | Language;
 

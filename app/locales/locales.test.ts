@@ -1,5 +1,5 @@
 import { REFUSALS } from '@gym-finder/core/contract/refusals';
-import { TEXTS } from '../utils/i18n';
+import { TEXTS } from '../utils/text/i18n';
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>

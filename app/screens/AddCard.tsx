@@ -1,16 +1,19 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Hint } from '../components/AppText';
-import { Button } from '../components/Button';
-import { FormField } from '../components/FormField';
-import { DiscardGuard, Lead, SandboxHelp, Submit } from '../components/FormParts';
-import { Screen } from '../components/Screen';
+import { DiscardGuard } from '../components/forms/DiscardGuard';
+import { readExpiry } from '../components/forms/fieldKinds';
+import { FormField } from '../components/forms/FormField';
+import { Lead } from '../components/forms/Lead';
+import { SandboxHelp } from '../components/forms/SandboxHelp';
+import { Submit } from '../components/forms/Submit';
+import { useServerForm } from '../components/forms/useServerForm';
+import { Screen } from '../components/frame/Screen';
+import { Hint } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
 import { useAddCardMutation } from '../store/billingApi';
 import { chose } from '../store/cart';
-import { useAppDispatch, useToday } from '../store/hooks';
-import { readExpiry } from '../utils/fieldKinds';
-import { useServerForm } from '../utils/forms';
+import { useAppDispatch, useToday } from '../store/hooks/state';
 import { SPACE } from '../utils/look';
 import { endDetour, type ScreenProps } from '../utils/routes';
 

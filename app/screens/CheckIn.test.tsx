@@ -4,7 +4,7 @@ import { expectText, tap } from '../testing/memberships';
 import { refusal, renderScreen, settle } from '../testing/render';
 import { PROFILE } from '../testing/samples';
 import { sensors } from '../testing/sensors';
-import { TEXTS } from '../utils/i18n';
+import { TEXTS } from '../utils/text/i18n';
 
 const CENTER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const ADMITTED = { result: 'ok', centerName: 'Sample Gym', at: '2027-03-10T22:05:00.000Z' };

@@ -7,23 +7,23 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AppText, Hint } from '../components/AppText';
-import { Button } from '../components/Button';
-import { EntryResult } from '../components/EntryResult';
-import { Notice } from '../components/Notice';
-import { OnlineButton } from '../components/OnlineButton';
-import { Panel } from '../components/Row';
-import { Scanner } from '../components/Scanner';
-import { Screen } from '../components/Screen';
-import { SettingsLink } from '../components/SettingsLink';
-import { Loading } from '../components/States';
-import { TextField } from '../components/TextField';
+import { EntryResult } from '../components/checkin/EntryResult';
+import { Scanner } from '../components/checkin/Scanner';
+import { Screen } from '../components/frame/Screen';
+import { AppText, Hint } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { OnlineButton } from '../components/ui/OnlineButton';
+import { Panel } from '../components/ui/Panel';
+import { SettingsLink } from '../components/ui/SettingsLink';
+import { Loading } from '../components/ui/States';
+import { TextField } from '../components/ui/TextField';
 import { useCheckInMutation } from '../store/accountApi';
-import { useOnline, useSandbox } from '../store/hooks';
+import { useOnline, useSandbox } from '../store/hooks/state';
+import { usePermission } from '../store/hooks/usePermission';
+import { useWording } from '../store/hooks/useWording';
 import { failureOf } from '../utils/failure';
-import { usePermission } from '../utils/permissions';
 import type { ScreenProps } from '../utils/routes';
-import { useWording } from '../utils/wording';
 
 type Attempt =
   | { state: 'sending'; request: CheckInRequest }

@@ -1,45 +1,35 @@
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button } from '../components/Button';
-import { usableCard } from '../components/CardChooser';
-import { ChargeSchedule } from '../components/ChargeSchedule';
-import {
-  isOutdated,
-  OutdatedNotice,
-  QuoteNotices,
-  RefusedNotice,
-} from '../components/CheckoutNotices';
-import { CardSection, ConfirmingPayment, OrderTile } from '../components/CheckoutParts';
-import { CancelPreview, Terms } from '../components/CheckoutTerms';
-import { OnlineButton } from '../components/OnlineButton';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { ErrorState, Loaded, Loading } from '../components/States';
-import { useCardsQuery } from '../store/billingApi';
-import { useCenter } from '../store/hooks';
-import { useCheckout } from '../utils/checkout';
-import { termsKey } from '../utils/checkoutFacts';
+import { CardPicker } from '../components/cards/CardPicker';
+import { CancelPreview } from '../components/checkout/CancelPreview';
+import { ChargeSchedule } from '../components/checkout/ChargeSchedule';
+import { ConfirmingPayment } from '../components/checkout/ConfirmingPayment';
+import { OrderTile } from '../components/checkout/OrderTile';
+import { isOutdated, OutdatedNotice } from '../components/checkout/OutdatedNotice';
+import { QuoteNotices } from '../components/checkout/QuoteNotices';
+import { RefusedNotice } from '../components/checkout/RefusedNotice';
+import { Terms } from '../components/checkout/Terms';
+import { useConsent } from '../components/checkout/useConsent';
+import { Screen } from '../components/frame/Screen';
+import { Button } from '../components/ui/Button';
+import { OnlineButton } from '../components/ui/OnlineButton';
+import { Section } from '../components/ui/Section';
+import { ErrorState, Loading } from '../components/ui/States';
+import { useCenter } from '../store/hooks/useCenter';
+import { useCheckout } from '../store/hooks/useCheckout';
+import { useWording } from '../store/hooks/useWording';
+import { termsKey } from '../utils/quoteFacts';
 import type { ScreenProps } from '../utils/routes';
-import { useWording } from '../utils/wording';
 
 export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactNode {
   const { centerId } = route.params;
   const { t, won } = useWording();
   const checkout = useCheckout(route.params);
-  const { request, quote, quoteFailure, paying, refused, choose } = checkout;
+  const { request, quote, quoteFailure, paying, refused, choose, cardChoice } = checkout;
   const center = useCenter(centerId);
-  const cards = useCardsQuery();
-  const card = usableCard(cards.data ?? [], checkout.wantedCardId);
+  const { cards, card, add: addCard } = cardChoice;
+  const consent = useConsent(quote);
   const scroller = useRef<ScrollView>(null);
-  const [agreedTo, setAgreedTo] = useState<string>();
-  const [consentMissed, setConsentMissed] = useState(false);
-  const agreed = quote !== undefined && agreedTo === termsKey(quote);
-
-  const addCard = useCallback(
-    () => navigation.navigate('AddCard', { cartKey: centerId }),
-    [navigation, centerId],
-  );
-  const chooseCard = (cardId: string): void => choose({ cardId });
 
   // Asked once: a member who answers "Later" can still read the quote.
   const askedForCard = useRef(false);
@@ -57,8 +47,8 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
   }, [shownTerms]);
 
   function confirm(): void {
-    if (quote && card && agreed) return void checkout.confirm(quote, card);
-    setConsentMissed(true);
+    if (quote && card && consent.agreed) return void checkout.confirm(quote, card);
+    consent.miss();
     requestAnimationFrame(() => scroller.current?.scrollToEnd());
   }
 
@@ -84,27 +74,14 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
       <>
         {notices}
         <OrderTile quote={quote} centerName={center.data?.name} />
-        <Loaded query={cards}>
-          {(saved) => (
-            <CardSection
-              cards={saved}
-              chosen={card}
-              firstRenewal={quote.billingDates[0]}
-              onChoose={chooseCard}
-              onAdd={addCard}
-            />
-          )}
-        </Loaded>
+        <Section title={t('card.choose')}>
+          <CardPicker choice={cardChoice} renewsOn={quote.billingDates[0]} addsElsewhere />
+        </Section>
         <Section title={t('checkout.schedule')}>
           <ChargeSchedule quote={quote} />
         </Section>
         <CancelPreview quote={quote} />
-        <Terms
-          quote={quote}
-          agreed={agreed}
-          missed={consentMissed}
-          onToggle={() => setAgreedTo(agreed ? undefined : termsKey(quote))}
-        />
+        <Terms quote={quote} consent={consent} />
       </>
     );
   }
@@ -115,7 +92,7 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
         <RefusedNotice
           {...refused}
           cards={cards.data ?? []}
-          onUseCard={chooseCard}
+          onUseCard={cardChoice.choose}
           onAddCard={addCard}
         />
       )}

@@ -6,7 +6,7 @@ import { expectText, tap } from '../testing/memberships';
 import { list, refusal, renderScreen, settle } from '../testing/render';
 import { CENTER, PREMIUM_CENTER, REGION } from '../testing/samples';
 import { sensors } from '../testing/sensors';
-import { matching, programsOf } from '../utils/centerSearch';
+import { matching, programsOf } from '../utils/map/centerSearch';
 
 const layout = { width: 390, height: 640 };
 const listed = () =>

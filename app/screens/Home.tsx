@@ -2,25 +2,25 @@ import type { Region } from '@gym-finder/core/contract/catalog';
 import { laterOf } from '@gym-finder/core/rules/calendar';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { CenterFilterBar } from '../components/CenterFilterBar';
-import { CenterResults } from '../components/CenterResults';
-import { Notice } from '../components/Notice';
-import { NEAR_ME, RegionPicker, type RegionPickerProps } from '../components/RegionPicker';
-import { Screen } from '../components/Screen';
-import { Loaded, Loading } from '../components/States';
-import { Tile } from '../components/Tile';
+import { CenterFilterBar } from '../components/centers/CenterFilterBar';
+import { CenterResults } from '../components/centers/CenterResults';
+import { NEAR_ME, RegionPicker, type RegionPickerProps } from '../components/centers/RegionPicker';
+import { Screen } from '../components/frame/Screen';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { Loaded, Loading } from '../components/ui/States';
+import { Tile } from '../components/ui/Tile';
 import { useMembershipsInfiniteQuery } from '../store/billingApi';
 import { useAddOnsQuery, useRegionsQuery } from '../store/catalogApi';
-import { useToday } from '../store/hooks';
-import { useRegionCatalog } from '../store/regionCatalog';
-import type { CenterFilters } from '../utils/centerSearch';
-import { regionsNear } from '../utils/distance';
+import { useToday } from '../store/hooks/state';
+import { type Locating, useLocating, usePosition } from '../store/hooks/usePosition';
+import { useRegionCatalog } from '../store/hooks/useRegionCatalog';
+import { useWording } from '../store/hooks/useWording';
+import { usePreference } from '../utils/device/preference';
 import { SPACE } from '../utils/look';
-import { type Locating, useLocating, usePosition } from '../utils/position';
-import { usePreference } from '../utils/preference';
-import { useWording } from '../utils/wording';
+import type { CenterFilters } from '../utils/map/centerSearch';
+import { regionsNear } from '../utils/map/distance';
 
 const UNREAD = { selectFromResult: () => ({}) };
 
@@ -117,7 +117,7 @@ export function Home(): ReactNode {
   const locating = useLocating();
   // Fetched here, on the first screen, so that they are saved before the connection goes.
   useAddOnsQuery(undefined, UNREAD);
-  useMembershipsInfiniteQuery({}, UNREAD);
+  useMembershipsInfiniteQuery(undefined, UNREAD);
   return (
     <Screen title={t('titles.centers')} icon="location" tab layout="fixed">
       <Loaded query={regions}>{(all) => <Finder regions={all} locating={locating} />}</Loaded>

@@ -46,7 +46,7 @@ test('a running subscription on a later page is still shown first', async () => 
 
 test('a new membership is confirmed until the member moves on', async () => {
   const held = await holding(MONTHLY);
-  await held.show('MyMemberships', { focusMembershipId: held.id });
+  await held.show('MyMemberships', { confirmedMembershipId: held.id });
   expectText("You're all set");
   await tap('Centers', 'tab');
   await tap('My Memberships', 'tab');

@@ -3,19 +3,20 @@ import { isLive, isUsable } from '@gym-finder/core/rules/billing/statuses';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import type { MembershipFilter } from '../billing/BillingService';
-import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { MembershipFilters } from '../components/MembershipFilters';
-import { MembershipRow, MembershipTile } from '../components/MembershipSummary';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { EmptyState, Loaded } from '../components/States';
-import { useMemberships } from '../store/membershipHooks';
+import { Screen } from '../components/frame/Screen';
+import { MembershipFilters } from '../components/membership/MembershipFilters';
+import { MembershipRow, MembershipTile } from '../components/membership/MembershipSummary';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { EmptyState, Loaded } from '../components/ui/States';
+import { useJourneys } from '../store/hooks/useJourneys';
+import { useMemberships } from '../store/hooks/useMemberships';
+import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
-import { type ScreenProps, useJourneys } from '../utils/routes';
-import { useWording } from '../utils/wording';
+import type { ScreenProps } from '../utils/routes';
 
-const PLACE: Record<MembershipStatus, number> = {
+const RANK: Record<MembershipStatus, number> = {
   active: 0,
   cancel_pending: 1,
   past_due: 2,
@@ -29,7 +30,7 @@ function shown(all: Membership[], { status, startDate }: MembershipFilter): Memb
   return all
     .filter((held) => !status || held.status === status)
     .filter((held) => !startDate || held.startDate === startDate)
-    .sort((one, other) => PLACE[one.status] - PLACE[other.status]);
+    .sort((one, other) => RANK[one.status] - RANK[other.status]);
 }
 
 /** How much of what is above a new membership stays in view. */
@@ -42,18 +43,18 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
   const scroller = useRef<ScrollView>(null);
   const [filter, setFilter] = useState<MembershipFilter>({});
 
-  const focusId = route.params?.focusMembershipId;
-  const [lastFocusId, setLastFocusId] = useState(focusId);
-  if (focusId !== lastFocusId) {
-    setLastFocusId(focusId);
-    if (focusId) setFilter({});
+  const confirmedId = route.params?.confirmedMembershipId;
+  const [lastConfirmedId, setLastConfirmedId] = useState(confirmedId);
+  if (confirmedId !== lastConfirmedId) {
+    setLastConfirmedId(confirmedId);
+    if (confirmedId) setFilter({});
   }
   useEffect(() => {
-    if (!focusId) return;
+    if (!confirmedId) return;
     return navigation.addListener('blur', () =>
-      navigation.setParams({ focusMembershipId: undefined }),
+      navigation.setParams({ confirmedMembershipId: undefined }),
     );
-  }, [navigation, focusId]);
+  }, [navigation, confirmedId]);
 
   function entry(membership: Membership, index: number, list: Membership[]): ReactNode {
     const { id } = membership;
@@ -66,7 +67,7 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
             {t('memberships.earlier')}
           </AppText>
         )}
-        {id === focusId && (
+        {id === confirmedId && (
           <View
             onLayout={({ nativeEvent }) =>
               scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - HEADROOM) })

@@ -1,17 +1,19 @@
 import type { Payment } from '@gym-finder/core/contract/payments';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { PaymentBadge } from '../components/PaymentBadge';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { EmptyState, ErrorState, Loaded, Loading } from '../components/States';
+import { PaymentBadge } from '../components/account/PaymentBadge';
+import { Screen } from '../components/frame/Screen';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Row } from '../components/ui/Row';
+import { EmptyState, ErrorState, Loaded, Loading } from '../components/ui/States';
 import { allItems } from '../store/api';
 import { usePaymentsInfiniteQuery } from '../store/billingApi';
+import { useJourneys } from '../store/hooks/useJourneys';
+import { useRefetchOnReturn } from '../store/hooks/useRefetchOnReturn';
+import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
-import { useAppNavigation, useJourneys, useRefetchOnReturn } from '../utils/routes';
-import { useWording } from '../utils/wording';
+import { useAppNavigation } from '../utils/routes';
 
 function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const { t, won, plan, instant } = useWording();

@@ -1,25 +1,30 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { plusDays } from '@gym-finder/core/rules/calendar';
 import { totalOf } from '@gym-finder/core/rules/billing/price';
 import { periodOf } from '@gym-finder/core/rules/billing/term';
+import { plusDays } from '@gym-finder/core/rules/calendar';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useCallback, useLayoutEffect, useMemo, useState } from 'react';
-import { Button } from '../components/Button';
-import { ChangePlanDialog } from '../components/ChangePlanDialog';
-import { AddOnSection, StartDateSection } from '../components/PlanExtras';
-import { PlanOptions } from '../components/PlanOptions';
-import { Screen } from '../components/Screen';
-import { EmptyState, ErrorState, Loading } from '../components/States';
-import { TierTiles } from '../components/TierTiles';
-import { TotalBar } from '../components/TotalBar';
+import { AddOnSection } from '../components/checkout/AddOnSection';
+import { PlanOptions } from '../components/checkout/PlanOptions';
+import { StartDateSection } from '../components/checkout/StartDateSection';
+import { TierTiles } from '../components/checkout/TierTiles';
+import { TotalBar } from '../components/checkout/TotalBar';
+import { Screen } from '../components/frame/Screen';
+import { ChangePlanDialog } from '../components/membership/ChangePlanDialog';
+import { Button } from '../components/ui/Button';
+import { EmptyState, ErrorState, Loading } from '../components/ui/States';
 import { useMembershipQuery } from '../store/billingApi';
-import { cartEmptied, type Choices, chose, toggledAddOn } from '../store/cart';
+import { cartEmptied, chose, toggledAddOn } from '../store/cart';
 import { useAddOnsQuery, usePlansQuery } from '../store/catalogApi';
-import { useAppDispatch, useAppSelector, useCenter, useToday } from '../store/hooks';
+import { useAppDispatch, useAppSelector, useToday } from '../store/hooks/state';
+import { useCenter } from '../store/hooks/useCenter';
+import { useJourneys } from '../store/hooks/useJourneys';
+import { useWording } from '../store/hooks/useWording';
 import {
   changesNothing,
+  type Choices,
   choicesOf,
   fixedStartOf,
   type Offer,
@@ -27,8 +32,7 @@ import {
   type PlanChoice,
   resolveChoice,
 } from '../utils/planChoice';
-import { type ScreenProps, useAppNavigation, useJourneys } from '../utils/routes';
-import { useWording } from '../utils/wording';
+import { type ScreenProps, useAppNavigation } from '../utils/routes';
 
 interface PickerProps {
   title: string;

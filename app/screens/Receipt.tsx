@@ -2,19 +2,21 @@ import type { Payment } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AmountLines, Fact } from '../components/AmountLines';
-import { AppText, Hint } from '../components/AppText';
-import { Notice } from '../components/Notice';
-import { PaymentBadge } from '../components/PaymentBadge';
-import { Panel, Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { Loaded } from '../components/States';
-import { Tile } from '../components/Tile';
+import { PaymentBadge } from '../components/account/PaymentBadge';
+import { Screen } from '../components/frame/Screen';
+import { AmountLines } from '../components/ui/AmountLines';
+import { AppText, Hint } from '../components/ui/AppText';
+import { Fact } from '../components/ui/Fact';
+import { Notice } from '../components/ui/Notice';
+import { Panel } from '../components/ui/Panel';
+import { Row } from '../components/ui/Row';
+import { Loaded } from '../components/ui/States';
+import { Tile } from '../components/ui/Tile';
 import { allItems } from '../store/api';
 import { usePaymentQuery, usePaymentsInfiniteQuery } from '../store/billingApi';
-import { useMorePages } from '../store/membershipHooks';
+import { useMorePages } from '../store/hooks/useMorePages';
+import { useWording } from '../store/hooks/useWording';
 import { type ScreenProps, useAppNavigation } from '../utils/routes';
-import { useWording } from '../utils/wording';
 
 /** A charge's refunds are newer than it, so they are on the pages up to its own. */
 function useRefundsOf({ id, status }: Payment): Payment[] {

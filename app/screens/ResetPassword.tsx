@@ -1,15 +1,17 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button';
-import { FormField } from '../components/FormField';
-import { Lead, SandboxHelp, Submit } from '../components/FormParts';
-import { Screen } from '../components/Screen';
+import { FormField } from '../components/forms/FormField';
+import { Lead } from '../components/forms/Lead';
+import { SandboxHelp } from '../components/forms/SandboxHelp';
+import { Submit } from '../components/forms/Submit';
+import { useServerForm } from '../components/forms/useServerForm';
+import { Screen } from '../components/frame/Screen';
+import { Button } from '../components/ui/Button';
 import {
   useConfirmResetMutation,
   useRequestResetMutation,
   useSignInMutation,
 } from '../store/accountApi';
-import { useServerForm } from '../utils/forms';
 import type { ScreenProps } from '../utils/routes';
 
 function NewPassword({ email }: { email: string }): ReactNode {

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { FormField } from '../components/FormField';
-import { SandboxHelp, Submit } from '../components/FormParts';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { Tile } from '../components/Tile';
+import { FormField } from '../components/forms/FormField';
+import { SandboxHelp } from '../components/forms/SandboxHelp';
+import { Submit } from '../components/forms/Submit';
+import { useServerForm } from '../components/forms/useServerForm';
+import { Screen } from '../components/frame/Screen';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { Tile } from '../components/ui/Tile';
 import { useSignInMutation } from '../store/accountApi';
-import { useAppSelector } from '../store/hooks';
-import { useServerForm } from '../utils/forms';
+import { useAppSelector } from '../store/hooks/state';
 import { SPACE } from '../utils/look';
 import type { ScreenProps } from '../utils/routes';
 

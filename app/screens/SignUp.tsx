@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../components/FormField';
-import { Lead, Submit } from '../components/FormParts';
-import { Screen } from '../components/Screen';
+import { FormField } from '../components/forms/FormField';
+import { Lead } from '../components/forms/Lead';
+import { Submit } from '../components/forms/Submit';
+import { useServerForm } from '../components/forms/useServerForm';
+import { Screen } from '../components/frame/Screen';
 import { useLanguage } from '../context/LanguageContext';
 import { useSignUpMutation } from '../store/accountApi';
-import { useServerForm } from '../utils/forms';
 import type { ScreenProps } from '../utils/routes';
 
 export function SignUp({ route }: ScreenProps<'SignUp'>): ReactNode {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { holding, tap } from '../testing/memberships';
 import { CENTER, PASS, PROFILE } from '../testing/samples';
-import { TEXTS } from '../utils/i18n';
+import { TEXTS } from '../utils/text/i18n';
 
 /** Each screen, with a text that it shows only once it has loaded. */
 const SCREENS = {

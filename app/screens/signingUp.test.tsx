@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
+import { readExpiry } from '../components/forms/fieldKinds';
 import { api } from '../store/api';
 import { list, refusal, renderScreen, settle } from '../testing/render';
 import { CARD, PROFILE } from '../testing/samples';
-import { readExpiry } from '../utils/fieldKinds';
 
 const NEWCOMER = { ...PROFILE, verifiedAt: null };
 

@@ -13,7 +13,7 @@ import type {
   ResumeRequest,
 } from '@gym-finder/core/contract/memberships';
 import type { Payment } from '@gym-finder/core/contract/payments';
-import type { BillingService, MembershipFilter, OneMembership } from '../billing/BillingService';
+import type { BillingService, OneMembership } from '../billing/BillingService';
 import { api, BY_CURSOR, type Services } from './api';
 
 type Of<Request> = Request & { membershipId: string };
@@ -51,10 +51,9 @@ export const billingApi = api.injectEndpoints({
       ...QUOTES,
     }),
 
-    memberships: build.infiniteQuery<List<Membership>, MembershipFilter, string>({
+    memberships: build.infiniteQuery<List<Membership>, void, string>({
       infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) =>
-        ask((it) => it.listMemberships(queryArg, pageParam || undefined)),
+      query: ({ pageParam }) => ask((it) => it.listMemberships({}, pageParam || undefined)),
       ...READS,
     }),
     membership: build.query<MembershipDetail, string>({

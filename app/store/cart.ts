@@ -1,13 +1,5 @@
-import type { Day } from '@gym-finder/core/contract/common';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-/** What the member has picked so far. Whatever is missing takes its default. */
-export interface Choices {
-  planId?: string;
-  addOnIds?: string[];
-  startDate?: Day;
-  cardId?: string;
-}
+import type { Choices } from '../utils/planChoice';
 
 /** Keyed by the center being bought at, or by the membership being changed. */
 type Cart = Record<string, Choices>;

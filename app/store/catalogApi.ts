@@ -40,11 +40,5 @@ export const catalogApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useHealthQuery,
-  useRegionsQuery,
-  useCentersQuery,
-  useCenterQuery,
-  usePlansQuery,
-  useAddOnsQuery,
-} = catalogApi;
+export const { useHealthQuery, useRegionsQuery, useCenterQuery, usePlansQuery, useAddOnsQuery } =
+  catalogApi;

@@ -2,10 +2,10 @@ import type { Center } from '@gym-finder/core/contract/catalog';
 import type { List } from '@gym-finder/core/contract/common';
 import type { Membership, MembershipDetail } from '@gym-finder/core/contract/memberships';
 import NetInfo from '@react-native-community/netinfo';
+import { packCenters, unpackCenters } from '../utils/device/packedCenters';
+import { eraseTexts, readText, saveText } from '../utils/device/savedText';
 import { failureOf } from '../utils/failure';
 import type { Http } from '../utils/http';
-import { packCenters, unpackCenters } from '../utils/packedCenters';
-import { eraseTexts, readText, saveText } from '../utils/savedText';
 import type { AppStore } from './store';
 
 type Query = NonNullable<Parameters<Http>[2]>['query'];
@@ -64,12 +64,7 @@ function membershipKeeper(memberId: string, id: string | undefined, query: Query
       if ((await NetInfo.fetch()).isConnected !== false) return undefined;
       const saved = await known();
       if (!saved || query.cursor) return undefined;
-      if (id) return saved.find((it) => it.id === id);
-      const items = saved.filter(
-        ({ status, startDate }) =>
-          (query.status ?? status) === status && (query.startDate ?? startDate) === startDate,
-      );
-      return { items, nextCursor: null };
+      return id ? saved.find((it) => it.id === id) : { items: saved, nextCursor: null };
     },
   };
 }

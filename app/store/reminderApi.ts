@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { askToNotify, mayNotify } from '../utils/phoneReminders';
+import { askToNotify, mayNotify } from '../utils/device/phoneReminders';
 import { api } from './api';
 
 /** `blocked`: the member wants reminders, but the phone's settings forbid them. */

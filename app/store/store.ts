@@ -2,10 +2,10 @@ import {
   combineSlices,
   configureStore,
   type Reducer,
+  type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
-  type Store,
 } from '@reduxjs/toolkit';
 import type { BillingService } from '../billing/BillingService';
 import { createServerBilling } from '../billing/serverBilling';

@@ -1,8 +1,8 @@
 import { REFUSALS } from '@gym-finder/core/contract/refusals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
-import { Navigator } from '../components/Navigator';
-import { Providers } from '../components/Providers';
+import { Providers } from '../components/frame/Providers';
+import { Navigator } from '../Navigator';
 import { api } from '../store/api';
 import { sessionRestored } from '../store/session';
 import { createStore } from '../store/store';

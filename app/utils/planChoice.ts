@@ -1,9 +1,16 @@
 import type { AddOn, Center, Plan, Tier } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
 import { isValidStart } from '@gym-finder/core/rules/billing/term';
-import type { Choices } from '../store/cart';
+import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
+
+/** What the member has picked so far. Whatever is missing takes its default. */
+export interface Choices {
+  planId?: string;
+  addOnIds?: string[];
+  startDate?: Day;
+  cardId?: string;
+}
 
 /** What can be bought at one center. */
 export interface Offer {

@@ -2,12 +2,9 @@ import type { Day } from '@gym-finder/core/contract/common';
 import {
   type NavigatorScreenParams,
   type RouteProp,
-  useFocusEffect,
   useNavigation,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback, useMemo, useRef } from 'react';
-import { useProfile } from '../store/hooks';
 
 export interface PlanPickerParams {
   centerId: string;
@@ -20,7 +17,7 @@ export interface PlanPickerParams {
 export type TabStackRoutes = {
   Home: undefined;
   CheckIn: undefined;
-  MyMemberships: { focusMembershipId?: string } | undefined;
+  MyMemberships: { confirmedMembershipId?: string } | undefined;
   CenterDetail: { centerId: string; startDate?: Day };
   MembershipDetail: { membershipId: string };
   Account: undefined;
@@ -65,49 +62,4 @@ export function endDetour(navigation: AppNavigation, thenPick?: PlanPickerParams
   if (thenPick) navigation.replace('PlanPicker', thenPick);
   else if (navigation.canGoBack()) navigation.goBack();
   else navigation.replace('Tabs');
-}
-
-interface Journeys {
-  /** Opens Plan Picker, by way of Identity Verification if that is still to do. */
-  buy(params: PlanPickerParams): void;
-  findCenter(): void;
-  /** Closes whatever covers the tabs and shows My Memberships. */
-  showMemberships(focusMembershipId?: string): void;
-}
-
-/** Moves that cross tabs or pass a gate, from any screen. */
-export function useJourneys(): Journeys {
-  const navigation = useAppNavigation();
-  const verified = Boolean(useProfile()?.verifiedAt);
-  return useMemo(() => {
-    const openTab = (tab: NavigatorScreenParams<TabRoutes>): void =>
-      navigation.navigate('Tabs', tab, { pop: true });
-    return {
-      buy: (params) =>
-        verified
-          ? navigation.navigate('PlanPicker', params)
-          : navigation.navigate('VerifyIdentity', { thenPick: params }),
-      findCenter: () => openTab({ screen: 'CentersTab', params: { screen: 'Home', pop: true } }),
-      showMemberships: (focusMembershipId) =>
-        openTab({
-          screen: 'MembershipsTab',
-          params: {
-            screen: 'MyMemberships',
-            params: { focusMembershipId },
-            pop: true,
-          },
-        }),
-    };
-  }, [navigation, verified]);
-}
-
-/** A screen stays mounted under others, so it asks again when the member comes back to it. */
-export function useRefetchOnReturn(refetch: () => unknown): void {
-  const seen = useRef(false);
-  useFocusEffect(
-    useCallback(() => {
-      if (seen.current) refetch();
-      seen.current = true;
-    }, [refetch]),
-  );
 }

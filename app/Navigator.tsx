@@ -1,0 +1,119 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberSync } from './components/frame/MemberSync';
+import { PaymentOutcomeDialog } from './components/frame/PaymentOutcomeDialog';
+import { TabBar } from './components/frame/TabBar';
+import { RenewalReminders } from './components/membership/RenewalReminders';
+import { usePalette } from './context/AppearanceContext';
+import { Account } from './screens/Account';
+import { AddCard } from './screens/AddCard';
+import { Cards } from './screens/Cards';
+import { CenterDetail } from './screens/CenterDetail';
+import { CheckIn } from './screens/CheckIn';
+import { Checkout } from './screens/Checkout';
+import { Home } from './screens/Home';
+import { MembershipDetail } from './screens/MembershipDetail';
+import { MyMemberships } from './screens/MyMemberships';
+import { Payments } from './screens/Payments';
+import { PlanPicker } from './screens/PlanPicker';
+import { Receipt } from './screens/Receipt';
+import { ResetPassword } from './screens/ResetPassword';
+import { SignIn } from './screens/SignIn';
+import { SignUp } from './screens/SignUp';
+import { VerifyIdentity } from './screens/VerifyIdentity';
+import { useAppSelector } from './store/hooks/state';
+import type { Routes, TabRoutes } from './utils/routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+const NO_HEADER = { headerShown: false };
+
+function TabStack({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      {children}
+      <Stack.Screen name="CenterDetail" component={CenterDetail} />
+      <Stack.Screen name="MembershipDetail" component={MembershipDetail} />
+      <Stack.Screen name="Account" component={Account} />
+      <Stack.Screen name="Payments" component={Payments} />
+      <Stack.Screen name="Receipt" component={Receipt} />
+      <Stack.Screen name="Cards" component={Cards} />
+    </Stack.Navigator>
+  );
+}
+
+const CentersTab = (): ReactNode => (
+  <TabStack>
+    <Stack.Screen name="Home" component={Home} />
+  </TabStack>
+);
+const CheckInTab = (): ReactNode => (
+  <TabStack>
+    <Stack.Screen name="CheckIn" component={CheckIn} />
+  </TabStack>
+);
+const MembershipsTab = (): ReactNode => (
+  <TabStack>
+    <Stack.Screen name="MyMemberships" component={MyMemberships} />
+  </TabStack>
+);
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="CentersTab" component={CentersTab} />
+      <Tab.Screen name="CheckInTab" component={CheckInTab} />
+      <Tab.Screen name="MembershipsTab" component={MembershipsTab} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator({ initialState }: { initialState?: InitialState }): ReactNode {
+  const { t } = useTranslation();
+  const { scheme, page } = usePalette();
+  const { member, fresh } = useAppSelector((state) => state.session);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: page },
+    }),
+    [scheme, page],
+  );
+  return (
+    // Keyed by member, so that nothing of one member's screens is left for the next.
+    <NavigationContainer
+      key={member?.profile.id}
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      {member ? (
+        <>
+          <Stack.Navigator
+            screenOptions={NO_HEADER}
+            initialRouteName={fresh && !member.profile.verifiedAt ? 'VerifyIdentity' : 'Tabs'}
+          >
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="VerifyIdentity" component={VerifyIdentity} />
+            <Stack.Screen name="AddCard" component={AddCard} />
+            <Stack.Screen name="PlanPicker" component={PlanPicker} />
+            <Stack.Screen name="Checkout" component={Checkout} />
+          </Stack.Navigator>
+          <MemberSync />
+          <PaymentOutcomeDialog />
+        </>
+      ) : (
+        <Stack.Navigator screenOptions={NO_HEADER}>
+          <Stack.Screen name="SignIn" component={SignIn} />
+          <Stack.Screen name="SignUp" component={SignUp} />
+          <Stack.Screen name="ResetPassword" component={ResetPassword} />
+        </Stack.Navigator>
+      )}
+      <RenewalReminders />
+    </NavigationContainer>
+  );
+}

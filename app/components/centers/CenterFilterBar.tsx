@@ -1,0 +1,123 @@
+import type { Center } from '@gym-finder/core/contract/catalog';
+import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/billing/term';
+import { plusDays } from '@gym-finder/core/rules/calendar';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../store/hooks/state';
+import { useWording } from '../../store/hooks/useWording';
+import { SPACE } from '../../utils/look';
+import { type CenterFilters, programsOf } from '../../utils/map/centerSearch';
+import { Button } from '../ui/Button';
+import { Chip, ChipRow } from '../ui/Chip';
+import { DateField } from '../ui/DateField';
+import { Dialog } from '../ui/Dialog';
+import { OptionBox } from '../ui/OptionBox';
+import { NEAR_ME, RegionPicker, type RegionPickerProps } from './RegionPicker';
+
+interface Props {
+  picker: RegionPickerProps;
+  /** All of the area's, whose programs are the ones on offer. */
+  centers: Center[];
+  filters: CenterFilters;
+  onChange(filters: CenterFilters): void;
+}
+
+export function CenterFilterBar({ picker, centers, filters, onChange }: Props): ReactNode {
+  const { t, name, day, tierName } = useWording();
+  const today = useToday();
+  const [open, setOpen] = useState<'region' | keyof CenterFilters>();
+  const { tier, program, startDate } = filters;
+  const region = picker.regions.find((it) => it.id === picker.area);
+
+  const close = (): void => setOpen(undefined);
+  const apply = (change: CenterFilters): void => {
+    onChange({ ...filters, ...change });
+    close();
+  };
+  const chip = (filter: keyof CenterFilters, value: string | undefined): ReactNode => (
+    <Chip
+      role="button"
+      label={value ?? t(`home.filter.${filter}`)}
+      chosen={value !== undefined}
+      onPress={() => setOpen(filter)}
+    />
+  );
+  const option = (
+    filter: 'tier' | 'program',
+    value: string | undefined,
+    title: string,
+  ): ReactNode => (
+    <OptionBox
+      key={value ?? ''}
+      title={title}
+      chosen={filters[filter] === value}
+      onPress={() => apply({ [filter]: value })}
+    />
+  );
+
+  return (
+    <View style={styles.bar}>
+      <ChipRow scroll>
+        <Chip
+          role="button"
+          chosen
+          icon={picker.area === NEAR_ME ? 'navigate' : 'location'}
+          label={region ? name(region.name) : t('home.nearMe')}
+          onPress={() => setOpen('region')}
+        />
+        {chip('tier', tier && tierName(tier))}
+        {chip('program', program && name(program))}
+        {chip('startDate', startDate && t('home.starts', { date: day(startDate) }))}
+      </ChipRow>
+      {open && (
+        <Dialog
+          title={t(`home.choose.${open}`)}
+          onClose={close}
+          actions={
+            <>
+              {open === 'startDate' && startDate && (
+                <Button
+                  kind="link"
+                  label={t('home.anyDate')}
+                  onPress={() => apply({ startDate: undefined })}
+                />
+              )}
+              <Button kind="outline" label={t('common.done')} onPress={close} />
+            </>
+          }
+        >
+          {open === 'region' && (
+            <RegionPicker
+              {...picker}
+              onChoose={(area) => {
+                picker.onChoose(area);
+                close();
+              }}
+            />
+          )}
+          {open === 'tier' && [
+            option('tier', undefined, t('home.anyTier')),
+            option('tier', 'standard', tierName('standard')),
+            option('tier', 'premium', tierName('premium')),
+          ]}
+          {open === 'program' && [
+            option('program', undefined, t('home.anyProgram')),
+            ...programsOf(centers, program).map((it) => option('program', it, name(it))),
+          ]}
+          {open === 'startDate' && (
+            <DateField
+              label={t('home.filter.startDate')}
+              hint={t('home.startHint')}
+              value={startDate}
+              min={today}
+              max={plusDays(today, MAX_START_DAYS_AHEAD)}
+              onChange={(chosen) => onChange({ ...filters, startDate: chosen })}
+            />
+          )}
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });

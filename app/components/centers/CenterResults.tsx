@@ -1,0 +1,88 @@
+import type { Center } from '@gym-finder/core/contract/catalog';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/AppearanceContext';
+import { usePosition } from '../../store/hooks/usePosition';
+import type { RegionCatalog } from '../../store/hooks/useRegionCatalog';
+import { useWording } from '../../store/hooks/useWording';
+import { SPACE } from '../../utils/look';
+import { type CenterFilters, matching, nearestFirst } from '../../utils/map/centerSearch';
+import type { MapSize } from '../../utils/map/mapView';
+import { useAppNavigation } from '../../utils/routes';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { CenterMap } from './CenterMap';
+import { CenterSheet } from './CenterSheet';
+
+interface Props extends RegionCatalog {
+  nearMe: boolean;
+  filters: CenterFilters;
+  /** Above the list. */
+  notice?: ReactElement;
+  onClearFilters(): void;
+}
+
+const SHEET_SHARE = 0.5;
+const NEAREST_IN_VIEW = 4;
+
+/** The map and the list over it, showing the same centers. */
+export function CenterResults(props: Props): ReactNode {
+  const { centers, plans, nearMe, filters, notice, onClearFilters } = props;
+  const { t } = useWording();
+  const { card, border } = usePalette();
+  const navigation = useAppNavigation();
+  const position = usePosition();
+  const [size, setSize] = useState<MapSize>();
+
+  const sorted = useMemo(() => nearestFirst(centers, position), [centers, position]);
+  const found = useMemo(() => matching(sorted, filters, plans), [sorted, filters, plans]);
+  const overview = useMemo(() => {
+    const shown = found.length > 0 ? found : sorted;
+    return nearMe && position ? [position, ...shown.slice(0, NEAREST_IN_VIEW)] : shown;
+  }, [found, sorted, nearMe, position]);
+
+  const { startDate } = filters;
+  const onOpen = useCallback(
+    (center: Center) => navigation.navigate('CenterDetail', { centerId: center.id, startDate }),
+    [navigation, startDate],
+  );
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const { width, height } = layout;
+    // A browser gives a covered screen no size at all.
+    if (height === 0 || (width === size?.width && height === size.height)) return;
+    setSize({ width, height, covered: Math.round(height * SHEET_SHARE) });
+  };
+
+  return (
+    <View
+      testID="center-results"
+      onLayout={measure}
+      style={[styles.results, { backgroundColor: card, borderColor: border }]}
+    >
+      {size && (
+        <>
+          <CenterMap centers={found} {...{ overview, size, position, onOpen }} />
+          <CenterSheet
+            centers={found}
+            searchKey={JSON.stringify(filters)}
+            header={notice}
+            empty={
+              <View style={styles.none}>
+                <AppText tone="muted" centered>
+                  {t('home.noMatch')}
+                </AppText>
+                <Button small kind="outline" label={t('home.clear')} onPress={onClearFilters} />
+              </View>
+            }
+            {...{ size, position, onOpen }}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1, overflow: 'hidden', borderTopWidth: 1 },
+  none: { alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
+});

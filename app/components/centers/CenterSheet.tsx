@@ -1,0 +1,178 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { Center } from '@gym-finder/core/contract/catalog';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {
+  FlatList,
+  type GestureResponderEvent,
+  type ListRenderItemInfo,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { usePalette } from '../../context/AppearanceContext';
+import { useWording } from '../../store/hooks/useWording';
+import { RADIUS, SPACE } from '../../utils/look';
+import type { LatLng } from '../../utils/map/distance';
+import type { MapSize } from '../../utils/map/mapView';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { CenterRow } from './CenterRow';
+
+interface Props {
+  centers: Center[];
+  /** The list goes back to its top when this changes. */
+  searchKey: string;
+  size: MapSize;
+  position: LatLng | undefined;
+  header?: ReactElement;
+  empty: ReactElement;
+  onOpen(center: Center): void;
+}
+
+interface Contents extends Props {
+  /** How much of the sheet is in view. */
+  height: number;
+  toggle(): void;
+}
+
+const HANDLE_HEIGHT = 52;
+const ROW_HEIGHT = 110;
+const TAP_SLOP = 10;
+const [HALF, FULL] = [1, 2];
+// A wheel cannot drag the sheet up, so in a browser the list scrolls at any height.
+const LIST_DRAGS_SHEET = Platform.OS !== 'web';
+const List = LIST_DRAGS_SHEET ? BottomSheetFlatList : FlatList;
+
+// The sheet is slow to render and gives its handle no props, so its contents go around it.
+const ContentsContext = createContext({} as Contents);
+
+function Handle(): ReactNode {
+  const { centers, position, size, height, toggle } = use(ContentsContext);
+  const { t, number } = useWording();
+  const { outline } = usePalette();
+  const title = t('home.count', { count: centers.length, total: number(centers.length) });
+  const order = t(position ? 'home.byDistance' : 'home.byName');
+  const full = height === size.height;
+  const pressedAt = useRef(NaN);
+  // A browser follows a drag of the handle with a click on it.
+  const toggleUnlessDragged = ({ nativeEvent }: GestureResponderEvent): void => {
+    const dragged = Math.abs(nativeEvent.pageY - pressedAt.current) > TAP_SLOP;
+    pressedAt.current = NaN;
+    if (!dragged) toggle();
+  };
+  return (
+    <Touchable
+      aria-label={`${title}, ${order}`}
+      aria-expanded={full}
+      onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
+      onPress={toggleUnlessDragged}
+      style={styles.handle}
+    >
+      <View style={[styles.grip, { backgroundColor: outline }]} />
+      <View style={styles.summary}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+          {order}
+        </AppText>
+        <Icon name={full ? 'chevron-down' : 'chevron-up'} size={20} />
+      </View>
+    </Touchable>
+  );
+}
+
+function Background({ style }: { style?: View['props']['style'] }): ReactNode {
+  const { page, border } = usePalette();
+  return <View style={[style, styles.sheet, { backgroundColor: page, borderColor: border }]} />;
+}
+
+function Rows(): ReactNode {
+  const { centers, searchKey, size, height, position, header, empty, onOpen } =
+    use(ContentsContext);
+  const hidden = LIST_DRAGS_SHEET ? 0 : size.height - height;
+  return (
+    <List
+      key={searchKey}
+      testID="center-list"
+      data={centers}
+      extraData={position}
+      keyExtractor={(center: Center) => center.id}
+      renderItem={({ item }: ListRenderItemInfo<Center>) => (
+        <View style={styles.item}>
+          <CenterRow center={item} position={position} onOpen={onOpen} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.item}
+      ListEmptyComponent={empty}
+      initialNumToRender={Math.ceil(height / ROW_HEIGHT)}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={[styles.list, { paddingBottom: hidden + SPACE.sm }]}
+    />
+  );
+}
+
+const ROWS = <Rows />;
+
+export function CenterSheet(props: Props): ReactNode {
+  const { size } = props;
+  const sheet = useRef<BottomSheet>(null);
+  const [stop, setStop] = useState(HALF);
+  const heights = useMemo(
+    () => [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height],
+    [size],
+  );
+  const onAnimate = useCallback((_: number, to: number) => setStop(to), []);
+  const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
+  return (
+    <ContentsContext value={{ ...props, height: heights[stop] ?? size.covered, toggle }}>
+      <BottomSheet
+        ref={sheet}
+        index={HALF}
+        snapPoints={heights}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={LIST_DRAGS_SHEET}
+        // By default a screen reader meets the whole sheet as one English-labelled slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        onAnimate={onAnimate}
+        onChange={setStop}
+      >
+        {ROWS}
+      </BottomSheet>
+    </ContentsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: RADIUS.tile,
+    borderTopRightRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    marginHorizontal: -1,
+    pointerEvents: 'none',
+  },
+  handle: { height: HANDLE_HEIGHT, paddingHorizontal: SPACE.lg, gap: SPACE.xs },
+  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  title: { flex: 1 },
+  list: { paddingHorizontal: SPACE.lg },
+  item: { paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,99 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, type Region as MapRegion } from 'react-native-maps';
+import { usePalette } from '../../context/AppearanceContext';
+import { useWording } from '../../store/hooks/useWording';
+import { radians } from '../../utils/map/distance';
+import { type MapSize, TILE_SIZE, type Viewpoint } from '../../utils/map/mapView';
+import type { Pin } from '../../utils/map/pins';
+import { HAS_GOOGLE_MAPS_KEY } from '../../utils/settings';
+import { PinFace, pinLabel } from './PinFace';
+import { type MapProps, PlainMap } from './PlainMap';
+
+const GLIDE_MS = 300;
+const DRAWN_MS = 600;
+
+function regionOf({ lat, lng, zoom }: Viewpoint, { width, height, covered }: MapSize): MapRegion {
+  const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
+  return {
+    latitude: lat,
+    longitude: lng,
+    longitudeDelta: width * degreesPerPoint,
+    latitudeDelta: (height - covered) * degreesPerPoint * Math.cos(radians(lat)),
+  };
+}
+
+function viewpointOf({ latitude, longitude, longitudeDelta }: MapRegion, size: MapSize): Viewpoint {
+  const zoom = Math.log2((360 * size.width) / (TILE_SIZE * Math.abs(longitudeDelta)));
+  return { lat: latitude, lng: longitude, zoom };
+}
+
+function PinMarker({ pin, onPin }: { pin: Pin; onPin(pin: Pin): void }): ReactNode {
+  const words = useWording();
+  // Android redraws a tracked marker on every frame, and an untracked one before its icon is there.
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), DRAWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      testID="pin"
+      accessibilityLabel={pinLabel(pin, words)}
+      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      anchor={{ x: 0.5, y: 0.5 }}
+      tracksViewChanges={!drawn}
+      onPress={() => onPin(pin)}
+    >
+      <PinFace pin={pin} />
+    </Marker>
+  );
+}
+
+function StreetMap({ viewpoint, size, position, findPins, onMove, onPin }: MapProps): ReactNode {
+  const { scheme } = usePalette();
+  const map = useRef<MapView>(null);
+  const reported = useRef<Viewpoint>(undefined);
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    if (ready && viewpoint !== reported.current) {
+      map.current?.animateToRegion(regionOf(viewpoint, size), GLIDE_MS);
+    }
+  }, [ready, viewpoint, size]);
+  return (
+    <MapView
+      ref={map}
+      testID="street-map"
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(viewpoint, size)}
+      // Android's map takes no padding before it is ready.
+      mapPadding={ready ? { top: 0, left: 0, right: 0, bottom: size.covered } : undefined}
+      mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+      userInterfaceStyle={scheme}
+      showsUserLocation={position !== undefined}
+      showsMyLocationButton={false}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={() => setReady(true)}
+      onRegionChangeComplete={(region) => {
+        if (!ready) return;
+        const seen = viewpointOf(region, size);
+        reported.current = seen;
+        onMove(() => seen);
+      }}
+    >
+      {findPins(viewpoint, size, size.width / 3).map((pin) => (
+        <PinMarker key={pin.key} pin={pin} onPin={onPin} />
+      ))}
+    </MapView>
+  );
+}
+
+export function MapSurface(props: MapProps): ReactNode {
+  const { scheme } = usePalette();
+  if (Platform.OS === 'android' && !HAS_GOOGLE_MAPS_KEY) return <PlainMap {...props} />;
+  // Google's map and its markers take their colours only once.
+  return <StreetMap key={scheme} {...props} />;
+}

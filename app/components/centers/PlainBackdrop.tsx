@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/AppearanceContext';
+import { SPACE } from '../../utils/look';
+import type { LatLng } from '../../utils/map/distance';
+import {
+  cornerOf,
+  type MapSize,
+  metresPerPoint,
+  project,
+  type Viewpoint,
+} from '../../utils/map/mapView';
+import { AppText } from '../ui/AppText';
+
+interface Props {
+  viewpoint: Viewpoint;
+  size: MapSize;
+  position: LatLng | undefined;
+}
+
+const ROUND_METRES = [1, 10, 100, 1000, 10_000].flatMap((it) => [20 * it, 50 * it, 100 * it]);
+const MIN_CELL = 36;
+const RINGS = [2, 4, 6];
+
+const lengthText = (metres: number): string =>
+  metres < 1000 ? `${metres} m` : `${metres / 1000} km`;
+
+function linesAcross(length: number, start: number, cell: number): number[] {
+  const first = cell - (((start % cell) + cell) % cell);
+  return Array.from({ length: Math.ceil(length / cell) }, (_, index) => first + index * cell);
+}
+
+/** In place of streets: a grid to scale, and rings of distance around the member. */
+export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
+  const { grey, border, text, page } = usePalette();
+  const corner = cornerOf(viewpoint, size);
+  // By the whole degree, or the grid would shimmer as the scale drifts with every drag.
+  const scale = metresPerPoint({ ...viewpoint, lat: position?.lat ?? Math.round(viewpoint.lat) });
+  const metres = ROUND_METRES.find((it) => it / scale >= MIN_CELL) ?? 1_000_000;
+  const cell = metres / scale;
+  const me = position && project(position, viewpoint.zoom);
+  const origin = me ?? { x: 0, y: 0 };
+  const line = { backgroundColor: grey };
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      {linesAcross(size.width, corner.x - origin.x, cell).map((left, index) => (
+        <View key={`x${index}`} style={[styles.upright, line, { left }]} />
+      ))}
+      {linesAcross(size.height, corner.y - origin.y, cell).map((top, index) => (
+        <View key={`y${index}`} style={[styles.level, line, { top }]} />
+      ))}
+      {me && (
+        <View style={[styles.anchor, { left: me.x - corner.x, top: me.y - corner.y }]}>
+          {RINGS.map((cells) => (
+            <View
+              key={cells}
+              style={[
+                styles.ring,
+                { width: 2 * cells * cell, height: 2 * cells * cell, borderColor: border },
+              ]}
+            />
+          ))}
+          <View style={[styles.halo, { backgroundColor: border }]} />
+          <View style={[styles.me, { backgroundColor: text, borderColor: page }]} />
+        </View>
+      )}
+      <View style={[styles.scale, { top: size.height - size.covered - 34 }]}>
+        <AppText variant="tag" tone="muted" allowFontScaling={false} style={styles.scaleText}>
+          {lengthText(metres)}
+        </AppText>
+        <View style={[styles.ruler, { width: cell, borderColor: text }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  upright: { position: 'absolute', top: 0, bottom: 0, width: 1, opacity: 0.7 },
+  level: { position: 'absolute', left: 0, right: 0, height: 1, opacity: 0.7 },
+  anchor: {
+    position: 'absolute',
+    width: 0,
+    height: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: { position: 'absolute', borderWidth: 1, borderRadius: 1000 },
+  halo: { position: 'absolute', width: 36, height: 36, borderRadius: 18 },
+  me: { position: 'absolute', width: 18, height: 18, borderRadius: 9, borderWidth: 3 },
+  scale: { position: 'absolute', right: SPACE.md, alignItems: 'flex-end' },
+  scaleText: { fontSize: 11, lineHeight: 14 },
+  ruler: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+});

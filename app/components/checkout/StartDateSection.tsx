@@ -1,0 +1,42 @@
+import type { Day } from '@gym-finder/core/contract/common';
+import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/billing/term';
+import { plusDays } from '@gym-finder/core/rules/calendar';
+import { memo, type ReactNode } from 'react';
+import { useToday } from '../../store/hooks/state';
+import { useWording } from '../../store/hooks/useWording';
+import { Chip, ChipRow } from '../ui/Chip';
+import { DateField } from '../ui/DateField';
+import { Section } from '../ui/Section';
+
+export const StartDateSection = memo(function StartDateSection({
+  value,
+  onChange,
+}: {
+  value: Day;
+  onChange(day: Day): void;
+}): ReactNode {
+  const { t, day } = useWording();
+  const today = useToday();
+  const latest = plusDays(today, MAX_START_DAYS_AHEAD);
+  const shortcuts = [
+    { label: t('common.today'), date: today },
+    { label: t('picker.tomorrow'), date: plusDays(today, 1) },
+  ];
+  return (
+    <Section title={t('picker.when')}>
+      <ChipRow>
+        {shortcuts.map(({ label, date }) => (
+          <Chip key={date} label={label} chosen={date === value} onPress={() => onChange(date)} />
+        ))}
+      </ChipRow>
+      <DateField
+        label={t('picker.startDate')}
+        hint={t('picker.startRange', { date: day(latest) })}
+        value={value}
+        min={today}
+        max={latest}
+        onChange={onChange}
+      />
+    </Section>
+  );
+});

@@ -1,0 +1,62 @@
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { ReactNode } from 'react';
+import { useWording } from '../../store/hooks/useWording';
+import { Notice } from '../ui/Notice';
+import { OnlineButton } from '../ui/OnlineButton';
+
+interface Props {
+  membership: Membership;
+  onAsk(dialog: 'card' | 'withdraw'): void;
+}
+
+/** What the member should know about a membership, beyond its tile. */
+export function MembershipNotices({ membership, onAsk }: Props): ReactNode {
+  const words = useWording();
+  const { t, day, won, plan } = words;
+  const { card, nextCharge, pastDue, pendingChange, refundOwedKrw } = membership;
+  return (
+    <>
+      {membership.paymentInProgress && (
+        <Notice icon="hourglass" title={t('detail.inProgress')} text={t('detail.inProgressText')} />
+      )}
+      {refundOwedKrw > 0 && (
+        <Notice
+          icon="arrow-undo"
+          title={t('next.refundOwed', { amount: won(refundOwedKrw) })}
+          text={t('detail.refundOwedText')}
+        />
+      )}
+      {nextCharge?.cardWillHaveExpired && !pastDue && (
+        <Notice
+          danger
+          title={t('detail.cardExpires')}
+          text={t('detail.cardExpiresText', {
+            card: words.card(card),
+            expiry: words.expiry(card),
+            date: day(nextCharge.date),
+          })}
+        >
+          <OnlineButton small label={t('detail.changeCard')} onPress={() => onAsk('card')} />
+        </Notice>
+      )}
+      {pendingChange && (
+        <Notice
+          icon="swap-horizontal"
+          title={t('change.pending', { date: day(pendingChange.date) })}
+          text={t('change.pendingText', {
+            plan: plan(membership.plan),
+            next: plan(pendingChange.plan),
+            amount: won(pendingChange.totalKrw),
+          })}
+        >
+          <OnlineButton
+            kind="outline"
+            small
+            label={t('change.withdraw')}
+            onPress={() => onAsk('withdraw')}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

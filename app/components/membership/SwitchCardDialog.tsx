@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useSwitchCardMutation } from '../../store/billingApi';
+import { useCardChoice } from '../../store/hooks/useCardChoice';
+import { useWording } from '../../store/hooks/useWording';
+import { CardPicker } from '../cards/CardPicker';
+import { AppText } from '../ui/AppText';
+import { FailureNotice } from '../ui/Notice';
+import { NotNow } from '../ui/NotNow';
+import { OnlineButton } from '../ui/OnlineButton';
+import { ScreenDialog } from '../ui/ScreenDialog';
+import type { MembershipDialogProps as Props } from './dialogProps';
+
+export function SwitchCardDialog({ membership, onClose, onDone }: Props): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const { id: membershipId, nextCharge } = membership;
+  const choice = useCardChoice(membership.cardId);
+  const [switchCard, { isLoading, error }] = useSwitchCardMutation();
+  if (!nextCharge) return null;
+
+  const { card } = choice;
+  const confirm = async (): Promise<void> => {
+    if (!card || !(await switchCard({ membershipId, cardId: card.id })).data) return;
+    onDone(t('switchCard.done'), t('timeline.cardChangedText', { card: words.card(card) }));
+  };
+  return (
+    <ScreenDialog
+      title={t('detail.changeCard')}
+      onClose={onClose}
+      actions={
+        <>
+          <FailureNotice error={error} />
+          <OnlineButton
+            label={t('switchCard.confirm')}
+            busy={isLoading}
+            disabled={!card || card.id === membership.cardId}
+            onPress={() => void confirm()}
+          />
+          <NotNow onPress={onClose} />
+        </>
+      }
+    >
+      <AppText variant="caption" centered>
+        {t('switchCard.text', {
+          amount: words.won(nextCharge.amountKrw),
+          date: words.day(nextCharge.date),
+        })}
+      </AppText>
+      <CardPicker choice={choice} open renewsOn={nextCharge.date} />
+    </ScreenDialog>
+  );
+}

@@ -1,0 +1,91 @@
+import { memo, type ReactNode } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+  useWindowDimensions,
+} from 'react-native';
+import { moderateScale } from 'react-native-size-matters';
+import { usePalette } from '../../context/AppearanceContext';
+import { useLanguage } from '../../context/LanguageContext';
+import { perScheme } from '../../utils/look';
+
+export type Tone = 'text' | 'muted' | 'danger';
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const color = TONES[usePalette().scheme][tone];
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      // Text that is large already grows less, as in the system's own apps.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'figure' ? 1.4 : 2}
+      style={[styles.words, VARIANTS[variant], color, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+});
+
+/** The muted line under a title, where there is one. */
+export function Subtitle({ text }: { text: ReactNode }): ReactNode {
+  return text ? (
+    <AppText variant="caption" tone="muted">
+      {text}
+    </AppText>
+  ) : null;
+}
+
+/** A centred note under whatever it explains. */
+export function Hint({ children }: { children: ReactNode }): ReactNode {
+  // Hangul has no italic, and a slanted copy of it is hard to read.
+  const slanted = useLanguage().language !== 'ko';
+  return (
+    <AppText variant="caption" tone="muted" centered style={slanted && styles.hint}>
+      {children}
+    </AppText>
+  );
+}
+
+/** Whether the member's text size is so large that things side by side should be stacked. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.3;
+}
+
+const TITLE_SIZE = Math.min(34, Math.max(28, Math.round(moderateScale(29))));
+
+// Browsers break Korean between any two syllables unless told otherwise.
+const WHOLE_WORDS = Platform.OS === 'web' && { wordBreak: 'keep-all', overflowWrap: 'anywhere' };
+
+const TONES = perScheme(({ text, muted, danger }) =>
+  StyleSheet.create({ text: { color: text }, muted: { color: muted }, danger: { color: danger } }),
+);
+
+const VARIANTS = StyleSheet.create({
+  title: { fontSize: TITLE_SIZE, lineHeight: TITLE_SIZE + 6, fontWeight: '900' },
+  figure: { fontSize: 26, lineHeight: 32, fontWeight: '900' },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '900' },
+  label: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22 },
+  caption: { fontSize: 14, lineHeight: 20 },
+  tag: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+});
+
+const styles = StyleSheet.create({
+  words: { ...WHOLE_WORDS } as TextStyle,
+  centered: { textAlign: 'center' },
+  hint: { fontStyle: 'italic' },
+});

@@ -1,0 +1,42 @@
+import type { Center, Plan, Tier } from '@gym-finder/core/contract/catalog';
+import type { Day } from '@gym-finder/core/contract/common';
+import { weekdayOf } from '@gym-finder/core/rules/calendar';
+import { coverageGap } from '@gym-finder/core/rules/coverage';
+import { type LatLng, metresBetween } from './distance';
+
+export interface CenterFilters {
+  tier?: Tier;
+  program?: string;
+  startDate?: Day;
+}
+
+// Operators write "Yoga" at one center and "yoga" at the next.
+export const programKey = (program: string): string => program.toLowerCase();
+
+/** Without a position, centers keep the server's order, which is by name. */
+export function nearestFirst(centers: Center[], position: LatLng | undefined): Center[] {
+  if (!position) return centers;
+  return centers
+    .map((center) => ({ center, metres: metresBetween(position, center) }))
+    .sort((one, other) => one.metres - other.metres)
+    .map(({ center }) => center);
+}
+
+export function matching(centers: Center[], filters: CenterFilters, plans: Plan[]): Center[] {
+  const { tier, program, startDate } = filters;
+  const weekday = startDate && weekdayOf(startDate);
+  const sellsAt = (center: Center): boolean =>
+    plans.some((plan) => plan.regionId === center.regionId && !coverageGap(plan, center));
+  return centers.filter(
+    (center) =>
+      (!tier || center.tier === tier) &&
+      (!program || center.programs.some((it) => programKey(it) === programKey(program))) &&
+      (!weekday || (center.hours[weekday].length > 0 && sellsAt(center))),
+  );
+}
+
+export function programsOf(centers: Center[], chosen?: string): string[] {
+  const published = new Set(centers.flatMap((center) => center.programs));
+  if (chosen) published.add(chosen);
+  return [...new Map([...published].map((it) => [programKey(it), it])).values()].sort();
+}
