@@ -9,7 +9,7 @@ export default defineConfig({
         test: {
           ...slow,
           name: 'node',
-          include: ['{core,server}/**/*.test.ts'],
+          include: ['{core,server,e2e/contract}/**/*.test.ts'],
           exclude: ['**/*.pg.test.ts', '**/node_modules/**'],
         },
       },

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberSync } from './components/frame/MemberSync';
 import { PaymentOutcomeDialog } from './components/frame/PaymentOutcomeDialog';
@@ -75,14 +75,11 @@ export function Navigator({ initialState }: { initialState?: InitialState }): Re
   const { t } = useTranslation();
   const { scheme, page } = usePalette();
   const { member, fresh } = useAppSelector((state) => state.session);
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: page },
-    }),
-    [scheme, page],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: page },
+  };
   return (
     // Keyed by member, so that nothing of one member's screens is left for the next.
     <NavigationContainer

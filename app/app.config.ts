@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
+  experiments: { reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],

@@ -35,7 +35,7 @@ async function verify(page) {
   await tap(page, 'Verify');
 }
 
-test('acceptance check 1: an unverified purchase is blocked', async () => {
+test('an unverified purchase is blocked', async () => {
   const page = await atCenter(await product.sandbox.signUp());
   await tap(page, 'Buy');
   await onScreen(page, 'Identity Verification');
@@ -48,7 +48,7 @@ test('acceptance check 1: an unverified purchase is blocked', async () => {
   await onScreen(page, 'Choose a plan');
 });
 
-test('acceptance check 2: a verified member with no card is routed to Add Card, and back', async () => {
+test('a verified member with no card is routed to Add Card, and back', async () => {
   const member = await product.sandbox.signUp();
   await member.verify();
   const page = await inPlanPicker(member);
@@ -67,7 +67,7 @@ test('acceptance check 2: a verified member with no card is routed to Add Card, 
   expect(await find(page, 'radio', /3-month pass/).isChecked()).toBe(true);
 });
 
-test('acceptance check 5: the dates and price of a 3-month pass', async () => {
+test('a 3-month pass is bought for the dates and price shown', async () => {
   const member = await product.sandbox.newMember();
   const page = await inPlanPicker(member);
   await tap(page, /3-month pass/, 'radio');
@@ -91,7 +91,7 @@ test('acceptance check 5: the dates and price of a 3-month pass', async () => {
   ]);
 });
 
-test('acceptance check 6: a future start is scheduled', async () => {
+test('a future start is scheduled', async () => {
   const member = await product.sandbox.newMember();
   await member.buy({ planId: gym.premium.id, homeCenterId: gym.center.id });
   const page = await inPlanPicker(member);
@@ -116,7 +116,7 @@ test('acceptance check 6: a future start is scheduled', async () => {
   ]);
 });
 
-test('acceptance check 11: offline blocks a purchase', async () => {
+test('offline blocks a purchase', async () => {
   const page = await atCenter(await product.sandbox.newMember());
   await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
@@ -132,7 +132,7 @@ test('acceptance check 11: offline blocks a purchase', async () => {
   await onScreen(page, 'Checkout');
 });
 
-test('acceptance check 12: a declined card', async () => {
+test('a declined card buys nothing, and says so', async () => {
   const member = await product.sandbox.newMember();
   await product.sandbox.setGateway('decline');
   const page = await inPlanPicker(member);

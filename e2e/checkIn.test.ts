@@ -36,7 +36,7 @@ async function typeCode(page, code) {
 
 const checkIns = async (member) => (await ok(member.get('/checkins'))).items;
 
-test('acceptance check 7: a premium plan scans a premium center’s QR code', async () => {
+test('a premium plan scans a premium center’s QR code', async () => {
   const member = await holderOf(gym.premium);
   filmQrCode(film, (await product.sandbox.centerCode(gym.premiumCenter.id)).payload);
   const page = await product.open({ member, permissions: ['camera'] });
@@ -62,7 +62,7 @@ test('acceptance check 7: a premium plan scans a premium center’s QR code', as
   ]);
 });
 
-test('acceptance check 8: a standard plan is rejected at a premium center', async () => {
+test('a standard plan is rejected at a premium center', async () => {
   const member = await holderOf(gym.monthly);
   const page = await atTheDoor(member);
   await typeCode(page, (await product.sandbox.centerCode(gym.premiumCenter.id)).code);
@@ -70,7 +70,7 @@ test('acceptance check 8: a standard plan is rejected at a premium center', asyn
   expect(await checkIns(member)).toMatchObject([{ result: 'rejected', method: 'code' }]);
 });
 
-test('acceptance check 9: with the camera denied, only the code field and a settings link show', async () => {
+test('with the camera denied, only the code field and a settings link show', async () => {
   const page = await atTheDoor(await product.sandbox.newMember());
   await find(page, 'button', 'Open settings').waitFor();
   expect(await page.getByLabel('Type code').isVisible()).toBe(true);

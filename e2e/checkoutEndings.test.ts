@@ -45,7 +45,7 @@ async function expectOnlyConfirming(page) {
   expect(await page.getByRole('alert').count()).toBe(0);
 }
 
-test('billing case 1: the app is closed before the reply, and finishes the same purchase', async () => {
+test('the app is closed before the reply, and finishes the same purchase', async () => {
   const page = await inCheckout();
   await sandbox.setGateway('approve', 4_000);
   await agreeAndPay(page);
@@ -56,7 +56,7 @@ test('billing case 1: the app is closed before the reply, and finishes the same 
   await expectBoughtOnce(page);
 });
 
-test('billing case 2: the gateway takes 40 s', async () => {
+test('while the gateway takes 40 s, nothing offers a second Confirm', async () => {
   const page = await inCheckout();
   await sandbox.setGateway('approve', 40_000);
   await agreeAndPay(page);
@@ -74,14 +74,14 @@ test('billing case 2: the gateway takes 40 s', async () => {
   await expectBoughtOnce(page);
 });
 
-test("billing case 3: the gateway's reply is lost", async () => {
+test('a lost reply from the gateway still buys once', async () => {
   const page = await inCheckout();
   await sandbox.setGateway('lose_reply');
   await agreeAndPay(page);
   await expectBoughtOnce(page);
 });
 
-test('billing case 4: the price changes before Confirm', async () => {
+test('a price that changes before Confirm needs consent again', async () => {
   const page = await inCheckout();
   await edit(plans, gym.monthly.id, { priceKrw: 69_000 });
   await agreeAndPay(page);

@@ -39,7 +39,7 @@ const rows = async (page) =>
 const expectRows = (page, expected) => expect.poll(() => rows(page), WAIT).toEqual(expected);
 const pin = (page, name) => page.getByRole('button', { name: `Map pin: ${name}` });
 
-test('acceptance check 3: with location denied, a region picker lists centers with no distance', async () => {
+test('with location denied, a region picker lists centers with no distance', async () => {
   const page = await product.open({ member });
   await onScreen(page, 'Choose a region');
   await find(page, 'button', 'Open settings').waitFor();
@@ -51,7 +51,7 @@ test('acceptance check 3: with location denied, a region picker lists centers wi
   await expectRows(page, ['Alder Gym', 'Birch Gym', 'Cedar Gym']);
 });
 
-test('acceptance check 4: centers sort by distance, and the pins match', async () => {
+test('centers sort by distance, and the pins match', async () => {
   const page = await openAt(HERE);
   await expectRows(page, ['Birch Gym, 850 m', 'Cedar Gym, 1.5 km', 'Alder Gym, 3.2 km']);
 

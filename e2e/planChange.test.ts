@@ -145,7 +145,7 @@ test('a decline leaves a running pass untouched, and another card then replaces 
     .toEqual(['charge declined 59000', 'charge approved 59000', 'refund approved 105652']);
 });
 
-test('billing case 22: a change confirmed after midnight waits for the new refund', async () => {
+test('a change confirmed after midnight waits for the new refund', async () => {
   await runningPass();
   const page = await world.open();
   const dialog = await review(page, MONTHLY);

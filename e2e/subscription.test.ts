@@ -30,7 +30,7 @@ async function pastDue() {
   return id;
 }
 
-test('acceptance check 10: canceling a monthly subscription', async () => {
+test('a canceled subscription runs to the end of its paid month', async () => {
   const { id } = await world.buy(world.gym.monthly);
   const page = await world.open();
   await tap(page, 'Cancel');

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useMemo } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { usePreference } from '../utils/device/preference';
 import { type Palette, PALETTES } from '../utils/look';
@@ -23,10 +23,7 @@ export const PaletteContext = createContext<Palette>(PALETTES.light);
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [choice, choose] = usePreference<AppearanceChoice>('appearance', 'system');
-  const setting = useMemo(
-    () => choice && { scheme: choice === 'system' ? system : choice, choice, choose },
-    [system, choice, choose],
-  );
+  const setting = choice && { scheme: choice === 'system' ? system : choice, choice, choose };
   if (!setting) return null;
   return (
     <SettingContext value={setting}>

@@ -1,6 +1,6 @@
 import type { Language } from '@gym-finder/core/contract/common';
 import { useLocales } from 'expo-localization';
-import { createContext, type ReactNode, use, useLayoutEffect, useMemo } from 'react';
+import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { usePreference } from '../utils/device/preference';
@@ -30,7 +30,7 @@ export function LanguageProvider({ children }: { children: ReactNode }): ReactNo
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
-  const setting = useMemo(() => choice && { language, choice, choose }, [language, choice, choose]);
+  const setting = choice && { language, choice, choose };
   if (!setting) return null;
   return (
     <LanguageContext value={setting}>

@@ -1,6 +1,6 @@
 import type { Region } from '@gym-finder/core/contract/catalog';
 import { laterOf } from '@gym-finder/core/rules/calendar';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CenterFilterBar } from '../components/centers/CenterFilterBar';
 import { CenterResults } from '../components/centers/CenterResults';
@@ -52,10 +52,7 @@ function Finder({ regions, locating }: { regions: Region[]; locating: Locating }
   const [chosenArea, setChosenArea] = useState(NEAR_ME);
   const [chosen, setChosen] = useState<CenterFilters>({});
   // A start date of today becomes tomorrow's at midnight.
-  const filters = useMemo(
-    () => ({ ...chosen, startDate: chosen.startDate && laterOf(chosen.startDate, today) }),
-    [chosen, today],
-  );
+  const filters = { ...chosen, startDate: chosen.startDate && laterOf(chosen.startDate, today) };
 
   const nearMe = chosenArea === NEAR_ME && (locating === 'found' || locating === 'searching');
   const regionId = chosenArea === NEAR_ME ? lastRegion : chosenArea;

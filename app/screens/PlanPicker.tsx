@@ -5,7 +5,7 @@ import { totalOf } from '@gym-finder/core/rules/billing/price';
 import { periodOf } from '@gym-finder/core/rules/billing/term';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { AddOnSection } from '../components/checkout/AddOnSection';
 import { PlanOptions } from '../components/checkout/PlanOptions';
 import { StartDateSection } from '../components/checkout/StartDateSection';
@@ -56,9 +56,8 @@ function Picker({ title, offer, choice, changing, choose, toggleAddOn }: PickerP
   const totalKrw = totalOf(choice);
   const fixedStart = changing && fixedStartOf(changing, today);
   const picked = { planId: plan.id, addOnIds: choice.addOns.map(({ id }) => id) };
-  // Stable, so that a tap draws again only the parts that it changes.
-  const choosePlan = useCallback(({ id }: Plan) => choose({ planId: id }), [choose]);
-  const chooseStart = useCallback((date: Day) => choose({ startDate: date }), [choose]);
+  const choosePlan = ({ id }: Plan): void => choose({ planId: id });
+  const chooseStart = (date: Day): void => choose({ startDate: date });
 
   function dates(): string {
     if (fixedStart) return t('picker.startsOn', { date: day(fixedStart) });
@@ -150,21 +149,16 @@ export function PlanPicker({ route }: ScreenProps<'PlanPicker'>): ReactNode {
   const plans = usePlansQuery(center.data?.regionId ?? skipToken);
   const addOns = useAddOnsQuery();
   const membership = useMembershipQuery(changeMembershipId ?? skipToken);
-  const offer = useMemo(
-    () => center.data && plans.data && addOns.data && offerAt(center.data, plans.data, addOns.data),
-    [center.data, plans.data, addOns.data],
-  );
+  const offer =
+    center.data && plans.data && addOns.data && offerAt(center.data, plans.data, addOns.data);
 
-  const choose = useCallback((made: Choices) => dispatch(chose({ key, ...made })), [dispatch, key]);
+  const choose = (made: Choices): void => void dispatch(chose({ key, ...made }));
   const changing = membership.data;
-  const toggleAddOn = useCallback(
-    (id: string) =>
-      dispatch(toggledAddOn({ key, id, initialIds: changing && choicesOf(changing).addOnIds })),
-    [dispatch, key, changing],
-  );
+  const toggleAddOn = (id: string): void =>
+    void dispatch(toggledAddOn({ key, id, initialIds: changing && choicesOf(changing).addOnIds }));
   useLayoutEffect(() => {
-    if (startDate) choose({ startDate });
-  }, [choose, startDate]);
+    if (startDate) dispatch(chose({ key, startDate }));
+  }, [dispatch, key, startDate]);
 
   const title = t(changeMembershipId ? 'titles.changePlan' : 'titles.planPicker');
   if (!offer || (changeMembershipId && !changing)) {

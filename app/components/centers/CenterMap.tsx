@@ -1,5 +1,5 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import { useWording } from '../../store/hooks/useWording';
@@ -33,30 +33,25 @@ export function CenterMap({ centers, overview, size, position, onOpen }: Props):
   // Until the member moves the map, it follows the overview.
   const [moved, setMoved] = useState<Viewpoint>();
   const [together, setTogether] = useState<Center[]>();
+  // Left to itself, the compiler would frame and cluster again on every frame of a drag.
   const framed = useMemo(() => framing(overview, size, OVERVIEW_ZOOM), [overview, size]);
   const viewpoint = moved ?? framed;
-  const onMove = useCallback(
-    (change: (from: Viewpoint) => Viewpoint) => setMoved((from) => change(from ?? framed)),
-    [framed],
-  );
+  const onMove = (change: (from: Viewpoint) => Viewpoint): void =>
+    setMoved((from) => change(from ?? framed));
 
   // In half steps, so that a pinch does not cluster again on every frame.
   const zoom = Math.floor(viewpoint.zoom * 2 + 0.01) / 2;
   const findPins = useMemo(() => clusterAt(centers, zoom), [centers, zoom]);
-  const onPin = useCallback(
-    (pin: Pin) => {
-      if (pin.center) return onOpen(pin.center);
-      const members = pin.members();
-      const closer = framing(members, size, ONE_POINT_ZOOM);
-      if (closer.zoom === ONE_POINT_ZOOM || zoom >= MAX_ZOOM - 0.5) return setTogether(members);
-      setMoved(zoomed(closer, Math.max(0, zoom + 1 - closer.zoom)));
-    },
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- memoised pins must be renewed with the clusters
-    [onOpen, size, zoom, findPins],
-  );
+  const onPin = (pin: Pin): void => {
+    if (pin.center) return onOpen(pin.center);
+    const members = pin.members();
+    const closer = framing(members, size, ONE_POINT_ZOOM);
+    if (closer.zoom === ONE_POINT_ZOOM || zoom >= MAX_ZOOM - 0.5) return setTogether(members);
+    setMoved(zoomed(closer, Math.max(0, zoom + 1 - closer.zoom)));
+  };
 
   const floating = { backgroundColor: page, borderColor: border };
-  const zoomBy = (steps: number) => () => onMove((from) => zoomed(from, steps));
+  const zoomBy = (steps: number): void => onMove((from) => zoomed(from, steps));
   return (
     <View style={StyleSheet.absoluteFill}>
       <MapSurface {...{ viewpoint, size, position, findPins, onMove, onPin }} />
@@ -71,8 +66,8 @@ export function CenterMap({ centers, overview, size, position, onOpen }: Props):
         ))}
       </View>
       <View style={[styles.buttons, floating]}>
-        <IconButton icon="add" label={t('home.zoomIn')} onPress={zoomBy(1)} />
-        <IconButton icon="remove" label={t('home.zoomOut')} onPress={zoomBy(-1)} />
+        <IconButton icon="add" label={t('home.zoomIn')} onPress={() => zoomBy(1)} />
+        <IconButton icon="remove" label={t('home.zoomOut')} onPress={() => zoomBy(-1)} />
         <IconButton
           icon="locate-outline"
           size={20}

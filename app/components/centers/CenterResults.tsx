@@ -1,5 +1,5 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import { usePosition } from '../../store/hooks/usePosition';
@@ -34,18 +34,15 @@ export function CenterResults(props: Props): ReactNode {
   const position = usePosition();
   const [size, setSize] = useState<MapSize>();
 
+  // Left to itself, the compiler would sort again at every change of filter.
   const sorted = useMemo(() => nearestFirst(centers, position), [centers, position]);
-  const found = useMemo(() => matching(sorted, filters, plans), [sorted, filters, plans]);
-  const overview = useMemo(() => {
-    const shown = found.length > 0 ? found : sorted;
-    return nearMe && position ? [position, ...shown.slice(0, NEAREST_IN_VIEW)] : shown;
-  }, [found, sorted, nearMe, position]);
+  const found = matching(sorted, filters, plans);
+  const shown = found.length > 0 ? found : sorted;
+  const overview = nearMe && position ? [position, ...shown.slice(0, NEAREST_IN_VIEW)] : shown;
 
   const { startDate } = filters;
-  const onOpen = useCallback(
-    (center: Center) => navigation.navigate('CenterDetail', { centerId: center.id, startDate }),
-    [navigation, startDate],
-  );
+  const onOpen = (center: Center): void =>
+    navigation.navigate('CenterDetail', { centerId: center.id, startDate });
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const { width, height } = layout;
     // A browser gives a covered screen no size at all.

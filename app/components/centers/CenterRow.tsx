@@ -1,5 +1,5 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
@@ -14,7 +14,7 @@ interface Props {
   onOpen(center: Center): void;
 }
 
-export const CenterRow = memo(function CenterRow({ center, position, onOpen }: Props): ReactNode {
+export function CenterRow({ center, position, onOpen }: Props): ReactNode {
   const { name, tierName } = useWording();
   const { tier, programs } = center;
   return (
@@ -37,7 +37,7 @@ export const CenterRow = memo(function CenterRow({ center, position, onOpen }: P
       </View>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   facts: {

@@ -1,15 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Center } from '@gym-finder/core/contract/catalog';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useCallback,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useRef, useState } from 'react';
 import {
   FlatList,
   type GestureResponderEvent,
@@ -124,17 +115,11 @@ function Rows(): ReactNode {
   );
 }
 
-const ROWS = <Rows />;
-
 export function CenterSheet(props: Props): ReactNode {
   const { size } = props;
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(HALF);
-  const heights = useMemo(
-    () => [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height],
-    [size],
-  );
-  const onAnimate = useCallback((_: number, to: number) => setStop(to), []);
+  const heights = [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height];
   const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
   return (
     <ContentsContext value={{ ...props, height: heights[stop] ?? size.covered, toggle }}>
@@ -151,10 +136,10 @@ export function CenterSheet(props: Props): ReactNode {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}
-        onAnimate={onAnimate}
+        onAnimate={(_, to) => setStop(to)}
         onChange={setStop}
       >
-        {ROWS}
+        <Rows />
       </BottomSheet>
     </ContentsContext>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/AppearanceContext';
@@ -43,6 +43,8 @@ function hasRoom(spot: Point, spots: Point[]): boolean {
 
 interface PinButtonProps {
   pin: Pin;
+  /** What found the pin. With another finder, the same label may stand for other centers. */
+  finder: PinFinder;
   label: string;
   onPin(pin: Pin): void;
 }
@@ -56,7 +58,8 @@ const PinButton = memo(
       </Touchable>
     );
   },
-  (before, now) => before.label === now.label && before.onPin === now.onPin,
+  (before, now) =>
+    before.finder === now.finder && before.label === now.label && before.onPin === now.onPin,
 );
 
 /** Pins on a plain background, where there is no street map: on the web, and on Android without a key. */
@@ -65,22 +68,18 @@ export function PlainMap(props: MapProps): ReactNode {
   const words = useWording();
   const { card } = usePalette();
   const [dragging, setDragging] = useState(false);
-  const gestures = useMemo(
-    () =>
-      Gesture.Simultaneous(
-        Gesture.Pan()
-          .runOnJS(true)
-          .withTestId('map-drag')
-          .minDistance(4)
-          .onStart(() => setDragging(true))
-          .onChange(({ changeX: x, changeY: y }) => onMove((from) => dragged(from, { x, y })))
-          // A browser follows a drag with a click on whatever was dragged.
-          .onFinalize(() => setTimeout(() => setDragging(false))),
-        Gesture.Pinch()
-          .runOnJS(true)
-          .onChange(({ scaleChange }) => onMove((from) => zoomed(from, Math.log2(scaleChange)))),
-      ),
-    [onMove],
+  const gestures = Gesture.Simultaneous(
+    Gesture.Pan()
+      .runOnJS(true)
+      .withTestId('map-drag')
+      .minDistance(4)
+      .onStart(() => setDragging(true))
+      .onChange(({ changeX: x, changeY: y }) => onMove((from) => dragged(from, { x, y })))
+      // A browser follows a drag with a click on whatever was dragged.
+      .onFinalize(() => setTimeout(() => setDragging(false))),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => onMove((from) => zoomed(from, Math.log2(scaleChange)))),
   );
 
   const corner = cornerOf(viewpoint, size);
@@ -96,6 +95,7 @@ export function PlainMap(props: MapProps): ReactNode {
           <View key={spot.pin.key} style={[styles.spot, { left: spot.x, top: spot.y }]}>
             <PinButton
               pin={spot.pin}
+              finder={findPins}
               label={pinLabel(spot.pin, words)}
               onPin={dragging ? ignore : onPin}
             />

@@ -1,7 +1,7 @@
 import type { Plan } from '@gym-finder/core/contract/catalog';
 import { pricePerMonth, savingAgainstMonthly } from '@gym-finder/core/rules/billing/price';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRegionsQuery } from '../../store/catalogApi';
 import { useWording } from '../../store/hooks/useWording';
@@ -25,7 +25,7 @@ interface OptionProps extends Pick<Props, 'offer' | 'onChoose'> {
   current: boolean;
 }
 
-const PlanOption = memo(function PlanOption(props: OptionProps): ReactNode {
+function PlanOption(props: OptionProps): ReactNode {
   const { offer, plan, chosen, current, onChoose } = props;
   const { t, won } = useWording();
   const gap = coverageGap(plan, offer.center);
@@ -52,15 +52,10 @@ const PlanOption = memo(function PlanOption(props: OptionProps): ReactNode {
       {current && <Badge label={t('picker.current')} />}
     </OptionBox>
   );
-});
+}
 
 /** The chosen tier's plans side by side, and where the chosen one admits. */
-export const PlanOptions = memo(function PlanOptions({
-  offer,
-  chosen,
-  currentId,
-  onChoose,
-}: Props): ReactNode {
+export function PlanOptions({ offer, chosen, currentId, onChoose }: Props): ReactNode {
   const { t, name, number } = useWording();
   const { centerCount, regionIds } = chosen.admits;
   const regions = useRegionsQuery().data?.filter(({ id }) => regionIds.includes(id)) ?? [];
@@ -92,6 +87,6 @@ export const PlanOptions = memo(function PlanOptions({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ list: { gap: SPACE.sm } });

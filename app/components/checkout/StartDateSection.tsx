@@ -1,14 +1,14 @@
 import type { Day } from '@gym-finder/core/contract/common';
 import { MAX_START_DAYS_AHEAD } from '@gym-finder/core/rules/billing/term';
 import { plusDays } from '@gym-finder/core/rules/calendar';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
 import { Chip, ChipRow } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Section } from '../ui/Section';
 
-export const StartDateSection = memo(function StartDateSection({
+export function StartDateSection({
   value,
   onChange,
 }: {
@@ -39,4 +39,4 @@ export const StartDateSection = memo(function StartDateSection({
       />
     </Section>
   );
-});
+}

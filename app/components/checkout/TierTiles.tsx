@@ -1,7 +1,7 @@
 import type { Plan, Tier } from '@gym-finder/core/contract/catalog';
 import { pricePerMonth } from '@gym-finder/core/rules/billing/price';
 import { coverageGap } from '@gym-finder/core/rules/coverage';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inverted, usePalette } from '../../context/AppearanceContext';
 import { useWording } from '../../store/hooks/useWording';
@@ -25,8 +25,7 @@ interface FaceProps {
   fromKrw: number;
 }
 
-/** Apart from its tile, so that choosing another term does not draw it again. */
-const TierFace = memo(function TierFace(props: FaceProps): ReactNode {
+function TierFace(props: FaceProps): ReactNode {
   const { tier, chosen, gap, centerCount, fromKrw } = props;
   const { t, won, number, tierName } = useWording();
   return (
@@ -50,10 +49,10 @@ const TierFace = memo(function TierFace(props: FaceProps): ReactNode {
       </AppText>
     </>
   );
-});
+}
 
 /** Standard against premium: how far each reaches, and from what price. */
-export const TierTiles = memo(function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
+export function TierTiles({ offer, chosen, onChoose }: Props): ReactNode {
   const { t } = useWording();
   const palette = usePalette();
   const stacked = useLargeText();
@@ -97,7 +96,7 @@ export const TierTiles = memo(function TierTiles({ offer, chosen, onChoose }: Pr
       })}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', marginBottom: SPACE.xs, gap: SPACE.sm },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -46,7 +46,7 @@ function Strip({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-const TopBar = memo(function TopBar({ tab, action }: Pick<Props, 'tab' | 'action'>): ReactNode {
+function TopBar({ tab, action }: Pick<Props, 'tab' | 'action'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insideTabs = useInsideTabs();
@@ -78,9 +78,9 @@ const TopBar = memo(function TopBar({ tab, action }: Pick<Props, 'tab' | 'action
       {confirming && insideTabs && <Strip icon="hourglass-outline" text={t('confirming.title')} />}
     </>
   );
-});
+}
 
-const Heading = memo(function Heading(props: Omit<Props, 'children'>): ReactNode {
+function Heading(props: Omit<Props, 'children'>): ReactNode {
   const { title, subtitle, icon, tab, layout } = props;
   return (
     <View style={layout === 'fixed' && styles.fixedHeading}>
@@ -98,7 +98,7 @@ const Heading = memo(function Heading(props: Omit<Props, 'children'>): ReactNode
       {tab && <PastDueBanner />}
     </View>
   );
-});
+}
 
 /** The frame of every screen. */
 export function Screen(props: Props): ReactNode {

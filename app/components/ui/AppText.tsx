@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -20,7 +20,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export const AppText = memo(function AppText({
+export function AppText({
   variant = 'body',
   tone = 'text',
   centered,
@@ -37,10 +37,10 @@ export const AppText = memo(function AppText({
       {...rest}
     />
   );
-});
+}
 
 /** The muted line under a title, where there is one. */
-export function Subtitle({ text }: { text: ReactNode }): ReactNode {
+export function Subtitle({ text }: { text?: string }): ReactNode {
   return text ? (
     <AppText variant="caption" tone="muted">
       {text}

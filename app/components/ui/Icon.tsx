@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePalette } from '../../context/AppearanceContext';
 import type { Tone } from './AppText';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Icons are decoration: whatever holds one also has words or a label. */
-export const Icon = memo(function Icon({ name, size = 24, tone = 'text' }: Props): ReactNode {
+export function Icon({ name, size = 24, tone = 'text' }: Props): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-});
+}

@@ -8,9 +8,9 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
-  subtitle?: ReactNode;
+  subtitle?: string;
   /** Opposite the title, such as a price. */
-  value?: ReactNode;
+  value?: string;
   children?: ReactNode;
   chosen: boolean;
   /** One of several (`radio`), or on and off by itself (`checkbox`). */

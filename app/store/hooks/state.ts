@@ -24,5 +24,5 @@ export function useSandbox(): boolean {
 
 /** The server's date. The phone's clock stands in only until the server has been heard. */
 export function useToday(): Day {
-  return useAppSelector((state) => selectHealth(state).data?.today) ?? seoulDay(new Date());
+  return useAppSelector((state) => selectHealth(state).data?.today ?? seoulDay(new Date()));
 }

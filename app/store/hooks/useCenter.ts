@@ -1,20 +1,20 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import type { Loadable } from '../../utils/loadable';
 import { catalogApi, useCenterQuery } from '../catalogApi';
 import type { AppState } from '../store';
 
+function listedCenter(state: AppState, centerId: string): Center | undefined {
+  return catalogApi.util
+    .selectCachedArgsForQuery(state, 'centers')
+    .flatMap((regionId) => catalogApi.endpoints.centers.select(regionId)(state).data ?? [])
+    .find((center) => center.id === centerId);
+}
+
 /** A center, shown at once (and offline) if a loaded region has it. */
 export function useCenter(centerId: string): Loadable<Center> {
-  const store = useStore<AppState>();
-  const listed = useMemo(() => {
-    const state = store.getState();
-    return catalogApi.util
-      .selectCachedArgsForQuery(state, 'centers')
-      .flatMap((regionId) => catalogApi.endpoints.centers.select(regionId)(state).data ?? [])
-      .find((center) => center.id === centerId);
-  }, [store, centerId]);
+  // Not a selector, which would walk thousands of centers at every action.
+  const listed = listedCenter(useStore<AppState>().getState(), centerId);
   const { currentData, error, isFetching, refetch } = useCenterQuery(centerId);
   return { data: currentData ?? listed, error, isFetching, refetch };
 }

@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { type PlanPickerParams, type TabRoutes, useAppNavigation } from '../../utils/routes';
 import { useProfile } from './state';
 
@@ -15,24 +14,22 @@ interface Journeys {
 export function useJourneys(): Journeys {
   const navigation = useAppNavigation();
   const verified = Boolean(useProfile()?.verifiedAt);
-  return useMemo(() => {
-    const openTab = (tab: NavigatorScreenParams<TabRoutes>): void =>
-      navigation.navigate('Tabs', tab, { pop: true });
-    return {
-      buy: (params) =>
-        verified
-          ? navigation.navigate('PlanPicker', params)
-          : navigation.navigate('VerifyIdentity', { thenPick: params }),
-      findCenter: () => openTab({ screen: 'CentersTab', params: { screen: 'Home', pop: true } }),
-      showMemberships: (confirmedMembershipId) =>
-        openTab({
-          screen: 'MembershipsTab',
-          params: {
-            screen: 'MyMemberships',
-            params: { confirmedMembershipId },
-            pop: true,
-          },
-        }),
-    };
-  }, [navigation, verified]);
+  const openTab = (tab: NavigatorScreenParams<TabRoutes>): void =>
+    navigation.navigate('Tabs', tab, { pop: true });
+  return {
+    buy: (params) =>
+      verified
+        ? navigation.navigate('PlanPicker', params)
+        : navigation.navigate('VerifyIdentity', { thenPick: params }),
+    findCenter: () => openTab({ screen: 'CentersTab', params: { screen: 'Home', pop: true } }),
+    showMemberships: (confirmedMembershipId) =>
+      openTab({
+        screen: 'MembershipsTab',
+        params: {
+          screen: 'MyMemberships',
+          params: { confirmedMembershipId },
+          pop: true,
+        },
+      }),
+  };
 }

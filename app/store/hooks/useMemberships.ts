@@ -1,5 +1,4 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { useMemo } from 'react';
 import type { Loadable } from '../../utils/loadable';
 import { allItems } from '../api';
 import { useMembershipsInfiniteQuery } from '../billingApi';
@@ -10,6 +9,6 @@ export function useMemberships(wanted = true): Loadable<Membership[]> {
   const query = useMembershipsInfiniteQuery(undefined, { skip: !wanted });
   useMorePages(query, wanted);
   const { currentData, error, isFetching, refetch } = query;
-  const data = useMemo(() => currentData && allItems(currentData), [currentData]);
+  const data = currentData && allItems(currentData);
   return { data, error, isFetching, refetch };
 }

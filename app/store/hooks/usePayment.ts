@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { outcomeMissed, pay, type PaymentOutcome, type PaymentRequest } from '../payment';
 import { useAppDispatch, useAppSelector } from './state';
 
@@ -22,14 +22,11 @@ export function usePayment(): Payer {
       present.current = false;
     };
   }, []);
-  const submit = useCallback(
-    async (request: PaymentRequest) => {
-      const outcome = await dispatch(pay(request));
-      if (!outcome || present.current) return outcome;
-      dispatch(outcomeMissed(outcome));
-      return null;
-    },
-    [dispatch],
-  );
+  const submit: Payer['submit'] = async (request) => {
+    const outcome = await dispatch(pay(request));
+    if (!outcome || present.current) return outcome;
+    dispatch(outcomeMissed(outcome));
+    return null;
+  };
   return { confirming, submit };
 }

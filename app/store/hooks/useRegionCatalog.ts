@@ -1,8 +1,9 @@
 import type { Center, Plan } from '@gym-finder/core/contract/catalog';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Loadable } from '../../utils/loadable';
 import { catalogApi } from '../catalogApi';
+import type { AppDispatch } from '../store';
 import { useAppDispatch, useAppSelector } from './state';
 
 export interface RegionCatalog {
@@ -12,35 +13,38 @@ export interface RegionCatalog {
 
 const { centers, plans } = catalogApi.endpoints;
 
+const idsIn = (key: string): string[] => (key ? key.split(',') : []);
+
+function request(
+  dispatch: AppDispatch,
+  key: string,
+  subscribe: boolean,
+): { unsubscribe(): void }[] {
+  return idsIn(key).flatMap((id) => [
+    dispatch(centers.initiate(id, { subscribe, forceRefetch: true })),
+    dispatch(plans.initiate(id, { subscribe, forceRefetch: true })),
+  ]);
+}
+
 /** Several regions as one query. If only some of them fail, it has both data and an error. */
 export function useRegionCatalog(regionIds: string[]): Loadable<RegionCatalog> {
   const dispatch = useAppDispatch();
   const key = [...regionIds].sort().join();
-  const ids = useMemo(() => (key ? key.split(',') : []), [key]);
-
-  const request = useCallback(
-    (subscribe: boolean) =>
-      ids.flatMap((id) => [
-        dispatch(centers.initiate(id, { subscribe, forceRefetch: true })),
-        dispatch(plans.initiate(id, { subscribe, forceRefetch: true })),
-      ]),
-    [dispatch, ids],
-  );
   useEffect(() => {
-    const subscriptions = request(true);
+    const subscriptions = request(dispatch, key, true);
     return () => subscriptions.forEach((it) => it.unsubscribe());
-  }, [request]);
+  }, [dispatch, key]);
 
   const centerLists = useAppSelector(
-    (state) => ids.map((id) => centers.select(id)(state).data),
+    (state) => idsIn(key).map((id) => centers.select(id)(state).data),
     shallowEqual,
   );
   const planLists = useAppSelector(
-    (state) => ids.map((id) => plans.select(id)(state).data),
+    (state) => idsIn(key).map((id) => plans.select(id)(state).data),
     shallowEqual,
   );
   const { error, isFetching } = useAppSelector((state) => {
-    const missing = ids
+    const missing = idsIn(key)
       .flatMap((id) => [centers.select(id)(state), plans.select(id)(state)])
       .filter((it) => !it.data);
     return {
@@ -49,13 +53,13 @@ export function useRegionCatalog(regionIds: string[]): Loadable<RegionCatalog> {
     };
   }, shallowEqual);
 
-  const allCenters = useMemo(() => centerLists.flatMap((it) => it ?? []), [centerLists]);
-  const allPlans = useMemo(() => planLists.flatMap((it) => it ?? []), [planLists]);
+  const allCenters = centerLists.flatMap((it) => it ?? []);
+  const allPlans = planLists.flatMap((it) => it ?? []);
   const ready = !isFetching && (!error || allCenters.length > 0);
   return {
     data: ready ? { centers: allCenters, plans: allPlans } : undefined,
     error,
     isFetching,
-    refetch: () => request(false),
+    refetch: () => request(dispatch, key, false),
   };
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** A choice kept on this device: undefined while it is read, then the choice or `initial`. */
 export function usePreference<Choice extends string>(
@@ -14,12 +14,9 @@ export function usePreference<Choice extends string>(
       () => setChoice(initial),
     );
   }, [key, initial]);
-  const choose = useCallback(
-    (chosen: Choice) => {
-      setChoice(chosen);
-      void AsyncStorage.setItem(key, chosen);
-    },
-    [key],
-  );
+  const choose = (chosen: Choice): void => {
+    setChoice(chosen);
+    void AsyncStorage.setItem(key, chosen);
+  };
   return [choice, choose];
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { createLocalBilling } from '../app/billing/localBilling';
-import { createServerBilling } from '../app/billing/serverBilling';
-import { failureOf } from '../app/utils/failure';
-import { createHttp } from '../app/utils/http';
-import { startSandbox } from '../server/testing/sandbox';
+import { createLocalBilling } from '../../app/billing/localBilling';
+import { createServerBilling } from '../../app/billing/serverBilling';
+import { failureOf } from '../../app/utils/failure';
+import { createHttp } from '../../app/utils/http';
+import { catalogFactsOf } from '../../core/rules/catalogFacts';
+import { startSandbox } from '../../server/testing/sandbox';
 
 vi.mock('react-native', () => ({ Platform: { OS: 'web' } }));
-vi.mock('../app/utils/device/crashReports', () => ({ reportFailedCall() {} }));
+vi.mock('../../app/utils/device/crashReports', () => ({ reportFailedCall() {} }));
 vi.stubGlobal('__DEV__', false);
 
 const TODAY = '2027-03-10';
@@ -38,12 +39,12 @@ const VERSIONS = {
     };
   },
   async local() {
-    const byId = (...records) => new Map(records.map((record) => [record.id, record]));
-    const catalog = {
-      centers: byId(gym.center, gym.premiumCenter),
-      plans: byId(gym.monthly, gym.premium, gym.pass),
-      addOns: byId(gym.towel),
-    };
+    const catalog = catalogFactsOf({
+      regions: [gym.region],
+      centers: [gym.center, gym.premiumCenter],
+      plans: [gym.monthly, gym.premium, gym.pass],
+      addOns: [gym.towel],
+    });
     let day = TODAY;
     const billing = createLocalBilling(catalog, () => new Date(`${day}T10:00:00+09:00`));
     return { billing, answer: billing.answerCharges, moveTo: (next) => (day = next) };
