@@ -1,6 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
+import { zones } from './scripts/importOrder.js';
 
 const forbid = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
@@ -10,6 +12,8 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'app/android/', 'app/ios/']),
   { files: ['app/**'], extends: [expo] },
+  // Expo's config brings the same plugin to the app.
+  { files: ['{core,server}/**'], plugins: { import: imports } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommended],
@@ -67,6 +71,12 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['{app,core,server}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js', '.json'] } } },
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
 );

@@ -9,7 +9,7 @@ export default defineConfig({
         test: {
           ...slow,
           name: 'node',
-          include: ['{core,server,e2e/contract}/**/*.test.ts'],
+          include: ['{core,server,scripts,e2e/contract}/**/*.test.ts'],
           exclude: ['**/*.pg.test.ts', '**/node_modules/**'],
         },
       },

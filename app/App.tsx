@@ -7,7 +7,7 @@ import { usePalette } from './context/AppearanceContext';
 import { Navigator } from './Navigator';
 import { restore, watchDevice } from './store/launch';
 import { createStore } from './store/store';
-import { startCrashReports } from './utils/device/crashReports';
+import { startCrashReports } from './utils/crashReports';
 import { MAX_WIDTH } from './utils/look';
 
 startCrashReports();

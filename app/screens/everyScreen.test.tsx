@@ -1,3 +1,4 @@
+import { WORDING } from '@gym-finder/core/wording/wording';
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { holding, tap } from '../testing/memberships';
@@ -12,7 +13,7 @@ const SCREENS = {
   CenterDetail: () => CENTER.address,
   CheckIn: (t) => t.checkIn.submit,
   Checkout: (t) => t.checkout.terms.title,
-  Home: (t) => t.names.seoul,
+  Home: (_, words) => words.name('Seoul'),
   MembershipDetail: (t) => t.usage.title,
   MyMemberships: (t) => t.status.active,
   Payments: () => /150,000/,
@@ -49,7 +50,7 @@ describe.each(['en', 'ko'])('in %s', (language) => {
     const first = name === 'Checkout' ? 'PlanPicker' : name;
     await held.show(first, params, { language, profile: VISITORS[name] });
     if (first !== name) await tap(t.common.buy);
-    const [loaded] = screen.getAllByText(SCREENS[name](t));
+    const [loaded] = screen.getAllByText(SCREENS[name](t, WORDING[language]));
     expect(loaded).toBeOnTheScreen();
   });
 });

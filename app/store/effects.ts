@@ -1,6 +1,6 @@
 import type { SignedIn } from '@gym-finder/core/contract/accounts';
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
-import { setReportedMember } from '../utils/device/crashReports';
+import { setReportedMember } from '../utils/crashReports';
 import { secrets } from '../utils/device/secrets';
 import { accountApi } from './accountApi';
 import { api } from './api';

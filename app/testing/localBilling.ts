@@ -1,15 +1,15 @@
+import { catalogFactsOf } from '@gym-finder/core/rules/catalogFacts';
 import { createLocalBilling } from '../billing/localBilling';
-import { ADD_ONS, CENTER, PLANS, PREMIUM_CENTER, TODAY } from './samples';
-
-const byId = (records) => new Map<string, any>(records.map((record) => [record.id, record]));
+import { ADD_ONS, CENTER, PLANS, PREMIUM_CENTER, REGION, TODAY } from './samples';
 
 /** The local BillingService on the sample records. Change `catalog` and `clock.day` at will. */
 export async function sampleBilling(cardNumbers = ['4242424242424242']) {
-  const catalog = {
-    centers: byId([CENTER, PREMIUM_CENTER]),
-    plans: byId(PLANS),
-    addOns: byId(ADD_ONS),
-  };
+  const catalog: any = catalogFactsOf({
+    regions: [REGION],
+    centers: [CENTER, PREMIUM_CENTER],
+    plans: PLANS,
+    addOns: ADD_ONS,
+  });
   const clock = { day: TODAY };
   const billing = createLocalBilling(catalog, () => new Date(`${clock.day}T03:00:00Z`));
   for (const number of cardNumbers) {

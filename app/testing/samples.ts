@@ -10,6 +10,8 @@ export const PROFILE = {
   phone: '01012345678',
   language: 'en',
   verifiedAt: '2027-03-01T00:00:00.000Z',
+  emailConfirmedAt: '2027-03-01T00:00:00.000Z',
+  consentedAt: '2027-03-01T00:00:00.000Z',
   deletionRequestedAt: null,
   createdAt: '2027-03-01T00:00:00.000Z',
 };

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { reportFailedCall } from './device/crashReports';
+import { reportFailedCall } from './crashReports';
 import { type Failure, isFailure, RequestFailed } from './failure';
 
 export const TIME_OUT_MS = 15_000;

@@ -8,7 +8,7 @@ import { catalogFactsOf } from '../../core/rules/catalogFacts';
 import { startSandbox } from '../../server/testing/sandbox';
 
 vi.mock('react-native', () => ({ Platform: { OS: 'web' } }));
-vi.mock('../../app/utils/device/crashReports', () => ({ reportFailedCall() {} }));
+vi.mock('../../app/utils/crashReports', () => ({ reportFailedCall() {} }));
 vi.stubGlobal('__DEV__', false);
 
 const TODAY = '2027-03-10';

@@ -57,8 +57,9 @@ function PlanOption(props: OptionProps): ReactNode {
 /** The chosen tier's plans side by side, and where the chosen one admits. */
 export function PlanOptions({ offer, chosen, currentId, onChoose }: Props): ReactNode {
   const { t, name, number } = useWording();
+  const allRegions = useRegionsQuery().data;
   const { centerCount, regionIds } = chosen.admits;
-  const regions = useRegionsQuery().data?.filter(({ id }) => regionIds.includes(id)) ?? [];
+  const regions = allRegions?.filter(({ id }) => regionIds.includes(id)) ?? [];
 
   return (
     <>

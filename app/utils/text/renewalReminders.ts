@@ -1,8 +1,7 @@
-import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/billing/renewal';
-import { MINUTE_MS, plusDays, plusMonths, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
+import { MINUTE_MS, plusDays, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
 import type { Wording } from './wording';
 
 export interface Reminder {
@@ -16,20 +15,15 @@ const SEOUL_HOUR = 10;
 /** Reaches a member who stays away, yet soon runs out after a cancel on another phone. */
 const RENEWALS_AHEAD = 3;
 
-function chargeDays({ period, plan, pendingChange }: Membership, next: Day): Day[] {
-  if ((pendingChange?.plan ?? plan).type === 'period') return [next];
-  // A short month may have clamped one of two billing dates in a row, but never both.
-  const [anchor, first] = period.start.slice(8) > next.slice(8) ? [period.start, 1] : [next, 0];
-  return Array.from({ length: RENEWALS_AHEAD }, (_, index) => plusMonths(anchor, first + index));
-}
-
 function remindersOf(words: Wording, membership: Membership): Reminder[] {
   const { t } = words;
   const { id, nextCharge, pastDue, pendingChange, card } = membership;
   if (!nextCharge || pastDue) return [];
   const { plan, homeCenterName } = pendingChange ?? membership;
   const body = t('reminder.body', { plan: words.plan(plan), center: homeCenterName });
-  return chargeDays(membership, nextCharge.date).map((day) => {
+  // A membership that version 0.1 saved on the phone has no billing dates.
+  const days = membership.billingDates ?? [nextCharge.date];
+  return days.slice(0, RENEWALS_AHEAD).map((day) => {
     const midnight = startOfSeoulDay(plusDays(day, -REMINDER_DAYS_AHEAD));
     return {
       membershipId: id,

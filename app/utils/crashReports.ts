@@ -1,7 +1,7 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
 import NetInfo from '@react-native-community/netinfo';
-import type { Failure } from '../failure';
-import { BUGSNAG_API_KEY } from '../settings';
+import type { Failure } from './failure';
+import { BUGSNAG_API_KEY } from './settings';
 
 /** Only for a Bugsnag that is not the vendor's own. */
 const BUGSNAG_URL: string | undefined = process.env.EXPO_PUBLIC_BUGSNAG_URL;

@@ -57,7 +57,7 @@ async function launch(apiKey = API_KEY) {
   reports.startCrashReports();
   await pause(20);
   const token = () => 'session-token';
-  const http = require('../http').createHttp({ address: API, token, onSessionOver() {} });
+  const http = require('./http').createHttp({ address: API, token, onSessionOver() {} });
   const failACall = () =>
     http('POST', `/memberships/${MEMBERSHIP_ID}/pay`, {
       query: { email: 'member@example.com' },
