@@ -1,6 +1,8 @@
 import type { AddOn, Center, Plan, Tier } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
+import { isSameChoice } from '@gym-finder/core/rules/billing/agreement';
+import { changeStart } from '@gym-finder/core/rules/billing/planChange';
 import { isValidStart } from '@gym-finder/core/rules/billing/term';
 import { coverageGap, isOfferedAt } from '@gym-finder/core/rules/coverage';
 
@@ -74,16 +76,11 @@ export function choicesOf(membership: Membership): Required<Omit<Choices, 'cardI
 
 /** The day on which a change takes effect, or null where the member picks it. */
 export function fixedStartOf(membership: Membership, today: Day): Day | null {
-  if (membership.status === 'scheduled') return null;
-  return membership.nextCharge?.date ?? membership.nextBillingDate ?? today;
+  const { status, nextCharge, nextBillingDate } = membership;
+  return changeStart(status, nextCharge?.date ?? nextBillingDate, today);
 }
 
 export function changesNothing(choice: PlanChoice, membership: Membership): boolean {
-  const { planId, addOnIds, startDate } = choicesOf(membership);
-  return (
-    choice.plan.id === planId &&
-    choice.addOns.length === addOnIds.length &&
-    choice.addOns.every(({ id }) => addOnIds.includes(id)) &&
-    (membership.status !== 'scheduled' || choice.startDate === startDate)
-  );
+  const movesStart = membership.status === 'scheduled' && choice.startDate !== membership.startDate;
+  return !movesStart && isSameChoice(choice, membership.pendingChange ?? membership);
 }
