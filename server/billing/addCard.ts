@@ -1,54 +1,89 @@
-import type { Card } from '@gym-finder/core/contract/cards';
+import type { Card, CardFace } from '@gym-finder/core/contract/cards';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { addCard as addCardRule, checkNewCard } from '@gym-finder/core/rules/billing/cards';
+import {
+  addCard as addCardRule,
+  checkNewCard,
+  discardToken,
+} from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
 import { readCustomer } from '../gateway/customer';
-import type { CardDetails, RegisterResult } from '../ports';
+import type { CardDetails, Customer } from '../ports';
 import type { Services } from '../services';
-import { applyRule } from './engine/applyRule';
-import { readBooks } from './engine/readBooks';
 import { withTimeout } from '../utils/withTimeout';
+import { applyRule, trackInFlight } from './engine/applyRule';
+import { readBooks } from './engine/readBooks';
 
 const REGISTER_WITHIN_MS = 10_000;
+/** Issuing a billing key may take 60 s, and a process that is stopping waits for it. */
+const LATE_ANSWER_WITHIN_MS = 90_000;
 
+interface Issued {
+  face: CardFace;
+  token: string;
+}
+
+/** Never throws. */
 async function register(
-  { db, gateway, log }: Services,
+  { gateway, log }: Services,
   profileId: string,
-  input: CardDetails<never>,
-): Promise<RegisterResult | undefined> {
-  const customer = await readCustomer(db, profileId);
+  card: CardDetails<never>,
+  customer: Customer,
+): Promise<Issued | Refusal> {
   try {
-    return await withTimeout(
-      REGISTER_WITHIN_MS,
-      gateway.registerCard(input as CardDetails, profileId, customer),
-    );
+    const answer = await gateway.registerCard(card as CardDetails, profileId, customer);
+    if (answer.result === 'refused') return new Refusal('card_refused');
+    if (answer.result === 'registered') {
+      const { number, expMonth, expYear } = card;
+      const face = { brand: answer.brand, last4: number.slice(-4), expMonth, expYear };
+      return { face, token: answer.token };
+    }
   } catch {
-    // An adapter's error may quote its request, and so the card number.
+    // An adapter's error may quote its request, and so the card number and password digits.
     log.warn({ profileId }, 'registering a card failed');
-    return undefined;
+  }
+  return new Refusal('gateway_unavailable');
+}
+
+/** Billing revokes the token, and retries. Without the database, the gateway is asked once. */
+async function discard(services: Services, profileId: string, issued: Issued): Promise<void> {
+  const { face, token } = issued;
+  try {
+    await applyRule(services, { profileId }, (books) => discardToken(books, face, token));
+  } catch (err) {
+    const { result } = await services.gateway.removeCard(token);
+    if (result !== 'removed') throw err;
   }
 }
 
+/** `checkStillWanted` runs once the gateway has answered, and throws if the card is not to be kept. */
 export async function addCard(
   services: Services,
   profileId: string,
-  input: CardDetails<never>,
+  card: CardDetails<never>,
+  checkStillWanted?: () => Promise<unknown>,
 ): Promise<Card> {
-  checkNewCard(await readBooks(services, profileId), input);
-  const registered = await register(services, profileId, input);
-  if (registered?.result !== 'registered') {
-    throw new Refusal(registered?.result === 'refused' ? 'card_refused' : 'gateway_unavailable');
-  }
+  checkNewCard(await readBooks(services, profileId), card);
+  const customer = await readCustomer(services.db, profileId);
+  const registering = register(services, profileId, card, customer);
 
-  const { number, expMonth, expYear } = input;
-  const face = { brand: registered.brand, last4: number.slice(-4), expMonth, expYear };
-  try {
+  const saving = withTimeout(REGISTER_WITHIN_MS, registering).then(async (issued) => {
+    if (!issued) throw new Refusal('gateway_unavailable');
+    if (issued instanceof Refusal) throw issued;
+    await checkStillWanted?.();
     const { books, result } = await applyRule(services, { profileId }, (open) =>
-      addCardRule(open, face, registered.token),
+      addCardRule(open, issued.face, issued.token),
     );
     return cardView(books, result);
-  } catch (error) {
-    if (error instanceof Refusal) await services.gateway.removeCard(registered.token);
-    throw error;
-  }
+  });
+
+  const savedOrDiscarded = saving
+    .catch(async () => {
+      const issued = await registering;
+      if (!(issued instanceof Refusal)) await discard(services, profileId, issued);
+    })
+    .catch((err: unknown) => {
+      services.log.error({ err, customerId: customer.id }, 'a billing key was left at the gateway');
+    });
+  void trackInFlight(services, withTimeout(LATE_ANSWER_WITHIN_MS, savedOrDiscarded));
+  return saving;
 }

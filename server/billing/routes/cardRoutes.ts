@@ -2,6 +2,8 @@ import { card, cardInput } from '@gym-finder/core/contract/cards';
 import { idParams, listOf, pageQuery } from '@gym-finder/core/contract/common';
 import { makeDefault, removeCard } from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
+import { bearerToken } from '../../accounts/requireSession';
+import { memberOfSession } from '../../accounts/sessions';
 import { takeAttempt } from '../../db/attempts';
 import { toPage } from '../../db/page';
 import { cardFieldsOf, readCard } from '../../gateway/cardFields';
@@ -32,10 +34,13 @@ export function cardRoutes(api: Api, services: Services): void {
   api.post(
     '/cards',
     { schema: { body: cardInput, response: { 201: card } } },
-    async ({ profileId, body }, reply) => {
+    async (request, reply) => {
+      const { profileId, body } = request;
       const details = readCard(body, await cardFieldsOf(services.gateway));
       await takeAttempt(services, `card:${profileId}`, CARD_ATTEMPTS);
-      return reply.code(201).send(await addCard(services, profileId, details));
+      // A password reset meanwhile may have handed the account to someone else.
+      const checkSession = (): Promise<string> => memberOfSession(services, bearerToken(request));
+      return reply.code(201).send(await addCard(services, profileId, details, checkSession));
     },
   );
 
