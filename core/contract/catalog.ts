@@ -13,6 +13,8 @@ export const region = z.object({
   centroidLat: z.number(),
   centroidLng: z.number(),
   centerCount: z.number().int(),
+  /** The plans on sale. With neither these nor centers, a region is not worth offering. */
+  planCount: z.number().int(),
   /** The box around its active centers, so that a phone can pick regions without sending its position. */
   bounds: z
     .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
@@ -52,7 +54,12 @@ export const plan = planTerms.extend({
 });
 
 export const addOnTerms = z.object({ id, kind: addOnKind, name: z.string(), monthlyPriceKrw: krw });
-export const addOn = addOnTerms.extend({ centerIds: z.array(id).nullable() });
+export const addOn = addOnTerms.extend({
+  /** How many active centers offer it. Null is everywhere. */
+  centerCount: z.number().int().nullable(),
+  /** Null is everywhere. A list of over 100 is cut down to the center asked about, if any. */
+  centerIds: z.array(id).nullable(),
+});
 
 export type Tier = z.infer<typeof tier>;
 export type PlanType = z.infer<typeof planType>;

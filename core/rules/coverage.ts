@@ -45,3 +45,11 @@ export function isOfferedAt(
   if (!addOn || !center?.active) return false;
   return addOn.centerIds?.includes(center.id) ?? true;
 }
+
+/** How many active centers offer an add-on. Null is everywhere. */
+export function countOffering(
+  { centerIds }: AddOnFacts,
+  centers: CatalogFacts['centers'],
+): number | null {
+  return centerIds && [...new Set(centerIds)].filter((id) => centers.get(id)?.active).length;
+}

@@ -1,36 +1,23 @@
-import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../db/open';
-import { guardFormula } from './csv/cells';
+import type { Cells } from './csv/kind';
 import type { KindName } from './csv/kindNames';
-import { type Cells, KINDS } from './csv/kinds';
-import { readSnapshot } from './snapshot';
-
-export interface CatalogExport {
-  columns: string[];
-  rows: Cells[];
-}
+import { KINDS } from './csv/kinds';
+import type { Rows } from './csv/writeRows';
+import { readReferences, storedBatches } from './storedRecords';
 
 /** Every record of a kind, inactive ones too, in the columns that an import reads. */
-export async function exportCatalog(db: Database, kindName: KindName): Promise<CatalogExport> {
+export function catalogRows(tx: Database, kindName: KindName): Rows {
   const kind = KINDS[kindName];
-  const catalog = await readSnapshot(db);
   // An export spells out each weekday instead.
-  const columns = [...kind.columns.filter((column) => column !== 'hours'), 'id'];
-  const rows = kind.stored(catalog).map((record) => {
-    const cells = kind.write(record, catalog);
-    return Object.fromEntries(columns.map((column) => [column, cells[column] ?? '']));
-  });
-  return { columns, rows };
-}
-
-/** Korean Excel reads a file as UTF-8 only if it starts with a byte-order mark. */
-export function toCsv({ columns, rows }: CatalogExport): string {
-  return stringify(rows, {
-    columns,
-    header: true,
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n\t;]/,
-    cast: { string: guardFormula, boolean: (value) => (value ? 'TRUE' : 'FALSE') },
-  });
+  const columns = kind.columns.filter((column) => column !== 'hours');
+  async function* batches(): AsyncGenerator<Cells[]> {
+    const references = await readReferences(tx, kind);
+    for await (const records of storedBatches(tx, kind)) {
+      yield records.map((record) => {
+        const cells = kind.write(record, references);
+        return Object.fromEntries(columns.map((column) => [column, cells[column] ?? '']));
+      });
+    }
+  }
+  return { columns, batches: batches() };
 }

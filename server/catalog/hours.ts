@@ -16,11 +16,14 @@ function readRange(text: string): DayHours[number] | null {
   return open < '24:00' && close <= '24:00' ? { open, close } : null;
 }
 
-/** Reads `06:00-23:00`, `6:00~12:00|14:00~22:00` or `closed`; null for anything else. */
+/** Reads `06:00-23:00`, `6:00~12:00|14:00~22:00`, the same with a comma, or `closed`; null for anything else. */
 export function readDayHours(text: string): DayHours | null {
   if (CLOSED.test(text)) return [];
   if (ALWAYS.test(text)) return [{ open: '00:00', close: '24:00' }];
-  const ranges = text.normalize('NFKC').split('|').map(readRange);
+  const ranges = text
+    .normalize('NFKC')
+    .split(/[|,;、]/)
+    .map(readRange);
   return ranges.every((range) => range !== null) ? ranges : null;
 }
 

@@ -1,3 +1,4 @@
+import { buffer, text } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
@@ -6,9 +7,10 @@ import { type Database, type OpenDatabase, openEmbedded } from '../db/open';
 import { addOns, catalogVersion, centers, plans } from '../db/schema/catalog';
 import { everyDay } from '../testing/catalog';
 import { tidy } from './csv/cells';
-import { decode } from './csv/decode';
 import { KIND_NAMES, type KindName } from './csv/kindNames';
-import { exportCatalog, toCsv } from './exportCatalog';
+import { textInMemory } from './csv/textFile';
+import { csvText } from './csv/writeRows';
+import { catalogRows } from './exportCatalog';
 import { importCatalog, type ImportOptions } from './importCatalog';
 import { loadSampleCatalog } from './sample';
 import { readSnapshot } from './snapshot';
@@ -17,7 +19,8 @@ let database: OpenDatabase;
 let db: Database;
 const empty = () => db.execute(sql`truncate regions, add_ons cascade`);
 const take = async (kind: KindName, file: string, options?: ImportOptions) =>
-  importCatalog(db, kind, decode(Buffer.from(file)), options);
+  importCatalog(db, kind, file, options);
+const exported = async (kind: KindName) => String(await buffer(csvText(catalogRows(db, kind))));
 
 beforeAll(async () => void ({ db } = database = await openEmbedded()));
 afterAll(() => database.close());
@@ -70,9 +73,56 @@ test.each([
   '69.000',
   '69,000.00',
   'KRW 69 000',
+  '69000.0',
+  '69.000,00',
 ])('the price %s is 69,000 won', async (price) => {
   await take('plans', `${PLANS}Seoul,monthly,1,standard,"${price}"`);
   expect(await db.select().from(plans)).toMatchObject([{ priceKrw: 69_000 }]);
+});
+
+test.each([
+  ...['69,00', '69.00', '690,00', '6900,0', '69,000,00', '6,9000', '1,000.000'].map((price) => [
+    price,
+    /ambiguous/,
+  ]),
+  ...['69', '99', '0'].map((price) => [price, /under ₩100/]),
+] as [string, RegExp][])('the price %s is refused', async (price, cause) => {
+  const { badRows } = await take('plans', `${PLANS}Seoul,monthly,1,standard,"${price}"`);
+  expect(badRows).toMatchObject([{ column: 'priceKrw', cause: expect.stringMatching(cause) }]);
+});
+
+test('an add-on is free, or costs what a gateway would charge', async () => {
+  const file = 'kind,name,monthlyPriceKrw\ntowel,Free,0\ntowel,Slip,5\ntowel,Least,100';
+  expect(await take('add-ons', file)).toMatchObject({ created: 2, badRows: [{ line: 3 }] });
+});
+
+test.each([
+  ['facilities', '샤워실, 탈의실', ['샤워실', '탈의실']],
+  [
+    'facilities',
+    '주차|샤워실，탈의실; 사우나\n수영장',
+    ['주차', '샤워실', '탈의실', '사우나', '수영장'],
+  ],
+  ['facilities', '주차 (2시간, 무료), 1,000평', ['주차 (2시간, 무료)', '1,000평']],
+  ['programs', 'GX,Yoga', ['GX', 'Yoga']],
+  ['acceptedPlanTypes', 'period, monthly', ['period', 'monthly']],
+  [
+    'photos',
+    'https://a.example/w_1,h_2.jpg, https://b.example/2.jpg',
+    ['https://a.example/w_1,h_2.jpg', 'https://b.example/2.jpg'],
+  ],
+])('%s typed as %j is a list', async (column, typed, list) => {
+  await take('centers', `${HEADER},${column}\n${ROW},"${typed}"`);
+  expect(await db.select().from(centers)).toMatchObject([{ [column]: list }]);
+});
+
+test('a comma separates two spells of hours', async () => {
+  await take('centers', CLEAN.replace('06:00-23:00', '"06:00-12:00, 14:00~22:00"'));
+  const [center] = await db.select().from(centers);
+  expect(center?.hours.wed).toEqual([
+    { open: '06:00', close: '12:00' },
+    { open: '14:00', close: '22:00' },
+  ]);
 });
 
 test('a weekday column overrides hours, which fills the rest', async () => {
@@ -133,12 +183,33 @@ test.each([
   await expect(take('centers', file)).rejects.toThrow(cause);
 });
 
-test('decoding is strict, and knows the Hangul that Korean Windows adds to EUC-KR', () => {
+const decode = async (bytes: Buffer, encoding?: string) =>
+  text((await textInMemory(bytes, encoding)).read());
+
+test('decoding is strict, and knows the Hangul that Korean Windows adds to EUC-KR', async () => {
   const fromExcel = Buffer.from('bdba9f87', 'hex');
-  expect(decode(fromExcel, 'euc-kr')).toBe('스웻');
-  expect(() => decode(fromExcel)).toThrow(/--encoding euc-kr/);
-  expect(() => decode(Buffer.from(CLEAN), 'euc-kr')).toThrow(/is UTF-8/);
-  expect(() => decode(Buffer.from(HEADER, 'utf16le'))).toThrow(/utf-16le/);
+  expect(await decode(fromExcel, 'euc-kr')).toBe('스웻');
+  await expect(decode(fromExcel)).rejects.toThrow(/--encoding euc-kr/);
+  await expect(decode(Buffer.from(CLEAN), 'euc-kr')).rejects.toThrow(/is UTF-8/);
+  await expect(decode(Buffer.from(HEADER, 'utf16le'))).rejects.toThrow(/utf-16le/);
+});
+
+test('a letter or a line end may straddle the pieces in which a file is read', async () => {
+  for (const lead of ['', 'a', 'ab', 'abc', 'abcd']) {
+    const file = Buffer.from(lead + '가\r\n'.repeat(20_000));
+    expect(await decode(file)).toBe(lead + '가\n'.repeat(20_000));
+  }
+});
+
+test('a bad row far down a file is named by its line, and undoes all before it', async () => {
+  const rows = Array.from({ length: 2_000 }, (_, n) => ROW.replace('Gym', `Gym ${n}`));
+  const version = await db.select().from(catalogVersion);
+  expect(await take('centers', [HEADER, ...rows, rows[0]].join('\r\n'))).toMatchObject({
+    outcome: 'refused',
+    badRows: [{ line: 2_002, cause: 'repeats line 2' }],
+  });
+  expect(await db.$count(centers)).toBe(0);
+  expect(await db.select().from(catalogVersion)).toEqual(version);
 });
 
 test('columns can be renamed, set and filtered, and bad rows skipped', async () => {
@@ -186,7 +257,56 @@ test("an id renames its record, but cannot take another's identity", async () =>
   );
 });
 
+describe('a file with ids', () => {
+  const stored = async () => (await db.select().from(centers))[0]!;
+  beforeEach(() => take('centers', `${HEADER},facilities\n${ROW},Sauna`));
+
+  test.each([
+    ['name', 'Renamed', { name: 'Renamed' }],
+    ['active', 'N', { active: false }],
+    ['lat', '37.6', { lat: 37.6 }],
+    ['facilities', '', { facilities: [] }],
+    ['sun', 'closed', { hours: { ...everyDay('06:00', '23:00'), sun: [] } }],
+    ['hours', '24h', { hours: everyDay('00:00', '24:00') }],
+  ])('edits %s alone', async (column, value, change) => {
+    const before = await stored();
+    expect(await take('centers', `id,${column}\n${before.id},${value}`)).toMatchObject({
+      updated: 1,
+    });
+    expect(await stored()).toEqual({ ...before, ...change });
+  });
+
+  test('cannot add a record without its columns, or make a plan that cannot exist', async () => {
+    expect(
+      (await take('plans', `id,priceKrw\n${(await stored()).id},1000\n,1000`)).badRows,
+    ).toMatchObject(
+      Array(2).fill({ column: 'id', cause: expect.stringMatching(/no record.*region, type/) }),
+    );
+    await take('plans', `${PLANS}Seoul,period,3,standard,189000`);
+    const [pass] = await db.select().from(plans);
+    expect((await take('plans', `id,type\n${pass!.id},monthly`)).badRows).toMatchObject([
+      { column: 'months' },
+    ]);
+    await expect(take('plans', `id,price\n${pass!.id},1000`)).rejects.toThrow(/no column to edit/);
+  });
+});
+
 describe('an export', () => {
+  test('keeps an add-on that has lost its centers offered nowhere', async () => {
+    await take('centers', CLEAN);
+    const [center] = await db.select().from(centers);
+    const header = 'kind,name,monthlyPriceKrw,centerIds';
+    await take('add-ons', `${header}\ntowel,A,1000,\ntowel,B,1000,${center!.id}`);
+    await db.delete(centers);
+    const file = await exported('add-ons');
+    await empty();
+    await take('add-ons', file);
+    expect(await db.select().from(addOns).orderBy(addOns.name)).toMatchObject([
+      { centerIds: null },
+      { centerIds: [] },
+    ]);
+  });
+
   test('imports back unchanged, and rebuilds the catalogue in an empty database', async () => {
     const published = async () => {
       const catalog = await readSnapshot(db);
@@ -198,7 +318,7 @@ describe('an export', () => {
     await loadSampleCatalog(db);
     const original = await published();
     const files = new Map<KindName, string>();
-    for (const kind of KIND_NAMES) files.set(kind, toCsv(await exportCatalog(db, kind)));
+    for (const kind of KIND_NAMES) files.set(kind, await exported(kind));
 
     for (const [kind, file] of files) {
       expect(file).toMatch(/^\ufeff[^\n]+\r\n/);
@@ -216,7 +336,7 @@ describe('an export', () => {
     const roundTrip = fc.asyncProperty(names, async (name) => {
       await db.delete(addOns);
       await db.insert(addOns).values({ kind: 'program', name, monthlyPriceKrw: 1000 });
-      const file = toCsv(await exportCatalog(db, 'add-ons'));
+      const file = await exported('add-ons');
       for (const cell of parse(file, { bom: true }).flat()) expect(cell).not.toMatch(/^[=+\-@＝]/);
       expect(await take('add-ons', file)).toMatchObject({ unchanged: 1 });
     });

@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { center as centerSchema } from '@gym-finder/core/contract/catalog';
-import { centers, plans } from '../db/schema/catalog';
+import { addOns, centers, plans } from '../db/schema/catalog';
 import { everyDay } from '../testing/catalog';
 import { ok } from '../testing/client';
 import { type Sandbox, startSandbox } from '../testing/sandbox';
@@ -19,7 +19,7 @@ test('the sample has plans in every region, and none but Gyeonggi is empty', asy
   expect(await loadSampleCatalog(box.db)).toBe(false);
   const regions = await list('/regions');
   expect(regions.filter((region) => region.centerCount === 0)).toMatchObject([
-    { name: 'Gyeonggi', bounds: null },
+    { name: 'Gyeonggi', bounds: null, planCount: 8 },
   ]);
   for (const { id } of regions) expect(await list(`/plans?regionId=${id}`)).toHaveLength(8);
 });
@@ -50,6 +50,58 @@ test('a plan says where it admits, and an add-on is listed only where it is offe
   ]);
   expect(ids(await list(`/add-ons?centerId=${center.id}`))).toContain(towel.id);
   expect(ids(await list(`/add-ons?centerId=${passesOnly.id}`))).not.toContain(towel.id);
+});
+
+test('a region counts only the plans on sale', async () => {
+  const { id } = await box.addRegion();
+  await box.addPlan(id, { active: false });
+  expect(await list('/regions')).toContainEqual(
+    expect.objectContaining({ id, centerCount: 0, planCount: 0 }),
+  );
+});
+
+test('an add-on whose last center is removed is offered nowhere', async () => {
+  const { center, monthly } = await box.addGym();
+  const { id } = await box.addAddOn({ centerIds: [center.id] });
+  const centerIds = sql`array_remove(center_ids, ${center.id})`;
+  await box.db.update(addOns).set({ centerIds }).where(eq(addOns.id, id));
+
+  expect(ids(await list('/add-ons'))).not.toContain(id);
+  expect(ids(await list(`/add-ons?centerId=${center.id}`))).not.toContain(id);
+  const choice = { planId: monthly.id, homeCenterId: center.id, addOnIds: [id] };
+  const quote = await (
+    await box.newMember()
+  ).post('/quotes', { ...choice, startDate: '2027-03-10' });
+  expect(quote.body.code).toBe('add_on_unavailable');
+});
+
+test('an add-on counts its active centers, and does not send a long list of them', async () => {
+  const { region, center, towel } = await box.addGym();
+  const many = await box.db
+    .insert(centers)
+    .values(
+      Array.from({ length: 101 }, (_, n) => ({
+        ...center,
+        id: undefined,
+        name: `${n}`,
+        regionId: region.id,
+        active: n > 0,
+      })),
+    )
+    .returning();
+  const wide = await box.addAddOn({ centerIds: ids(many) });
+  const everywhere = await box.addAddOn();
+  const shown = async (query: string, { id }: { id: string }) =>
+    (await list(`/add-ons${query}`)).find((addOn) => addOn.id === id);
+
+  expect(await shown('', everywhere)).toMatchObject({ centerCount: null, centerIds: null });
+  expect(await shown('', towel)).toMatchObject({ centerCount: 2, centerIds: towel.centerIds });
+  expect(await shown('', wide)).toMatchObject({ centerCount: 100, centerIds: [] });
+  expect(await shown(`?centerId=${many[1]!.id}`, wide)).toMatchObject({
+    centerCount: 100,
+    centerIds: [many[1]!.id],
+  });
+  expect(await shown(`?centerId=${center.id}`, wide)).toBeUndefined();
 });
 
 test('an edit in the database shows in the next request, and breaks no membership', async () => {

@@ -9,17 +9,21 @@ import { Refusal } from '@gym-finder/core/contract/refusals';
 import { memoizeByOwner } from '../utils/memoizeByOwner';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import { listAddOns, listCenters, listPlans, listRegions, withoutSecret } from './lists';
+import {
+  activeCenters,
+  listAddOns,
+  listCenters,
+  listPlans,
+  listRegions,
+  withoutSecret,
+} from './lists';
 import { DRAWINGS, DRAWINGS_PATH } from './samples/drawings';
-import type { CatalogSnapshot } from './snapshot';
 
 interface ReadyBody {
   plain: Buffer;
   gzipped: Buffer;
   etag: string;
 }
-
-type Lister = (catalog: CatalogSnapshot, regionId?: string) => object[];
 
 async function prepareBody(items: object[]): Promise<ReadyBody> {
   const plain = Buffer.from(JSON.stringify({ items, nextCursor: null }));
@@ -28,16 +32,17 @@ async function prepareBody(items: object[]): Promise<ReadyBody> {
   return { plain, gzipped: await promisify(gzip)(plain), etag };
 }
 
-/** Builds a list's body once per catalogue version and region. */
-function kept(list: Lister): (catalog: CatalogSnapshot, regionId?: string) => Promise<ReadyBody> {
-  const bodiesOf = memoizeByOwner<CatalogSnapshot, Map<string | undefined, Promise<ReadyBody>>>(
+/** Builds a list's body once per region, for as long as what it is made from stays the same. */
+function kept<Source extends object>(
+  list: (source: Source, regionId?: string) => object[],
+): (source: Source, regionId?: string) => Promise<ReadyBody> {
+  const bodiesOf = memoizeByOwner<Source, Map<string | undefined, Promise<ReadyBody>>>(
     () => new Map(),
   );
-  return (catalog, regionId) => {
-    const key = regionId === undefined || catalog.regions.has(regionId) ? regionId : 'unknown';
-    const bodies = bodiesOf(catalog);
-    const body = bodies.get(key) ?? prepareBody(list(catalog, regionId));
-    bodies.set(key, body);
+  return (source, regionId) => {
+    const bodies = bodiesOf(source);
+    const body = bodies.get(regionId) ?? prepareBody(list(source, regionId));
+    bodies.set(regionId, body);
     return body;
   };
 }
@@ -58,6 +63,7 @@ export function catalogRoutes(api: Api, { catalog, sandbox }: Services): void {
   const regionsBody = kept(listRegions);
   const centersBody = kept(listCenters);
   const plansBody = kept(listPlans);
+  const emptyBody = prepareBody([]);
 
   api.get('/regions', { schema: { tags, response: { 200: listOf(region) } } }, async (_, reply) =>
     sendReady(reply, await regionsBody(await catalog())),
@@ -66,8 +72,10 @@ export function catalogRoutes(api: Api, { catalog, sandbox }: Services): void {
   api.get(
     '/centers',
     { schema: { tags, querystring, response: { 200: listOf(center) } } },
-    async ({ query }, reply) =>
-      sendReady(reply, await centersBody(await catalog(), query.regionId)),
+    async ({ query }, reply) => {
+      const centers = activeCenters(await catalog(), query.regionId);
+      return sendReady(reply, await (centers ? centersBody(centers) : emptyBody));
+    },
   );
 
   // Also a closed center, which a membership or a receipt may still name.
@@ -84,7 +92,11 @@ export function catalogRoutes(api: Api, { catalog, sandbox }: Services): void {
   api.get(
     '/plans',
     { schema: { tags, querystring, response: { 200: listOf(plan) } } },
-    async ({ query }, reply) => sendReady(reply, await plansBody(await catalog(), query.regionId)),
+    async ({ query: { regionId } }, reply) => {
+      const snapshot = await catalog();
+      const isKnown = regionId === undefined || snapshot.regions.has(regionId);
+      return sendReady(reply, await (isKnown ? plansBody(snapshot, regionId) : emptyBody));
+    },
   );
 
   api.get(

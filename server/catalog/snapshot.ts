@@ -31,6 +31,11 @@ export interface CatalogSnapshot extends CatalogFacts {
 
 export type CatalogSource = () => Promise<CatalogSnapshot>;
 
+export const AT_ONE_INSTANT = {
+  isolationLevel: 'repeatable read',
+  accessMode: 'read only',
+} as const;
+
 /** One parameter, however many ids. */
 export function isAmong(column: PgColumn, ids: readonly string[]): SQL {
   return sql`${column} = any(${`{${ids.join()}}`}::uuid[])`;
@@ -78,7 +83,7 @@ function regroup(
   return groups;
 }
 
-export async function readCatalog(tx: Database, held?: CatalogSnapshot): Promise<CatalogSnapshot> {
+async function readCatalog(tx: Database, held?: CatalogSnapshot): Promise<CatalogSnapshot> {
   const [{ version } = { version: 0 }] = await tx.select().from(catalogVersion);
   // A database that has been restored has gone back, and its edits say nothing about that.
   const before = held && held.version <= version ? held : undefined;
@@ -117,10 +122,7 @@ export async function readCatalog(tx: Database, held?: CatalogSnapshot): Promise
 
 /** Given an earlier snapshot, it reads only what has been edited since. */
 export function readSnapshot(db: Database, held?: CatalogSnapshot): Promise<CatalogSnapshot> {
-  return db.transaction((tx) => readCatalog(tx, held), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  return db.transaction((tx) => readCatalog(tx, held), AT_ONE_INSTANT);
 }
 
 /** Holds off every other catalogue edit until the transaction ends. */

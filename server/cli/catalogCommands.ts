@@ -10,18 +10,21 @@ function pairs(text: string, earlier: Pair[] = []): Pair[] {
   return [...earlier, [name, value]];
 }
 
+const several = (text: string, earlier: string[] = []): string[] => [...earlier, text];
+
 const kind = (): Argument => new Argument('<kind>').choices(KIND_NAMES);
 
 export function addCatalogCommands(): void {
   command(
     'import',
     'publish catalogue rows from a CSV file of up to 50 MB',
-    'Columns (optional ones in brackets; any kind may have an id; lists are separated by |):',
+    'Columns (optional ones in brackets; lists are separated by | or commas):',
     '  regions  name, centroidLat, centroidLng',
     '  centers  region, name, tier, address, lat, lng, hours or mon…sun,',
     '           [facilities, photos, programs, acceptedPlanTypes, active]',
     '  plans    region, type, months, tier, priceKrw, [active]',
     '  add-ons  kind, name, monthlyPriceKrw, [centerIds]',
+    'A file with an id column may leave out any other.',
     '\nExample:\n  gym-finder import centers gyms.csv --encoding euc-kr --only 영업상태명=영업중 \\',
     '    --column name=사업장명 --set region=Seoul --set tier=standard --dry-run',
   )
@@ -31,7 +34,17 @@ export function addCatalogCommands(): void {
     .option('--column <field=Header>', 'read a field from another header (repeatable)', pairs)
     .option('--set <field=value>', 'give every row this value (repeatable)', pairs)
     .option('--only <Header=value>', 'take only the rows with this value (repeatable)', pairs)
-    .option('--dry-run', 'check and count, but write nothing')
+    .option('--crs <system>', 'lng and lat hold X and Y in this system, such as EPSG:5174')
+    .option(
+      '--key <Header>',
+      'identifies a center from one edition to the next (repeatable)',
+      several,
+    )
+    .option(
+      '--retire-missing',
+      "deactivate the centers of the file's regions that it does not list",
+    )
+    .option('--dry-run', 'show what would change, but write nothing')
     .option('--skip-invalid', 'publish the good rows even if some are bad')
     .action(async (name, file, options) =>
       (await import('./commands/import')).importFile(name, file, options),
@@ -53,11 +66,13 @@ export function addCatalogCommands(): void {
     'qr',
     "make a center's printable code sheets, and give its door page's address",
     'Example:\n  gym-finder qr "Anvil Gym City Hall" --days 14 --out sheets.html',
+    '  gym-finder qr --all --out sheets',
   )
-    .argument('<center>', "the center's id or full name")
+    .argument('[center]', "the center's id or full name")
+    .option('--all', 'a folder with a file for each active center, and their door addresses')
     .option('--from <date>', 'the first date, as YYYY-MM-DD (default: today in Seoul)')
     .option('--days <count>', 'how many sheets, up to 366', '7')
-    .option('--out <file>', 'the HTML file to write (default: qr-CENTER-DATE.html)')
+    .option('--out <path>', 'the file or folder to write (default: qr-CENTER-DATE.html or qr-DATE)')
     .option('--rotate', 'replace the secret first, which voids all sheets and the door address')
     .action(async (center, options) => (await import('./commands/qr')).qr(center, options));
 }

@@ -8,6 +8,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ok } from '../testing/client';
 import { won } from './output';
@@ -93,8 +94,42 @@ test('an export imports back unchanged, and a bad or oversized file exits 1', as
     status: 1,
     stdout: expect.stringMatching(/^2 +tier +"gold" is not/m),
   });
-  truncateSync(file, 51 * 1024 * 1024);
-  expect((await run('import', 'plans', file)).stderr).toContain('50 MB');
+  truncateSync(file, 501 * 1024 * 1024);
+  expect((await run('import', 'plans', file)).stderr).toContain('limit of 500 MB');
+  writeFileSync(file, 'region,type,months,tier,priceKrw\n'.repeat(1_600_000));
+  expect((await run('import', 'plans', file)).stderr).toContain('limit of 50 MB');
+});
+
+test('an import shows old and new prices, and groups its bad rows by cause', async () => {
+  const [plan] = await json('export', 'plans');
+  const bad = Array.from({ length: 4_000 }, (_, n) => `plan-${n},1000\n`).join('');
+  writeFileSync(join(cwd, 'prices.csv'), `id,priceKrw\n${plan.id},"1,234,000"\n${bad}`);
+
+  const { stdout } = await run('import', 'plans', 'prices.csv', '--dry-run');
+  expect(stdout).toMatch(new RegExp(`Busan standard monthly +${won(plan.priceKrw)} +₩1,234,000`));
+  expect(stdout).toMatch(/^3 +id +"plan-0" is not an id/m);
+  expect(stdout).toMatch(/^8-4002 \(3,995 rows\) +id +likewise/m);
+  expect(stdout.split('\n').length).toBeLessThan(25);
+  const { badRows } = await json('import', 'plans', 'prices.csv');
+  expect(badRows).toHaveLength(4_000);
+  expect(badRows.at(-1)).toEqual({
+    line: 4_002,
+    column: 'id',
+    cause: expect.stringContaining('"plan-3999"'),
+  });
+});
+
+test("qr --all writes each center's sheets to a file of its own", async () => {
+  const { folder, index } = await json('qr', '--all', '--days', '2');
+  const rows: any[] = parse(readFileSync(index), { bom: true, columns: true });
+  expect(rows.map(({ id }) => id).sort()).toEqual(
+    (await json('export', 'centers')).map(({ id }: any) => id).sort(),
+  );
+  const { file, doorUrl, id } = rows.at(-1);
+  const alone = await json('qr', id, '--days', '2');
+  expect(readFileSync(join(folder, file), 'utf8')).toBe(readFileSync(alone.file, 'utf8'));
+  expect(doorUrl).toBe(alone.doorUrl);
+  expect(await run('qr', '--all', '--rotate')).toMatchObject({ status: 1 });
 });
 
 test("qr's sheets and door page show the code that the server takes", async () => {

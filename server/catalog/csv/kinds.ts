@@ -1,107 +1,116 @@
-import { addOnKind, planType, tier } from '@gym-finder/core/contract/catalog';
+import { randomBytes } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { addOnKind, type Hours, planType, tier } from '@gym-finder/core/contract/catalog';
 import { WEEKDAYS } from '@gym-finder/core/rules/calendar';
 import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { addOns, centers, plans, regions } from '../../db/schema/catalog';
 import { weekOf, writeDayHours } from '../hours';
-import { byName, byPlanOrder } from '../lists';
-import type { CatalogSnapshot } from '../snapshot';
 import * as cell from './cells';
+import { degrees, metres, type Point, pointOf } from './coordinates';
+import type { CatalogTable, FileRow, Kind, References, StoredRegion } from './kind';
 import type { KindName } from './kindNames';
 
-export interface FileRow {
-  read<Value>(column: string, reader: cell.CellReader<Value>): Value;
-  /** Undefined if the file has no such column, which leaves the stored value alone. */
-  optional<Value>(column: string, reader: cell.CellReader<Value>): Value | undefined;
-}
+type KindOf<Table extends CatalogTable> = Kind<Table['$inferSelect']>;
 
-type CatalogTable = typeof regions | typeof centers | typeof plans | typeof addOns;
-export type Cells = Record<string, string | number | boolean>;
-
-/** How one kind of record reads from a file and writes to one. */
-export interface Kind<Fields extends object = object, Stored = Fields & { id: string }> {
-  table: CatalogTable;
-  /** In the order of an export. */
-  columns: readonly string[];
-  missing(has: (column: string) => boolean): string[];
-  identityColumns: string;
-  identity(fields: Fields): string;
-  stored(catalog: CatalogSnapshot): Stored[];
-  read(row: FileRow, catalog: CatalogSnapshot): Fields;
-  write(record: Stored, catalog: CatalogSnapshot): Cells;
-}
-
-type KindOf<Table extends CatalogTable> = Kind<
-  Table['$inferInsert'],
-  Omit<Table['$inferSelect'], 'registerKey'>
->;
+/** For a list in which an empty cell means all. */
+const NONE = 'none';
+const SUGGESTED_REGIONS = 20;
+// By code point, which is the dictionary's order for Hangul and the same in every database.
+const BY_NAME = sql`name collate "C"`;
 
 const requiring =
   (...required: string[]): Kind['missing'] =>
   (has) =>
     required.filter((column) => !has(column));
 
-const regionIdsByName = memoizeByOwner(
-  (catalog: CatalogSnapshot) =>
-    new Map([...catalog.regions.values()].map(({ id, name }) => [cell.fold(name), id])),
-);
+const regionReader = memoizeByOwner((references: References): cell.CellReader<StoredRegion> => {
+  const all = [...references.regions.values()];
+  const byName = new Map(all.map((region) => [cell.fold(region.name), region]));
+  const known = all.slice(0, SUGGESTED_REGIONS).map(({ name }) => name);
+  const unknown = `%s is an unknown region. Import it first${known.length > 0 ? `, or use one of: ${known.join(', ')}` : ''}`;
+  return (name) => {
+    const region = byName.get(cell.fold(cell.text(name)));
+    if (!region) throw new cell.BadCell(unknown, cell.quoted(name));
+    return region;
+  };
+});
 
-function readRegion(row: FileRow, catalog: CatalogSnapshot): string {
-  return row.read('region', (name) => {
-    const id = regionIdsByName(catalog).get(cell.fold(cell.text(name)));
-    if (id) return id;
-    const known = [...catalog.regions.values()].slice(0, 20).map((region) => region.name);
-    throw new cell.BadCell(
-      `${cell.quoted(name)} is an unknown region. Import it first` +
-        (known.length > 0 ? `, or use one of: ${known.join(', ')}` : ''),
-    );
-  });
+function regionName({ regionId }: { regionId: string }, references: References): string {
+  return references.regions.get(regionId)?.name ?? '';
 }
 
-function regionName({ regionId }: { regionId: string }, catalog: CatalogSnapshot): string {
-  return catalog.regions.get(regionId)?.name ?? '';
+const centroidOf = (region?: StoredRegion): Point | undefined =>
+  region && { lat: region.centroidLat, lng: region.centroidLng };
+
+function readPoint(
+  row: FileRow,
+  [latColumn, lngColumn]: [string, string],
+  { projection }: References,
+  { before, region }: { before?: Point; region?: Point },
+): Point | undefined {
+  const reader = projection ? metres : degrees;
+  const given = { lat: row.read(latColumn, reader), lng: row.read(lngColumn, reader) };
+  if (given.lat === undefined && given.lng === undefined) return undefined;
+  const kept = projection ? undefined : before;
+  const { lat = kept?.lat, lng = kept?.lng } = given;
+  const columns = `${latColumn}, ${lngColumn}`;
+  if (lat === undefined || lng === undefined) throw new cell.BadCell('go together', '', columns);
+  return pointOf({ lat, lng }, columns, projection, region);
 }
 
-function inKorea(lat: number, lng: number): boolean {
-  return lat >= 32 && lat <= 39 && lng >= 124 && lng <= 132;
+function readHours(row: FileRow, before?: Hours): Hours {
+  let everyDay: ReturnType<typeof cell.dayHours> | undefined;
+  const usual = (): typeof everyDay => (everyDay ??= row.read('hours', cell.dayHours));
+  return weekOf(
+    (day) =>
+      row.read(day, (value) => (value === '' && usual()) || cell.dayHours(value)) ??
+      usual() ??
+      before?.[day] ??
+      [],
+  );
 }
 
-function readPoint(row: FileRow, latColumn: string, lngColumn: string): [number, number] {
-  const lat = row.read(latColumn, cell.degrees);
-  const lng = row.read(lngColumn, cell.degrees);
-  if (inKorea(lat, lng)) return [lat, lng];
-  let cause = 'lie outside Korea';
-  if (inKorea(lng, lat)) cause = 'are swapped: latitude is near 37 and longitude near 127';
-  else if (Math.max(lat, lng) > 180) cause = 'look projected (metres); use WGS84 degrees';
-  throw new cell.BadCell(`${lat} and ${lng} ${cause}`, `${latColumn}, ${lngColumn}`);
-}
+const unlessEmpty =
+  <Value>(reader: cell.CellReader<Value>): cell.CellReader<Value | undefined> =>
+  (value) =>
+    value === '' ? undefined : reader(value);
 
-function readActive(row: FileRow): boolean | undefined {
-  return row.optional('active', (value) => (value === '' ? undefined : cell.yesOrNo(value)));
+function someOrAll<Item, All>(
+  list: cell.CellReader<Item[]>,
+  all: All,
+): cell.CellReader<Item[] | All> {
+  return (value) => {
+    if (cell.plain(value) === NONE) return [];
+    const listed = list(value);
+    return listed.length > 0 ? listed : all;
+  };
 }
 
 const regionKind: KindOf<typeof regions> = {
   table: regions,
-  columns: ['name', 'centroidLat', 'centroidLng'],
+  order: BY_NAME,
+  columns: ['name', 'centroidLat', 'centroidLng', 'id'],
   missing: requiring('name', 'centroidLat', 'centroidLng'),
   identityColumns: 'name',
   identity: ({ name }) => cell.fold(name),
-  stored: (catalog) => [...catalog.regions.values()].sort(byName),
-  read(row) {
+  label: ({ name }) => name,
+  read(row, references, before) {
     const name = row.read('name', cell.text);
-    const [centroidLat, centroidLng] = readPoint(row, 'centroidLat', 'centroidLng');
-    return { name, centroidLat, centroidLng };
+    const point = readPoint(row, ['centroidLat', 'centroidLng'], references, {
+      before: centroidOf(before),
+    });
+    return { name, centroidLat: point?.lat, centroidLng: point?.lng };
   },
   write: (region) => region,
 };
 
-const NO_PLAN_TYPE = 'none';
-
 const centerKind: KindOf<typeof centers> = {
   table: centers,
+  order: sql`${BY_NAME}, address collate "C"`,
   // prettier-ignore
   columns: [
     'region', 'name', 'tier', 'address', 'lat', 'lng', 'hours', ...WEEKDAYS,
-    'facilities', 'photos', 'programs', 'acceptedPlanTypes', 'active',
+    'facilities', 'photos', 'programs', 'acceptedPlanTypes', 'active', 'id', 'registerKey',
   ],
   missing(has) {
     const days = WEEKDAYS.some(has) ? requiring(...WEEKDAYS)(has) : ['hours'];
@@ -110,100 +119,110 @@ const centerKind: KindOf<typeof centers> = {
   },
   identityColumns: 'name, address',
   identity: ({ name, address }) => `${cell.fold(name)}\n${cell.fold(address)}`,
-  stored: (catalog) =>
-    [...catalog.centers.values()].sort(
-      (one, other) => byName(one, other) || one.address.localeCompare(other.address),
-    ),
-  read(row, catalog) {
-    const regionId = readRegion(row, catalog);
+  label: ({ name, address }) => `${name}, ${address}`,
+  defaults: () => ({
+    facilities: [],
+    photos: [],
+    programs: [],
+    acceptedPlanTypes: planType.options,
+    qrSecret: randomBytes(32).toString('hex'),
+    active: true,
+  }),
+  read(row, references, before) {
+    const region = row.read('region', regionReader(references));
     const name = row.read('name', cell.text);
-    const [lat, lng] = readPoint(row, 'lat', 'lng');
-    const dayOrDefault = (value: string): ReturnType<typeof cell.dayHours> =>
-      (value === '' && row.optional('hours', cell.dayHours)) || cell.dayHours(value);
+    const point = readPoint(row, ['lat', 'lng'], references, {
+      before,
+      region: centroidOf(region ?? references.regions.get(before?.regionId ?? '')),
+    });
     return {
-      regionId,
+      regionId: region?.id,
       name,
       tier: row.read('tier', cell.oneOf(tier.options)),
       address: row.read('address', cell.text),
-      lat,
-      lng,
-      hours: weekOf((day) => row.optional(day, dayOrDefault) ?? row.read('hours', cell.dayHours)),
-      facilities: row.optional('facilities', cell.listOf(cell.text)),
-      photos: row.optional('photos', cell.listOf(cell.photo)),
-      programs: row.optional('programs', cell.listOf(cell.text)),
-      acceptedPlanTypes: row.optional('acceptedPlanTypes', (value) => {
-        if (value.toLowerCase() === NO_PLAN_TYPE) return [];
-        const listed = cell.listOf(cell.oneOf(planType.options))(value);
-        return listed.length > 0 ? listed : [...planType.options];
-      }),
-      active: readActive(row),
+      lat: point?.lat,
+      lng: point?.lng,
+      hours: readHours(row, before?.hours),
+      facilities: row.read('facilities', cell.listOf(cell.text)),
+      photos: row.read('photos', cell.photos),
+      programs: row.read('programs', cell.listOf(cell.text)),
+      acceptedPlanTypes: row.read(
+        'acceptedPlanTypes',
+        someOrAll(cell.listOf(cell.oneOf(planType.options)), planType.options),
+      ),
+      active: row.read('active', unlessEmpty(cell.yesOrNo)),
+      registerKey: row.read('registerKey', unlessEmpty(cell.text)),
     };
   },
-  write: ({ qrSecret, hours, ...center }, catalog) => ({
+  write: ({ qrSecret, hours, ...center }, references) => ({
     ...center,
     ...Object.fromEntries(WEEKDAYS.map((day) => [day, writeDayHours(hours[day])])),
-    region: regionName(center, catalog),
+    region: regionName(center, references),
     facilities: center.facilities.join('|'),
     photos: center.photos.join('|'),
     programs: center.programs.join('|'),
-    acceptedPlanTypes: center.acceptedPlanTypes.join('|') || NO_PLAN_TYPE,
+    acceptedPlanTypes: center.acceptedPlanTypes.join('|') || NONE,
+    registerKey: center.registerKey ?? '',
   }),
 };
 
 const planKind: KindOf<typeof plans> = {
   table: plans,
-  columns: ['region', 'type', 'months', 'tier', 'priceKrw', 'active'],
+  order: sql`(select ${BY_NAME} from regions where regions.id = region_id), tier, type, months`,
+  columns: ['region', 'type', 'months', 'tier', 'priceKrw', 'active', 'id'],
   missing: requiring('region', 'type', 'months', 'tier', 'priceKrw'),
   identityColumns: 'region, type, months, tier',
   identity: (plan) => [plan.regionId, plan.type, plan.months, plan.tier].join(),
-  stored: (catalog) =>
-    [...catalog.plans.values()].sort(
-      (one, other) =>
-        regionName(one, catalog).localeCompare(regionName(other, catalog)) ||
-        byPlanOrder(one, other),
-    ),
-  read(row, catalog) {
-    const regionId = readRegion(row, catalog);
-    const type = row.read('type', cell.oneOf(planType.options));
-    const months = row.read('months', (value) => {
-      if (type === 'period') return cell.months(value);
-      return cell.months(value || '1') === 1 ? 1 : cell.refuse(value, '1, as a monthly plan needs');
-    });
+  label: (plan, references) =>
+    `${regionName(plan, references)} ${plan.tier} ${plan.type === 'monthly' ? 'monthly' : `${plan.months}-month pass`}`,
+  defaults: () => ({ active: true }),
+  read(row, references, before) {
+    const regionId = row.read('region', regionReader(references))?.id;
+    const type = row.read('type', cell.oneOf(planType.options)) ?? before?.type;
+    const months =
+      row.read('months', (value) => cell.months(type === 'monthly' ? value || '1' : value)) ??
+      before?.months;
+    if (type === 'monthly' && months !== 1) {
+      throw new cell.BadCell('%s is not 1, as a monthly plan needs', String(months), 'months');
+    }
     return {
       regionId,
       type,
       months,
       tier: row.read('tier', cell.oneOf(tier.options)),
-      priceKrw: row.read('priceKrw', cell.won(1, 10_000_000)),
-      active: readActive(row),
+      priceKrw: row.read('priceKrw', cell.price(10_000_000)),
+      active: row.read('active', unlessEmpty(cell.yesOrNo)),
     };
   },
-  write: (plan, catalog) => ({ ...plan, region: regionName(plan, catalog) }),
+  write: (plan, references) => ({ ...plan, region: regionName(plan, references) }),
 };
 
 const addOnsKind: KindOf<typeof addOns> = {
   table: addOns,
-  columns: ['kind', 'name', 'monthlyPriceKrw', 'centerIds'],
+  order: sql`${BY_NAME}, kind`,
+  columns: ['kind', 'name', 'monthlyPriceKrw', 'centerIds', 'id'],
   missing: requiring('kind', 'name', 'monthlyPriceKrw'),
   identityColumns: 'kind, name',
   identity: ({ kind, name }) => `${kind} ${cell.fold(name)}`,
-  stored: (catalog) => [...catalog.addOns.values()].sort(byName),
-  read(row, catalog) {
-    const centerId = (value: string): string =>
-      catalog.centers.has(cell.uuid(value))
-        ? cell.uuid(value)
-        : cell.refuse(value, "a center's id");
+  label: ({ kind, name }) => `${name} (${kind})`,
+  defaults: () => ({ centerIds: null }),
+  read(row, { centerIds }) {
+    const centerId = (value: string): string => {
+      const id = cell.uuid(value);
+      return centerIds.has(id) ? id : cell.refuse(value, "a center's id");
+    };
     return {
       kind: row.read('kind', cell.oneOf(addOnKind.options)),
       name: row.read('name', cell.text),
-      monthlyPriceKrw: row.read('monthlyPriceKrw', cell.won(0, 1_000_000)),
-      centerIds: row.optional('centerIds', (value) => {
-        const ids = cell.listOf(centerId, catalog.centers.size)(value);
-        return ids.length > 0 ? ids : null;
-      }),
+      monthlyPriceKrw: row.read('monthlyPriceKrw', cell.price(1_000_000, { free: true })),
+      centerIds: row.read('centerIds', someOrAll(cell.listOf(centerId, Infinity), null)),
     };
   },
-  write: (addOn) => ({ ...addOn, centerIds: addOn.centerIds?.join('|') ?? '' }),
+  write(addOn, references) {
+    // A center that was deleted in SQL would not import back.
+    const ids = addOn.centerIds?.filter((id) => references.centerIds.has(id));
+    return { ...addOn, centerIds: ids ? ids.join('|') || NONE : '' };
+  },
 };
 
 export const KINDS: Record<KindName, Kind> = {

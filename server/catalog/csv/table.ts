@@ -1,4 +1,7 @@
-import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { finished } from 'node:stream/promises';
+import { type Options, parse as parser } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
+import type { TextFile } from './textFile';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROWS = 100;
@@ -7,6 +10,7 @@ const MAX_ROWS = 200_000;
 /** Empty ones included, of which a spreadsheet may save a million. */
 const MAX_LINES = 1_100_000;
 const MAX_LINE_LENGTH = 5_000_000;
+const MAX_BYTES_PER_CHARACTER = 3;
 
 export interface TableRow {
   /** Where the row starts in the file, from 1. */
@@ -16,8 +20,10 @@ export interface TableRow {
 
 export interface Table {
   headers: string[];
-  /** Visits each row under the header that has anything in it. */
-  forEachRow(visit: (row: TableRow) => void): void;
+  /** Reads the whole file quickly, so that a refusal comes before any slow work. */
+  checkLimits(): Promise<void>;
+  /** The rows under the header that have anything in them, a few hundred at a time. */
+  batches(): AsyncGenerator<TableRow[]>;
 }
 
 /** `Price KRW`, `price_krw` and `priceKrw` are one header. */
@@ -28,18 +34,17 @@ export function headerKey(header: string): string {
     .replace(/[\s_"\u200b-]/g, '');
 }
 
-/** Checked before parsing, which is what takes the time and memory. */
-function checkLimits(text: string): void {
-  let rows = 0;
-  for (let start = 0, line = 1; start < text.length; line++) {
-    const next = text.indexOf('\n', start) + 1 || text.length;
-    if (next - start > MAX_LINE_LENGTH) {
-      throw new Error(`Line ${line} has over 5,000,000 characters.`);
+async function checkLimits(body: AsyncIterable<string>, firstLine: number): Promise<void> {
+  let [line, length, rows, lastFilledLine] = [firstLine, 0, 0, 0];
+  for await (const text of body) {
+    for (const [index, part] of text.split('\n').entries()) {
+      if (index > 0) [line, length] = [line + 1, 0];
+      length += part.length;
+      if (lastFilledLine < line && /[^\s,;"]/.test(part)) [rows, lastFilledLine] = [rows + 1, line];
+      if (length > MAX_LINE_LENGTH) throw new Error(`Line ${line} has over 5,000,000 characters.`);
     }
-    if (/[^\s,;"]/.test(text.slice(start, next))) rows++;
     if (rows > MAX_ROWS) throw new Error('The file has more than 200,000 rows. Split it.');
-    if (line > MAX_LINES) throw new Error('The file has more than 1,100,000 lines. Split it.');
-    start = next;
+    if (line > MAX_LINES + 1) throw new Error('The file has more than 1,100,000 lines. Split it.');
   }
 }
 
@@ -47,64 +52,95 @@ function breaksIn(cells: string[]): number {
   return cells.reduce((sum, cell) => sum + (cell.match(/\n/g)?.length ?? 0), 0);
 }
 
-function visitRows(text: string, options: Options, visit: (row: TableRow) => void): void {
-  parse(text, {
+function visiting(visit: (row: TableRow) => void): Options {
+  return {
     record_delimiter: '\n',
     relax_column_count: true,
     relax_quotes: true,
     skip_empty_lines: true,
-    ...options,
     on_record: (cells, { lines }) => {
       if (cells.some((cell) => cell.trim())) visit({ line: lines - breaksIn(cells), cells });
       return null;
     },
-  });
+  };
+}
+
+async function topOf(file: TextFile): Promise<string> {
+  let top = '';
+  for await (const text of file.read()) {
+    top += text;
+    if (top.length >= HEADER_SEARCH_CHARACTERS) break;
+  }
+  return top;
 }
 
 /** The row near the top, under any separator, that has the most of the wanted headers. */
-function findHeader(text: string, wanted: ReadonlySet<string>): TableRow & { delimiter: string } {
-  const top = text.slice(0, HEADER_SEARCH_CHARACTERS);
+function findHeader(top: string, wanted: ReadonlySet<string>): TableRow & { delimiter: string } {
   let best: (TableRow & { delimiter: string; matches: number }) | undefined;
   for (const delimiter of DELIMITERS) {
-    const options = { delimiter, to_line: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    visitRows(top, options, (row) => {
+    const options = visiting((row) => {
       const matches = row.cells.filter((cell) => wanted.has(headerKey(cell))).length;
       // With no match at all, the widest row is the likeliest header to show in the error.
       const wider = best?.matches === 0 && row.cells.length > best.cells.length;
       if (!best || matches > best.matches || wider) best = { ...row, delimiter, matches };
+    });
+    parse(top, {
+      ...options,
+      delimiter,
+      to_line: HEADER_SEARCH_ROWS,
+      skip_records_with_error: true,
     });
   }
   if (!best) throw new Error('The file is empty, or has no header row near its top.');
   return best;
 }
 
-export function readTable(fileText: string, wantedHeaders: readonly string[]): Table {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  checkLimits(text);
-  const header = findHeader(text, new Set(wantedHeaders.map(headerKey)));
+async function* afterLines(file: TextFile, count: number): AsyncGenerator<string> {
+  let left = count;
+  for await (let text of file.read()) {
+    for (; left > 0 && text.includes('\n'); left--) text = text.slice(text.indexOf('\n') + 1);
+    if (left === 0) yield text;
+  }
+}
+
+export async function readTable(file: TextFile, wantedHeaders: readonly string[]): Promise<Table> {
+  const header = findHeader(await topOf(file), new Set(wantedHeaders.map(headerKey)));
   const headers = header.cells.slice(0, header.cells.findLastIndex((cell) => cell.trim()) + 1);
   const keys = headers.map(headerKey);
   const headerEnd = header.line + breaksIn(header.cells);
-  // Blanked rather than cut off, so that the parser counts lines as the file does.
-  const body = text.replace(
-    new RegExp(`^(?:[^\\n]*(?:\\n|$)){${headerEnd}}`),
-    '\n'.repeat(headerEnd),
-  );
 
-  const forEachRow: Table['forEachRow'] = (visit) => {
+  async function* batches(): AsyncGenerator<TableRow[]> {
+    const rows: TableRow[] = [];
     let lastLine = headerEnd;
-    try {
-      visitRows(body, { delimiter: header.delimiter, trim: true }, (row) => {
-        lastLine = row.line;
-        const repeatsHeader = keys.every((key, index) => headerKey(row.cells[index] ?? '') === key);
-        if (!repeatsHeader) visit(row);
-      });
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
+    const stream = parser({
+      ...visiting(({ line, cells }) => {
+        lastLine = headerEnd + line;
+        const repeatsHeader = keys.every((key, index) => headerKey(cells[index] ?? '') === key);
+        if (!repeatsHeader) rows.push({ line: lastLine, cells });
+      }),
+      delimiter: header.delimiter,
+      trim: true,
+      max_record_size: MAX_LINE_LENGTH * MAX_BYTES_PER_CHARACTER,
+    });
+    const failed = finished(stream.resume()).then(
+      () => false,
+      () => true,
+    );
+    for await (const text of afterLines(file, headerEnd)) {
+      if (await new Promise((resolve) => stream.write(text, resolve))) break;
+      if (rows.length > 0) yield rows.splice(0);
+    }
+    stream.end();
+    if (await failed) {
       throw new Error(
         `The row after line ${lastLine} has a quotation mark that is not closed at the end of its cell.`,
       );
     }
+    yield rows;
+  }
+  return {
+    headers,
+    batches,
+    checkLimits: () => checkLimits(afterLines(file, headerEnd), headerEnd + 1),
   };
-  return { headers, forEachRow };
 }

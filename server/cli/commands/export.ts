@@ -1,22 +1,17 @@
-import { existsSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
 import type { KindName } from '../../catalog/csv/kindNames';
-import { exportCatalog, toCsv } from '../../catalog/exportCatalog';
+import { catalogRows } from '../../catalog/exportCatalog';
+import { AT_ONE_INSTANT } from '../../catalog/snapshot';
 import { withExistingDatabase } from '../database';
-import { count, type OutputOptions, write } from '../output';
+import { count } from '../output';
+import { type SaveOptions, saveRows } from '../saveRows';
 
 export async function exportFile(
   kind: KindName,
   file: string | undefined,
-  { json, force }: OutputOptions & { force?: boolean },
+  options: SaveOptions,
 ): Promise<void> {
-  // It may hold edits that have not been imported yet.
-  if (file && !force && existsSync(file)) {
-    throw new Error(`${file} already exists. Choose another name, or add --force to replace it.`);
-  }
-  const exported = await withExistingDatabase(({ db }) => exportCatalog(db, kind));
-  const text = json ? `${JSON.stringify(exported.rows, null, 2)}\n` : toCsv(exported);
-  if (!file) return write(text);
-  await writeFile(file, text);
-  process.stderr.write(`Exported ${kind}: ${count(exported.rows.length)}, to ${file}\n`);
+  const saved = await withExistingDatabase(({ db }) =>
+    db.transaction((tx) => saveRows(catalogRows(tx, kind), file, options), AT_ONE_INSTANT),
+  );
+  if (file) process.stderr.write(`Exported ${kind}: ${count(saved)}, to ${file}\n`);
 }

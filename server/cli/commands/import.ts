@@ -1,45 +1,35 @@
-import { decode, readWithinLimit } from '../../catalog/csv/decode';
 import type { KindName } from '../../catalog/csv/kindNames';
-import { importCatalog, type ImportOptions, type ImportReport } from '../../catalog/importCatalog';
+import { openTextFile } from '../../catalog/csv/textFile';
+import { jsonText } from '../../catalog/csv/writeRows';
+import { importCatalog, type ImportOptions } from '../../catalog/importCatalog';
+import type { ImportReport } from '../../catalog/importing/report';
 import { withDatabase } from '../database';
-import { count, type OutputOptions, print, printable, progress, table } from '../output';
+import { describeImport } from '../describeImport';
+import { count, type OutputOptions, print, progress, write } from '../output';
 
-function conclusion(kind: KindName, report: ImportReport): string {
-  const good = report.created + report.updated + report.unchanged;
-  if (report.outcome === 'dry_run') return 'Dry run: nothing was written.';
-  if (report.outcome === 'refused') {
-    const otherwise = good > 0 ? ', or add --skip-invalid to publish the others' : '';
-    return `Nothing was written. Fix the bad rows${otherwise}.`;
-  }
-  return good === report.unchanged ? 'Nothing changed.' : `Published ${kind}: ${count(good)}.`;
+const ROWS_PER_WRITE = 1_000;
+
+/** In pieces, since every row of a file may be bad. */
+async function printJson({ badRows, ...rest }: ImportReport): Promise<void> {
+  const batches = Array.from({ length: Math.ceil(badRows.length / ROWS_PER_WRITE) }, (_, at) =>
+    badRows.slice(at * ROWS_PER_WRITE, (at + 1) * ROWS_PER_WRITE),
+  );
+  await write(JSON.stringify(rest, null, 2).replace(/\n}$/, ',\n  "badRows": '));
+  for await (const piece of jsonText({ batches })) await write(piece);
+  await write('}\n');
 }
 
 export async function importFile(
   kind: KindName,
-  file: string,
+  path: string,
   options: ImportOptions & OutputOptions & { encoding: string },
 ): Promise<void> {
-  const text = decode(await readWithinLimit(file), options.encoding);
+  const file = await openTextFile(path, options.encoding);
   const show = progress();
+  const onProgress = (rows: number): void => show(`Read ${count(rows)} rows`);
   const report = await withDatabase(({ db }) =>
-    importCatalog(db, kind, text, {
-      ...options,
-      onProgress: (written, total) => show(`Written ${count(written)} of ${count(total)}`),
-    }),
+    importCatalog(db, kind, file, { ...options, onProgress }),
   );
-  const { badRows, ignoredColumns } = report;
   if (report.outcome === 'refused') process.exitCode = 1;
-  await print(options, report, () => [
-    badRows.length > 0 &&
-      table([
-        ['Line', 'Column', 'Cause'],
-        ...badRows.map(({ line, column, cause }) => [String(line), column, cause]),
-      ]),
-    ignoredColumns.length > 0 && printable(`Ignored columns: ${ignoredColumns.join(', ')}`),
-    table([
-      ['New', 'Changed', 'Unchanged', 'Bad', 'Left out by --only'],
-      [report.created, report.updated, report.unchanged, badRows.length, report.filteredOut],
-    ]),
-    conclusion(kind, report),
-  ]);
+  await (options.json ? printJson(report) : print({}, report, () => describeImport(kind, report)));
 }

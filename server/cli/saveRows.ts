@@ -1,0 +1,44 @@
+import { lstatSync } from 'node:fs';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { csvText, jsonText, type Rows } from '../catalog/csv/writeRows';
+import { type OutputOptions, write } from './output';
+
+export interface SaveOptions extends OutputOptions {
+  force?: boolean;
+}
+
+async function saveText(text: AsyncIterable<string>, file: string, force = false): Promise<void> {
+  const existing = lstatSync(file, { throwIfNoEntry: false });
+  // It may hold edits that have not been imported yet.
+  if (existing && !force) {
+    throw new Error(`${file} already exists. Choose another name, or add --force to replace it.`);
+  }
+  if (existing && !existing.isFile()) return writeFile(file, text);
+  // Half an export would look like a whole one.
+  const draft = `${file}.${process.pid}.part`;
+  try {
+    await writeFile(draft, text, { mode: existing?.mode });
+    await rename(draft, file);
+  } finally {
+    await rm(draft, { force: true });
+  }
+}
+
+/** Streams rows as CSV or JSON, to a file or else to standard output, and gives their number. */
+export async function saveRows(
+  { columns, batches }: Rows,
+  file: string | undefined,
+  { json, force }: SaveOptions,
+): Promise<number> {
+  let saved = 0;
+  async function* counted(): AsyncGenerator<object[]> {
+    for await (const rows of batches) {
+      saved += rows.length;
+      yield rows;
+    }
+  }
+  const text = (json ? jsonText : csvText)({ columns, batches: counted() });
+  if (file) await saveText(text, file, force);
+  else for await (const piece of text) await write(piece);
+  return saved;
+}
