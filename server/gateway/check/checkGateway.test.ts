@@ -246,6 +246,15 @@ test('names what it could not undo', async () => {
   });
 });
 
+test('names a repeat that only the list shows to have charged again', async () => {
+  const { broken } = await check((sound) => ({
+    async *listOrders(from, to) {
+      for await (const page of sound.listOrders(from, to)) yield [...page, ...page];
+    },
+  }));
+  expect(broken).toEqual(['repeat_charge', 'list', 'clean_up']);
+});
+
 test('when stopped after a charge, it skips the rest and cleans up', async () => {
   const stop = new AbortController();
   const onCheck = (name: string) => name === 'charge' && stop.abort();

@@ -5,8 +5,7 @@ import type { TestCards } from './testCards';
 import { CHARGE_KRW, newOrderId, type Trial } from './trial';
 
 const PART_KRW = 300;
-/** Allows for the gateway's clock differing from ours. */
-const LIST_MARGIN_MS = 10 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
 const CAUSES: DeclineCause[] = ['insufficient_funds', 'over_limit', 'card_unusable'];
 
 /** What the checks so far have made, for the later ones. */
@@ -52,16 +51,19 @@ function describeOrders(orders: GatewayOrder[]): string {
     .join(' and ');
 }
 
+async function listedAround(trial: Trial, time: number, orderId: string): Promise<GatewayOrder[]> {
+  const list = await trial.list(new Date(time - HOUR_MS), new Date(time + HOUR_MS));
+  expectResult('listOrders', list, 'listed');
+  return list.orders.filter((order) => order.orderId === orderId);
+}
+
 /** Waits for the order to be listed, and insists that it is there once, as it was made. */
 async function expectListed(trial: Trial, wanted: Omit<GatewayOrder, 'result'>): Promise<void> {
-  const isOurs = ({ orderId }: GatewayOrder): boolean => orderId === wanted.orderId;
-  const list = await trial.patiently(
-    () =>
-      trial.list(new Date(Date.now() - 6 * LIST_MARGIN_MS), new Date(Date.now() + LIST_MARGIN_MS)),
-    (answer) => answer.result === 'listed' && answer.orders.some(isOurs),
+  const orders = await trial.patiently(
+    () => listedAround(trial, Date.now(), wanted.orderId),
+    ({ length }) => length > 0,
   );
-  expectResult('listOrders', list, 'listed');
-  const listed = describeOrders(list.orders.filter(isOurs));
+  const listed = describeOrders(orders);
   const right = describeOrders([{ ...wanted, result: 'approved' }]);
   insist(
     listed === right,
@@ -123,6 +125,11 @@ export const CHECKS: Check[] = [
       const again = await trial.charge(orderId, needed(made.token, 'a card'));
       expectResult('the repeat', again, 'approved');
       insist(again.reference === reference, 'the repeat made a second charge');
+      // An adapter may make its references from our order id. A faulty list has its own check.
+      const listed = await listedAround(trial, Date.now(), orderId).catch(() => []);
+      if (listed.length <= 1) return;
+      trial.unsettled.add(orderId);
+      throw new Broken('the gateway lists a second charge');
     },
   },
   {
@@ -186,17 +193,8 @@ export const CHECKS: Check[] = [
       const { orderId } = needed(made.charge, 'a charge');
       await expectListed(trial, { orderId, kind: 'charge', amountKrw: CHARGE_KRW });
       if (made.refund) await expectListed(trial, { ...made.refund.order, kind: 'refund' });
-
-      const from = Date.now() - 2 * DAY_MS;
-      const earlier = await trial.patiently(
-        () => trial.list(new Date(from), new Date(from + LIST_MARGIN_MS)),
-        ({ result }) => result === 'listed',
-      );
-      expectResult('listOrders', earlier, 'listed');
-      insist(
-        earlier.orders.every((order) => order.orderId !== orderId),
-        'it ignores the dates',
-      );
+      const earlier = await listedAround(trial, Date.now() - 2 * DAY_MS, orderId);
+      insist(earlier.length === 0, 'it ignores the dates');
     },
   },
   {

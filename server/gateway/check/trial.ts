@@ -34,7 +34,7 @@ export class Trial {
   readonly tokens = new Set<string>();
   /** The charges by reference, each with the amounts refunded by reference. */
   readonly charges = new Map<string, { orderId: string; refunds: Map<string, number> }>();
-  /** Order ids of charges that may or may not have gone through. */
+  /** Order ids that may have taken money under no reference that we know. */
   readonly unsettled = new Set<string>();
   private readonly profileId = randomUUID();
   private readonly customer = customerOf(this.profileId, SAMPLE_CONTACT);
@@ -95,7 +95,7 @@ export class Trial {
       const found = await this.find(orderId);
       if (found.result === 'done') answer = { ...found, result: 'approved' };
       else if (found.result === 'declined') answer = found;
-      else if (found.result !== 'not_found') this.unsettled.add(orderId);
+      else this.unsettled.add(orderId);
     }
     if (answer.result === 'approved' && !this.charges.has(answer.reference)) {
       this.charges.set(answer.reference, { orderId, refunds: new Map() });
@@ -128,16 +128,22 @@ export class Trial {
   }
 
   list(from: Date, to: Date): Promise<{ result: 'listed'; orders: GatewayOrder[] } | NoAnswer> {
-    return answerTo(async () => {
-      const orders: GatewayOrder[] = [];
-      for await (const page of this.gateway.listOrders(from, to)) orders.push(...page);
-      return { result: 'listed', orders };
-    });
+    const readPages = async (): Promise<{ result: 'listed'; orders: GatewayOrder[] }> => {
+      const pages: GatewayOrder[][] = [];
+      for await (const page of this.gateway.listOrders(from, to)) pages.push(page);
+      return { result: 'listed', orders: pages.flat() };
+    };
+    return this.patiently(
+      () => answerTo(readPages),
+      ({ result }) => result === 'listed',
+    );
   }
 
   /** Refunds and removes what it can, and describes what remains. */
   async cleanUp(): Promise<string[]> {
-    const left = [...this.unsettled].map((orderId) => `order ${orderId} may have been charged`);
+    const left = [...this.unsettled].map(
+      (orderId) => `order ${orderId} may have taken money that is not refunded`,
+    );
     for (const [reference, { orderId }] of this.charges) {
       const balanceKrw = this.balanceOf(reference);
       if (balanceKrw <= 0) continue;

@@ -49,8 +49,8 @@
         <form id="gateway">
           <fieldset class="options" aria-labelledby="gateway-title">
             <label
-              ><input type="radio" name="mode" value="approve" /><b>Approve</b> The sample cards
-              below are still declined</label
+              ><input type="radio" name="mode" value="approve" /><b>Approve</b> The 4000 sample
+              cards are still declined</label
             >
             <label
               ><input type="radio" name="mode" value="decline" /><b>Decline</b> Every charge and
