@@ -5,6 +5,13 @@ import type { Services } from '../services';
 import type { Api } from '../http/api';
 import { describeGuard } from '../http/openapi';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Gives the session's member, or refuses if it has ended, as it may during a slow request. */
+    checkSession(): Promise<string>;
+  }
+}
+
 export function bearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (token === undefined) throw new Refusal('session_required');
@@ -15,8 +22,11 @@ export function bearerToken(request: FastifyRequest): string {
 export function requireSession(api: Api, services: Services): void {
   describeGuard(api, 'session');
   api.decorateRequest('profileId', '');
+  api.decorateRequest('checkSession', function () {
+    return memberOfSession(services, bearerToken(this));
+  });
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.profileId = await memberOfSession(services, bearerToken(request));
+    request.profileId = await request.checkSession();
   });
 }
