@@ -54,7 +54,7 @@ test('the latency is set, and shown again after a reload', async () => {
   await latency.fill('250');
   await latency.press('Enter');
   const setting = () => ok(product.sandbox.control.get('/sandbox/gateway'));
-  await expect.poll(setting).toEqual({ mode: 'approve', latencyMs: 250 });
+  await expect.poll(setting).toEqual({ mode: 'approve', latencyMs: 250, cardForm: 'cvc' });
   await page.reload();
   await expect.poll(() => latency.inputValue()).toBe('250');
 });

@@ -5,7 +5,7 @@ import { sampleBilling } from './localBilling';
 import { renderScreen, settle } from './render';
 import { CENTER } from './samples';
 
-export const TWO_CARDS = ['4242424242424242', '5555555555554444'];
+const TWO_CARDS = ['4242424242424242', '5555555555554444'];
 
 /** Presses in the open dialog, if there is one. */
 export async function tap(name, role = 'button') {

@@ -73,7 +73,7 @@ export const TOWEL = {
   monthlyPriceKrw: 5_000,
   centerIds: null,
 };
-export const PILATES = {
+const PILATES = {
   id: 'pilates',
   kind: 'program',
   name: 'Pilates',

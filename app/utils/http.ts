@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { reportFailedCall } from './crashReports';
 import { type Failure, isFailure, RequestFailed } from './failure';
 
-export const TIME_OUT_MS = 15_000;
+const TIME_OUT_MS = 15_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 

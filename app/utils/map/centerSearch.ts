@@ -11,7 +11,7 @@ export interface CenterFilters {
 }
 
 // Operators write "Yoga" at one center and "yoga" at the next.
-export const programKey = (program: string): string => program.toLowerCase();
+const programKey = (program: string): string => program.toLowerCase();
 
 /** Without a position, centers keep the server's order, which is by name. */
 export function nearestFirst(centers: Center[], position: LatLng | undefined): Center[] {

@@ -19,7 +19,7 @@ export interface MapSize {
 }
 
 export const TILE_SIZE = 256;
-export const MIN_ZOOM = 5;
+const MIN_ZOOM = 5;
 export const MAX_ZOOM = 18;
 /** Room for a pin, its name and the map's buttons. */
 const FRAME = { x: 72, y: 52 };
