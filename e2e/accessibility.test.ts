@@ -220,7 +220,7 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
 
   test('a payment that is past due', async () => {
     const { page, press, screen, dialog } = await tour({ member: owing });
-    await page.getByRole('radio', { name: t('names.seoul') }).click();
+    await page.getByRole('radio', { name: WORDING[language].name('Seoul') }).click();
     await see(page, t('pastDue.payNow'));
     await page.getByTestId('center-row').first().waitFor();
     await screen('titles.centers');
