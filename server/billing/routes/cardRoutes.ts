@@ -2,8 +2,6 @@ import { card, cardInput } from '@gym-finder/core/contract/cards';
 import { idParams, listOf, pageQuery } from '@gym-finder/core/contract/common';
 import { makeDefault, removeCard } from '@gym-finder/core/rules/billing/cards';
 import { cardView } from '@gym-finder/core/rules/billing/views';
-import { bearerToken } from '../../accounts/requireSession';
-import { memberOfSession } from '../../accounts/sessions';
 import { takeAttempt } from '../../db/attempts';
 import { toPage } from '../../db/page';
 import { cardFieldsOf, readCard } from '../../gateway/cardFields';
@@ -39,7 +37,7 @@ export function cardRoutes(api: Api, services: Services): void {
       const details = readCard(body, await cardFieldsOf(services.gateway));
       await takeAttempt(services, `card:${profileId}`, CARD_ATTEMPTS);
       // A password reset meanwhile may have handed the account to someone else.
-      const checkSession = (): Promise<string> => memberOfSession(services, bearerToken(request));
+      const checkSession = (): Promise<string> => request.checkSession();
       return reply.code(201).send(await addCard(services, profileId, details, checkSession));
     },
   );

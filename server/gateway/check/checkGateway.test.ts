@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import type { PaymentGateway } from '../../ports';
 import { awkwardGateway, type AwkwardGateway } from '../../testing/gateway/awkwardGateway';
 import type { Habits } from '../../testing/gateway/habits';
+import { isTrialOrderId } from '../trialOrderIds';
 import { checkGateway, type CheckOptions } from './checkGateway';
 import { CHECKS } from './checks';
 import { readTestCards } from './testCards';
@@ -45,6 +46,7 @@ test.each<Partial<Habits>>([
   expect(leftAt(service)).toEqual(NOTHING);
   for (const { orderId } of service.ledger) {
     expect(version(orderId.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'))).toBe(4);
+    expect([orderId, otherId()].map(isTrialOrderId)).toEqual([true, false]);
   }
 });
 
@@ -246,13 +248,13 @@ test('names what it could not undo', async () => {
   });
 });
 
-test('names a repeat that only the list shows to have charged again', async () => {
+test('names a repeat that only the list shows to have moved money again', async () => {
   const { broken } = await check((sound) => ({
     async *listOrders(from, to) {
       for await (const page of sound.listOrders(from, to)) yield [...page, ...page];
     },
   }));
-  expect(broken).toEqual(['repeat_charge', 'list', 'clean_up']);
+  expect(broken).toEqual(['repeat_charge', 'repeat_refund', 'list', 'clean_up']);
 });
 
 test('when stopped after a charge, it skips the rest and cleans up', async () => {

@@ -1,8 +1,9 @@
 /** The rules of docs/adapters.md that can be tried, in the order in which they are. */
 import { DAY_MS, MINUTE_MS } from '@gym-finder/core/rules/calendar';
-import type { DeclineCause, GatewayOrder, RefundOrder } from '../../ports';
+import type { DeclineCause, GatewayOrder, LookUpResult, RefundOrder } from '../../ports';
+import { newTrialOrderId } from '../trialOrderIds';
 import type { TestCards } from './testCards';
-import { CHARGE_KRW, newOrderId, type Trial } from './trial';
+import { CHARGE_KRW, type NoAnswer, type Trial } from './trial';
 
 const PART_KRW = 300;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -43,6 +44,11 @@ function expectResult<Answer extends { result: string; error?: string }, Wanted 
   insist(answer.result === wanted, `${call} ${gave}, not ${wanted}`);
 }
 
+function expectFound(found: LookUpResult | NoAnswer, reference: string): void {
+  expectResult('lookUp', found, 'done');
+  insist(found.reference === reference, 'it gave another reference than the order did');
+}
+
 const isText = (value: unknown): boolean => typeof value === 'string' && value !== '';
 
 function describeOrders(orders: GatewayOrder[]): string {
@@ -55,6 +61,11 @@ async function listedAround(trial: Trial, time: number, orderId: string): Promis
   const list = await trial.list(new Date(time - HOUR_MS), new Date(time + HOUR_MS));
   expectResult('listOrders', list, 'listed');
   return list.orders.filter((order) => order.orderId === orderId);
+}
+
+/** References that are made from our order id hide a second order. A failing list has its own check. */
+async function isListedTwice(trial: Trial, orderId: string): Promise<boolean> {
+  return (await listedAround(trial, Date.now(), orderId).catch(() => [])).length > 1;
 }
 
 /** Waits for the order to be listed, and insists that it is there once, as it was made. */
@@ -93,14 +104,14 @@ export const CHECKS: Check[] = [
     name: 'not_found',
     rule: 'An order that was never sent is not_found',
     async run(trial) {
-      expectResult('lookUp', await trial.lookUp(newOrderId()), 'not_found');
+      expectResult('lookUp', await trial.lookUp(newTrialOrderId()), 'not_found');
     },
   },
   {
     name: 'charge',
     rule: 'A charge to a good card is approved, with a reference',
     async run(trial, made) {
-      const orderId = newOrderId();
+      const orderId = newTrialOrderId();
       const answer = await trial.charge(orderId, needed(made.token, 'a card'));
       expectResult('charge', answer, 'approved');
       insist(isText(answer.reference), 'it gave no reference');
@@ -112,9 +123,7 @@ export const CHECKS: Check[] = [
     rule: 'A charge is found by its order id, with the same reference',
     async run(trial, made) {
       const { orderId, reference } = needed(made.charge, 'a charge');
-      const found = await trial.find(orderId);
-      expectResult('lookUp', found, 'done');
-      insist(found.reference === reference, 'it gave another reference than the charge did');
+      expectFound(await trial.find(orderId), reference);
     },
   },
   {
@@ -125,9 +134,7 @@ export const CHECKS: Check[] = [
       const again = await trial.charge(orderId, needed(made.token, 'a card'));
       expectResult('the repeat', again, 'approved');
       insist(again.reference === reference, 'the repeat made a second charge');
-      // An adapter may make its references from our order id. A faulty list has its own check.
-      const listed = await listedAround(trial, Date.now(), orderId).catch(() => []);
-      if (listed.length <= 1) return;
+      if (!(await isListedTwice(trial, orderId))) return;
       trial.unsettled.add(orderId);
       throw new Broken('the gateway lists a second charge');
     },
@@ -140,7 +147,7 @@ export const CHECKS: Check[] = [
       if (registered?.result !== 'registered') {
         throw new Skipped('it needs a card that registers and is then declined; see --cards');
       }
-      const orderId = newOrderId();
+      const orderId = newTrialOrderId();
       const answer = await trial.charge(orderId, registered.token);
       expectResult('a charge to the declining card', answer, 'declined');
       insist(
@@ -166,12 +173,10 @@ export const CHECKS: Check[] = [
     rule: 'A refund is found by its order id and charge, and is not taken for another of its size',
     async run(trial, made) {
       const { order, reference } = needed(made.refund, 'a refund');
-      const found = await trial.find(order.orderId, order);
-      expectResult('lookUp', found, 'done');
-      insist(found.reference === reference, 'it gave another reference than the refund did');
+      expectFound(await trial.find(order.orderId, order), reference);
       expectResult(
         'lookUp of an unsent refund',
-        await trial.lookUp(newOrderId(), order),
+        await trial.lookUp(newTrialOrderId(), order),
         'not_found',
       );
     },
@@ -184,6 +189,7 @@ export const CHECKS: Check[] = [
       const again = await trial.refund(order);
       expectResult('the repeat', again, 'refunded');
       insist(again.reference === reference, 'the repeat made a second refund');
+      insist(!(await isListedTwice(trial, order.orderId)), 'the gateway lists a second refund');
     },
   },
   {
@@ -224,7 +230,7 @@ export const CHECKS: Check[] = [
     async run(trial, { token }) {
       if (token === undefined || trial.tokens.has(token))
         throw new Skipped('it needs a removed card');
-      expectResult('charge', await trial.charge(newOrderId(), token), 'declined');
+      expectResult('charge', await trial.charge(newTrialOrderId(), token), 'declined');
     },
   },
 ];

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
 import type {
   CardDetails,
   ChargeResult,
@@ -13,6 +12,7 @@ import type {
 } from '../../ports';
 import { withTimeout } from '../../utils/withTimeout';
 import { customerOf } from '../customer';
+import { newTrialOrderId } from '../trialOrderIds';
 
 export const CHARGE_KRW = 1_000;
 const CALL_LIMIT_MS = 90_000;
@@ -24,9 +24,6 @@ export interface NoAnswer {
   result: 'no answer';
   error?: string;
 }
-
-/** Version 4, which billing never takes for one of its own. */
-export const newOrderId = (): string => gatewayOrderId(randomUUID());
 
 /** Calls an adapter as billing would, and keeps count of all that it made, so as to undo it. */
 export class Trial {
@@ -111,7 +108,13 @@ export class Trial {
   refundOrder(chargeReference: string, amountKrw: number): RefundOrder {
     const expectedBalanceKrw = this.balanceOf(chargeReference);
     const { profileId } = this;
-    return { orderId: newOrderId(), profileId, chargeReference, amountKrw, expectedBalanceKrw };
+    return {
+      orderId: newTrialOrderId(),
+      profileId,
+      chargeReference,
+      amountKrw,
+      expectedBalanceKrw,
+    };
   }
 
   async refund(order: RefundOrder): Promise<RefundResult | NoAnswer> {
