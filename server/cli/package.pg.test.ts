@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -33,6 +33,18 @@ test('the package pulls in neither Expo nor React Native', async () => {
   expect(names.filter((name) => /expo|react/.test(name))).toEqual([]);
 });
 
+test('the package lists the licences of what it bundles', async () => {
+  const file = join(installed.cwd, 'node_modules/gym-finder/dist/THIRD-PARTY-LICENSES.txt');
+  const [, server, web] = (await readFile(file, 'utf8')).split(/^# Bundled in .*$/m);
+  for (const name of ['fastify', 'drizzle-orm', 'proj4', 'wkt-parser']) {
+    expect(server).toMatch(new RegExp(`^## ${name} \\d`, 'm'));
+  }
+  for (const name of ['react-native-web', '@reduxjs/toolkit', '@expo/vector-icons', 'zxing-wasm']) {
+    expect(web).toMatch(new RegExp(`^## ${name} \\d`, 'm'));
+  }
+  expect(server).toMatch(/^## fastify .*\(MIT\)\n[^#]+Permission is hereby granted/m);
+});
+
 test.each(['embedded', 'postgres'])(
   'it serves the app and takes a purchase: %s',
   async (engine) => {
@@ -56,8 +68,11 @@ test.each(['embedded', 'postgres'])(
     expect(
       (await runCommand(['export', 'plans', `${engine}.csv`], settings, installed)).status,
     ).toBe(0);
+    const region = 'name,centroidLng,centroidLat\nJongno,198599,451963';
+    await writeFile(join(installed.cwd, 'regions.csv'), region);
     for (const args of [
       ['import', 'plans', `${engine}.csv`],
+      ['import', 'regions', 'regions.csv', '--crs', 'EPSG:5174'],
       ['qr', 'Anvil Gym City Hall'],
       ['audit'],
     ]) {

@@ -9,9 +9,12 @@ const NEIGHBOURS = [0, -1, 1].flatMap((north) =>
   [0, -1, 1].map((east) => north * SQUARES_PER_ROW + east),
 );
 
-/** A number for the letters and digits alone. It takes little memory, and a clash only warns. */
+/**
+ * A number for the letters and digits alone, less the 번지 that registers write or leave out after
+ * a lot number. It takes little memory, and a clash only warns.
+ */
 function markOf(text: string): number {
-  const letters = plain(text).replace(/[^\p{L}\p{N}]/gu, '');
+  const letters = plain(text).replace(/[^\p{L}\p{N}]|(?<=\d)번지/gu, '');
   return createHash('sha1').update(letters).digest().readUIntBE(0, 6);
 }
 
