@@ -20,6 +20,7 @@ export const REFUSALS = {
   duplicate_purchase: [409, 'You already have this plan'],
   card_in_use: [409, 'A subscription uses this card. Choose another card for it first'],
   nothing_due: [409, 'Nothing is due'],
+  no_pending_change: [409, 'This change is no longer pending. It has been applied or cleared'],
   resume_required: [409, 'This subscription is canceled. Keep it to change its plan'],
   payment_in_progress: [409, 'A payment is still being confirmed. Try again in a moment'],
   payment_lapsed: [409, 'The payment could not be completed in time. Nothing was charged'],
