@@ -22,6 +22,10 @@ interface Issued {
   token: string;
 }
 
+function faceOf({ number, expMonth, expYear }: CardDetails<never>): Omit<CardFace, 'brand'> {
+  return { last4: number.slice(-4), expMonth, expYear };
+}
+
 /** Never throws. */
 async function register(
   { gateway, log }: Services,
@@ -33,9 +37,7 @@ async function register(
     const answer = await gateway.registerCard(card as CardDetails, profileId, customer);
     if (answer.result === 'refused') return new Refusal('card_refused');
     if (answer.result === 'registered') {
-      const { number, expMonth, expYear } = card;
-      const face = { brand: answer.brand, last4: number.slice(-4), expMonth, expYear };
-      return { face, token: answer.token };
+      return { face: { ...faceOf(card), brand: answer.brand }, token: answer.token };
     }
   } catch {
     // An adapter's error may quote its request, and so the card number and password digits.
@@ -62,7 +64,7 @@ export async function addCard(
   card: CardDetails<never>,
   checkStillWanted?: () => Promise<unknown>,
 ): Promise<Card> {
-  checkNewCard(await readBooks(services, profileId), card);
+  checkNewCard(await readBooks(services, profileId), faceOf(card));
   const customer = await readCustomer(services.db, profileId);
   const registering = register(services, profileId, card, customer);
 
