@@ -1,25 +1,23 @@
 import { resolve } from 'node:path';
 import staticFiles from '@fastify/static';
-import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { health } from '@gym-finder/core/contract/common';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-import { seoulDay } from '@gym-finder/core/rules/calendar';
+import { requireSession } from './accounts/requireSession';
 import { accountRoutes, signInRoutes } from './accounts/routes';
 import { billingRoutes } from './billing/routes/billingRoutes';
 import { catalogRoutes } from './catalog/routes';
 import { checkInRoutes } from './checkin/routes';
 import { doorRoutes } from './door/routes';
-import { type SandboxOptions, sandboxRoutes } from './sandbox/routes';
-import { serviceRoutes } from './service/routes';
-import type { Services } from './services';
 import type { Api } from './http/api';
 import { answerError } from './http/errors';
 import { addHeaders } from './http/headers';
+import { healthRoute } from './http/health';
 import { BODY_LIMIT_BYTES, readInput } from './http/input';
 import { describeRoutes } from './http/openapi';
-import { requireSession } from './accounts/requireSession';
+import { type SandboxOptions, sandboxRoutes } from './sandbox/routes';
+import { serviceRoutes } from './service/routes';
+import type { Services } from './services';
 
 export interface AppOptions {
   /** The app's web build. A file's `.br` or `.gz` twin is sent in its place. */
@@ -29,15 +27,6 @@ export interface AppOptions {
   /** The addresses or ranges of the proxies whose forwarded headers are believed. */
   trustProxy?: string | string[];
   publicUrl?: string;
-}
-
-function healthRoute(api: Api, { db, clock, sandbox }: Services): void {
-  api.get('/health', { schema: { response: { 200: health } } }, async (_request, reply) => {
-    await db.execute(sql`select 1`);
-    reply.header('cache-control', 'no-store');
-    const now = (await clock.now()).toISOString();
-    return { status: 'ok' as const, sandbox, today: seoulDay(now), now };
-  });
 }
 
 export async function buildApp(
@@ -60,6 +49,13 @@ export async function buildApp(
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   await addHeaders(app, !services.sandbox);
   await describeRoutes(app, publicUrl);
+  if (!services.sandbox) {
+    // The clock refuses while it is wrong, and not every write would otherwise ask it.
+    app.addHook(
+      'preHandler',
+      async ({ method }) => void (method === 'GET' || (await services.clock.now())),
+    );
+  }
 
   await app.register(async (api: Api) => {
     healthRoute(api, services);

@@ -16,6 +16,8 @@ export interface ServiceSettings extends BusinessSettings {
 export interface Services {
   db: Database;
   sandbox: boolean;
+  /** False where the gateway's ledger is in our own database, and so is restored with it. */
+  canBeHeld: boolean;
   clock: Clock;
   gateway: PaymentGateway;
   messenger: MemberMessenger;

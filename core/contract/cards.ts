@@ -10,6 +10,8 @@ export const card = cardFace.extend({
   profileId: id,
   isDefault: z.boolean(),
   expired: z.boolean(),
+  /** The gateway has said that it can no longer be charged. Saving it again renews it. */
+  unusable: z.boolean(),
 });
 
 export const cardField = z.enum(['cvc', 'passwordDigits', 'birthOrBusinessNumber']);

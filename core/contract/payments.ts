@@ -22,11 +22,28 @@ export const lineItem = z.discriminatedUnion('kind', [
     totalDays: z.number().int(),
   }),
   line.extend({
-    kind: z.enum(['cancellation_fee', 'full_refund', 'already_refunded', 'operator_refund']),
+    /**
+     * The `name` of an `operator_refund`, and of an `outside_refund`, which did not go through us, is
+     * the operator's reason. A `recovered` amount was taken from the gateway's records.
+     */
+    kind: z.enum([
+      'cancellation_fee',
+      'full_refund',
+      'already_refunded',
+      'operator_refund',
+      'outside_refund',
+      'recovered',
+    ]),
   }),
 ]);
 
-export const declineReason = z.enum(['declined', 'card_expired']);
+export const declineReason = z.enum([
+  'declined',
+  'insufficient_funds',
+  'over_limit',
+  'card_expired',
+  'card_unusable',
+]);
 export const paymentPurpose = z.enum(['purchase', 'renewal', 'pay_now', 'refund']);
 
 export const payment = z.object({
@@ -52,6 +69,19 @@ export const payment = z.object({
   declineReason: declineReason.nullable(),
 });
 
+/** A refund that the gateway has not confirmed yet. */
+export const owedRefund = payment
+  .pick({
+    membershipId: true,
+    amountKrw: true,
+    items: true,
+    plan: true,
+    centerName: true,
+    card: true,
+  })
+  .extend({ id, refundOf: id, owedSince: instant });
+
+export type OwedRefund = z.infer<typeof owedRefund>;
 export type Period = z.infer<typeof period>;
 export type LineItem = z.infer<typeof lineItem>;
 export type DeclineReason = z.infer<typeof declineReason>;

@@ -13,12 +13,24 @@ const paid = {
   nextBillingDate: day.nullable(),
 };
 
-export const cancelCause = z.enum(['member', 'declines', 'replaced', 'account_deleted']);
+export const cancelCause = z.enum([
+  'member',
+  'declines',
+  'replaced',
+  'account_deleted',
+  'operator',
+  'closure',
+]);
 
 /** What happened to a membership. The timeline shows these, and e-mails are written from them. */
 export const membershipEvent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('terms_accepted'), termsVersion: z.string(), totalKrw: krw }),
-  z.object({ kind: z.literal('purchased'), ...paid }),
+  z.object({
+    kind: z.literal('purchased'),
+    ...paid,
+    /** Where the plan admitted on that day. */
+    admits: z.object({ centerCount: z.number().int(), regions: z.array(z.string()) }).optional(),
+  }),
   z.object({
     kind: z.literal('renewal_reminder'),
     date: day,
@@ -34,6 +46,8 @@ export const membershipEvent = z.discriminatedUnion('kind', [
     reason: declineReason,
     /** Empty after the third decline, which ends the subscription. */
     retryDates: z.array(day),
+    /** `HH:MM`, from which each retry goes out. */
+    retryTime: z.string().optional(),
   }),
   /** A decline that does not count toward the three: Pay now, or a charge that a cancel overtook. */
   z.object({ kind: z.literal('attempt_declined'), ...moved, reason: declineReason }),
@@ -42,7 +56,7 @@ export const membershipEvent = z.discriminatedUnion('kind', [
     amountKrw: krw,
     cause: z.enum(['gateway_unavailable', 'no_reply']),
   }),
-  /** Approved after the membership had ended, so it is refunded in full. */
+  /** Approved after the membership had ended or the order was closed, so it is refunded in full. */
   z.object({ kind: z.literal('charged_after_cancel'), ...moved }),
   /** The days from `from` to the day before `to` were not charged. */
   z.object({
@@ -67,9 +81,28 @@ export const membershipEvent = z.discriminatedUnion('kind', [
     endsNow: z.boolean(),
     lastDay: day.nullable(),
     refundKrw: krw,
+    /** The operator's. */
+    reason: z.string().optional(),
   }),
   z.object({ kind: z.literal('resumed'), totalKrw: krw, date: day }),
-  z.object({ kind: z.literal('refunded'), ...moved }),
+  z.object({ kind: z.literal('pass_ending'), lastDay: day }),
+  /** `centerCount` is how many centers the plan still admits to. */
+  z.object({
+    kind: z.literal('home_center_closed'),
+    centerName: z.string(),
+    centerCount: z.number().int(),
+    /** With none left, the billing date on which a subscription ends. */
+    endsOn: day.nullable(),
+  }),
+  z.object({ kind: z.literal('home_center_moved'), centerName: z.string() }),
+  z.object({
+    kind: z.literal('refunded'),
+    ...moved,
+    /** The operator's. */
+    reason: z.string().optional(),
+    /** It was returned in another way than by us to the card. */
+    outside: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal('refund_delayed'), amountKrw: krw }),
 ]);
 
@@ -91,5 +124,8 @@ type MailedKind =
   | 'canceled'
   | 'change_scheduled'
   | 'change_withdrawn'
+  | 'resumed'
+  | 'pass_ending'
+  | 'home_center_closed'
   | 'refunded';
 export type MailedEvent = Extract<MembershipEvent, { kind: MailedKind }>;

@@ -1,6 +1,7 @@
+import { DEFAULT_BILLING_HOURS } from '../rules/billing/billingHours';
 import { accountOf, type Books, openBooks } from '../rules/billing/books';
 import { addCard } from '../rules/billing/cards';
-import { type CallOutcome, nextCall, settle } from '../rules/billing/gatewayCalls';
+import { type CallOutcome, newJob, nextCall, settle } from '../rules/billing/gatewayCalls';
 import { purchase, quotePurchase } from '../rules/billing/purchase';
 import type { Account } from '../rules/billing/records';
 import { membershipView } from '../rules/billing/views';
@@ -83,6 +84,8 @@ export function startStory(firstDay = '03-10') {
       openBooks(story.account, {
         now: story.now,
         catalog: catalogFactsOf(story.catalog),
+        billingHours: DEFAULT_BILLING_HOURS,
+        digest: (text) => text,
         newId: () => `00000000-0000-7000-8000-${String(++lastId).padStart(12, '0')}`,
       }),
 
@@ -90,7 +93,7 @@ export function startStory(firstDay = '03-10') {
     act<Result>(rule: (books: Books) => Result, bills = false): Result {
       const books = story.books();
       const result = rule(books);
-      let job: Parameters<typeof nextCall>[1] = { bills, calls: true, deferred: [] };
+      let job = newJob({ bills });
       for (let call; (call = nextCall(books, job));) job = settle(books, job, call, story.gateway);
       story.account = accountOf(books);
       story.events.push(...books.events);

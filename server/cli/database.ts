@@ -1,6 +1,12 @@
 import { existsSync } from 'node:fs';
 import type { Logger } from 'pino';
-import { type Database, type OpenDatabase, openEmbedded, openPostgres } from '../db/open';
+import {
+  type Database,
+  type OpenDatabase,
+  openEmbedded,
+  type OpenOptions,
+  openPostgres,
+} from '../db/open';
 import { createLogger } from '../http/logger';
 import { readSettings, type Settings } from './settings';
 
@@ -12,16 +18,23 @@ export interface CommandContext {
 
 type Work<Result> = (context: CommandContext) => Promise<Result>;
 
-export function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+export function openDatabase(
+  settings: Settings,
+  log: Logger,
+  options?: OpenOptions,
+): Promise<OpenDatabase> {
   const { DATABASE_URL, DATA_DIR } = settings;
-  return DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR);
+  return DATABASE_URL ? openPostgres(DATABASE_URL, log, options) : openEmbedded(DATA_DIR);
 }
 
 /** Logs go to standard error, which leaves standard output to the command's result. */
-export async function withDatabase<Result>(work: Work<Result>): Promise<Result> {
+export async function withDatabase<Result>(
+  work: Work<Result>,
+  options?: OpenOptions,
+): Promise<Result> {
   const settings = readSettings();
   const log = createLogger(settings.LOG_LEVEL ?? 'warn', process.stderr);
-  const { db, close } = await openDatabase(settings, log);
+  const { db, close } = await openDatabase(settings, log, options);
   try {
     return await work({ db, settings, log });
   } finally {
@@ -30,10 +43,13 @@ export async function withDatabase<Result>(work: Work<Result>): Promise<Result> 
 }
 
 /** For commands on which a forgotten DATABASE_URL must not pass for an empty catalogue. */
-export async function withExistingDatabase<Result>(work: Work<Result>): Promise<Result> {
+export async function withExistingDatabase<Result>(
+  work: Work<Result>,
+  options?: OpenOptions,
+): Promise<Result> {
   const { DATABASE_URL, DATA_DIR } = readSettings();
   if (!DATABASE_URL && !existsSync(DATA_DIR)) {
     throw new Error(`DATABASE_URL is not set, and there is no embedded database in ${DATA_DIR}.`);
   }
-  return withDatabase(work);
+  return withDatabase(work, options);
 }

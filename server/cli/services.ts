@@ -1,3 +1,4 @@
+import type { OpenOptions } from '../db/open';
 import { readMode } from '../live/mode';
 import { liveServices } from '../live/services';
 import { loadLiveSetup } from '../live/setup';
@@ -9,6 +10,7 @@ import type { Settings } from './settings';
 /** Runs `work` on the sandbox's stand-ins or on the live adapters, as the database is marked. */
 export function withServices<Result>(
   work: (services: Services, settings: Settings) => Promise<Result>,
+  options?: OpenOptions,
 ): Promise<Result> {
   return withExistingDatabase(async ({ db, settings, log }) => {
     const mode = await readMode(db);
@@ -19,5 +21,5 @@ export function withServices<Result>(
         ? sandboxServices(db, log, settings)
         : liveServices(db, log, await loadLiveSetup(settings), settings);
     return work(services, settings);
-  });
+  }, options);
 }

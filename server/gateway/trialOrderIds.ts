@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
+import { gatewayOrderId } from '@gym-finder/core/rules/billing/orderIds';
 
 const PREFIX = 'c4ec4ec4';
 

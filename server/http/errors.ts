@@ -1,16 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@gym-finder/core/contract/refusals';
-
-/** Socket errors, and the SQLSTATEs for a lost connection, a shutdown and a full house. */
-const OUTAGE_CODES = /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH)|08...|57P0.|53300)$/;
-/** The `pg` driver gives these no code. */
-const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
-
-function isOutage(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  const { code = '', message, cause } = error as NodeJS.ErrnoException;
-  return OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message) || isOutage(cause);
-}
+import { isOutage } from '../db/errors';
 
 export function invalidField(field: string, fault: string): Refusal {
   return new Refusal('invalid_request', { field, message: `${field} ${fault}` });

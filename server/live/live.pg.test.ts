@@ -10,15 +10,15 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { DAY_MS } from '@gym-finder/core/rules/calendar';
 import { LIMITS } from '../accounts/limits';
-import { digestOf } from '../utils/digest';
 import { runCommand, type RunningServer, startServer } from '../cli/testing/command';
-import { asMember, caller, subscribe } from '../testing/remote';
 import { openPostgres } from '../db/open';
 import { attempts } from '../db/schema/accounts';
 import { createLogger } from '../http/logger';
 import { ok } from '../testing/client';
 import { createTestDatabase } from '../testing/database';
 import { IDENTITY, PASSWORD } from '../testing/member';
+import { asMember, caller, subscribe } from '../testing/remote';
+import { digestOf } from '../utils/digest';
 
 const EMAIL = 'haneul@example.com';
 const CARD = { number: '4242424242424242', expMonth: 12, expYear: 2099, cvc: '123' };

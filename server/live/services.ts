@@ -5,6 +5,7 @@ import { smtpMessenger } from '../notices/smtp';
 import { businessOf } from '../service/business';
 import { signedMessenger } from '../service/signedMessenger';
 import type { Services, ServiceSettings } from '../services';
+import { checkedClock } from './checkedClock';
 import type { LiveSetup } from './setup';
 
 export function liveServices(
@@ -19,7 +20,8 @@ export function liveServices(
     db,
     log,
     sandbox: false,
-    clock: { now: () => Promise.resolve(new Date()) },
+    canBeHeld: true,
+    clock: checkedClock(db, log),
     gateway: setup.gateway,
     messenger: signedMessenger(
       { send: (message) => channels[message.channel].send(message) },

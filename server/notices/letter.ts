@@ -4,10 +4,10 @@ import type { NoticeFacts } from '@gym-finder/core/rules/billing/records';
 export type Mailed = MailedEvent['kind'];
 export type Of<Wanted extends Mailed> = Extract<MailedEvent, { kind: Wanted }>;
 
-/** A line is left out where it is false or null. */
+/** A line is left out where it is not a string. */
 export interface Letter {
   subject: string;
-  lines: (string | false | null)[];
+  lines: (string | false | null | undefined)[];
 }
 
 /** One language's e-mails. */

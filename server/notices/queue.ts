@@ -11,7 +11,11 @@ export const LEASE_SECONDS = 50;
 
 export type Notice = typeof notices.$inferSelect;
 
-const isFree = or(isNull(notices.notBefore), lte(notices.notBefore, sql`now()`));
+// Only a member's oldest notice can be claimed, so that theirs arrive in order.
+const isFree = and(
+  or(isNull(notices.notBefore), lte(notices.notBefore, sql`now()`)),
+  sql`notices.seq = (select min(own.seq) from notices own where own.profile_id = notices.profile_id)`,
+);
 
 /** The first notice from `from` on that is neither claimed nor waiting after a failure. */
 export async function firstFreeNotice(db: Database, from: number): Promise<number | null> {
@@ -39,9 +43,9 @@ export async function claimNotices(db: Database, from: number, count: number): P
 
 export async function settleNotices(
   db: Database,
-  { sent, untried }: { sent: number[]; untried: number[] },
+  { done, untried }: { done: number[]; untried: number[] },
 ): Promise<void> {
   const among = (seqs: number[]): SQL => sql`${notices.seq} = any(${sql.param(seqs)})`;
-  if (sent.length > 0) await db.delete(notices).where(among(sent));
+  if (done.length > 0) await db.delete(notices).where(among(done));
   if (untried.length > 0) await db.update(notices).set({ notBefore: null }).where(among(untried));
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
-import type { PaidMembership, PurchaseRequest } from '@gym-finder/core/contract/memberships';
+import type { PaidMembership } from '@gym-finder/core/contract/memberships';
+import type { PurchaseRequest } from '@gym-finder/core/contract/quotes';
 import { type Answer, clientOf, ok } from './client';
 
 export type Choice = Pick<PurchaseRequest, 'planId' | 'homeCenterId'> & Partial<PurchaseRequest>;

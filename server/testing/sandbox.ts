@@ -7,10 +7,10 @@ import type {
   OutboxMessage,
   SandboxMember,
 } from '@gym-finder/core/contract/sandbox';
+import { buildApp } from '../app';
 import { finishPaymentsInFlight } from '../billing/engine/applyRule';
 import { openEmbedded, openPostgres } from '../db/open';
 import { sandboxState } from '../db/schema/sandbox';
-import { buildApp } from '../app';
 import { createLogger } from '../http/logger';
 import type { Messenger, PaymentGateway } from '../ports';
 import { seedSandbox } from '../sandbox/seed';
@@ -31,6 +31,8 @@ export interface SandboxSetup {
   /** Listens on a free loopback port, as it also does for a `webDir`. */
   listen?: boolean;
   webDir?: string;
+  /** Guards against a restore, as live mode does. */
+  canBeHeld?: boolean;
   /** Returns the operations to replace. */
   wrapGateway?: (standIn: PaymentGateway) => Partial<PaymentGateway>;
   settings?: Partial<ServiceSettings>;
@@ -52,7 +54,9 @@ export async function startSandbox(setup: SandboxSetup = {}) {
     },
   });
   const server = engine === 'postgres' ? await createTestDatabase() : undefined;
-  const database = await (server ? openPostgres(server.url, log) : openEmbedded());
+  const database = await (server
+    ? openPostgres(server.url, log, { timeLimits: true })
+    : openEmbedded());
   const { db } = database;
 
   /** Unlike the route, this also goes back, and runs no billing. */
@@ -64,6 +68,7 @@ export async function startSandbox(setup: SandboxSetup = {}) {
   const plain = sandboxServices(db, log, setup.settings);
   const services = {
     ...plain,
+    canBeHeld: setup.canBeHeld ?? false,
     gateway: { ...plain.gateway, ...setup.wrapGateway?.(plain.gateway) },
     messenger: setup.wrapMessenger?.(plain.messenger) ?? plain.messenger,
   };

@@ -4,14 +4,19 @@ import { Refusal } from '../../contract/refusals';
 import type { MailedEvent, MembershipEvent } from '../../contract/timeline';
 import { seoulDay } from '../calendar';
 import type { CatalogFacts } from '../coverage';
+import type { BillingHours } from './billingHours';
 import type { Account, EventRecord, MembershipRecord, NoticeFacts, OrderRecord } from './records';
-import { asOf, isOpenCharge, NEXT_STATUSES } from './statuses';
+import { asOf, isLive, isOpenCharge, NEXT_STATUSES } from './statuses';
 
 /** All that a rule may know of the world outside the member's account. */
 export interface RuleContext {
   now: Instant;
   catalog: CatalogFacts;
+  billingHours: BillingHours;
+  /** A version 7 UUID. */
   newId: () => string;
+  /** A short stand-in for a text. */
+  digest: (text: string) => string;
 }
 
 /**
@@ -26,7 +31,8 @@ export interface Books extends Account, RuleContext {
 
 // Fields are named one by one here and in `accountOf`: spreading is many times slower on Node 20,
 // and a billing run does this for every step of every member.
-export function openBooks(account: Account, { now, catalog, newId }: RuleContext): Books {
+export function openBooks(account: Account, context: RuleContext): Books {
+  const { now, catalog, billingHours, newId, digest } = context;
   const { profileId, verified, closed, cards, orders, payments, requests } = account;
   const today = seoulDay(now);
   const memberships = account.memberships.map((membership) => asOf(membership, today));
@@ -41,7 +47,9 @@ export function openBooks(account: Account, { now, catalog, newId }: RuleContext
     requests,
     now,
     catalog,
+    billingHours,
     newId,
+    digest,
     today,
     events: [],
     notices: [],
@@ -69,9 +77,19 @@ export function membershipIn(books: Books, id: string | null): MembershipRecord 
   return found(byId(books.memberships, id));
 }
 
+export function liveMembership(books: Books, id: string): MembershipRecord {
+  const membership = membershipIn(books, id);
+  if (!isLive(membership)) throw new Refusal('membership_ended');
+  return membership;
+}
+
+export function orderIn(books: Books, id: string): OrderRecord {
+  return found(byId(books.orders, id));
+}
+
 /** The order that paid for the membership's current period. */
 export function chargeOf(books: Books, { chargeId }: MembershipRecord): OrderRecord {
-  return found(byId(books.orders, chargeId));
+  return orderIn(books, chargeId);
 }
 
 export function replacing<Item extends { id: string }>(items: readonly Item[], next: Item): Item[] {
@@ -93,27 +111,37 @@ export function updateMembership(
 }
 
 export function updateOrder(books: Books, id: string, patch: Partial<OrderRecord>): OrderRecord {
-  const after = { ...found(byId(books.orders, id)), ...patch };
+  const after = { ...orderIn(books, id), ...patch };
   books.orders = replacing(books.orders, after);
   return after;
+}
+
+export function closeOrder(
+  books: Books,
+  id: string,
+  state: 'lapsed' | 'not_attempted' | 'declined',
+): OrderRecord {
+  return updateOrder(books, id, { state, settledAt: books.now });
 }
 
 export function addOrder(
   books: Books,
   facts: Pick<
     OrderRecord,
-    'purpose' | 'membershipId' | 'cardId' | 'amountKrw' | 'items' | 'agreement' | 'dueDate'
+    'id' | 'purpose' | 'membershipId' | 'cardId' | 'amountKrw' | 'items' | 'agreement' | 'dueDate'
   > &
-    Partial<Pick<OrderRecord, 'replaces' | 'refundOf' | 'delayed'>>,
+    Partial<Pick<OrderRecord, 'replaces' | 'stopsRenewalOf' | 'refundOf' | 'delayed'>>,
 ): OrderRecord {
   const order: OrderRecord = {
     replaces: null,
+    stopsRenewalOf: null,
     refundOf: null,
     delayed: false,
     ...facts,
-    id: books.newId(),
     state: 'waiting',
     refundedKrw: 0,
+    refundedElsewhereKrw: 0,
+    refundOrders: 0,
     gatewayRef: null,
     declineReason: null,
     createdAt: books.now,
@@ -124,12 +152,14 @@ export function addOrder(
   return order;
 }
 
-/** The unsettled charge that would renew or replace this membership. */
+/** The unsettled charge that would renew, replace or stop this membership. */
 export function openChargeFor(books: Books, membershipId: string): OrderRecord | undefined {
   return books.orders.find(
     (order) =>
       isOpenCharge(order) &&
-      (order.membershipId === membershipId || order.replaces?.membershipId === membershipId),
+      [order.membershipId, order.replaces?.membershipId, order.stopsRenewalOf].includes(
+        membershipId,
+      ),
   );
 }
 
@@ -150,5 +180,10 @@ export function notify(
 ): void {
   if (about.id !== null) note(books, about.id, event, true);
   const { plan, homeCenterName } = about.agreement;
-  books.notices.push({ happening: event, plan, centerName: homeCenterName });
+  books.notices.push({
+    happening: event,
+    membershipId: about.id,
+    plan,
+    centerName: homeCenterName,
+  });
 }

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { refusalOf, SITUATIONS, startStory } from '../../testing/story';
 import { updateMembership } from './books';
-import { cancel, quoteCancel, resume } from './cancellation';
+import { cancel, quoteCancel } from './cancellation';
+import { resume } from './resume';
 
 describe('cancelling', () => {
   it.each([

@@ -1,69 +1,104 @@
 import type { Day } from '../../contract/common';
+import type { LineItem } from '../../contract/payments';
 import type {
   CancelQuote,
   CancelRequest,
+  Confirmation,
   DeletionQuote,
-  ResumeRequest,
-} from '../../contract/memberships';
-import type { LineItem } from '../../contract/payments';
-import { Refusal } from '../../contract/refusals';
+} from '../../contract/quotes';
 import type { CancelCause } from '../../contract/timeline';
-import { confirmTotal } from './agreement';
 import { type Books, chargeOf, membershipIn, note, notify, updateMembership } from './books';
-import { cardIn, chargeableCard, moveToCard } from './cards';
-import { refuseDuplicate } from './duplicates';
+import { admitsNowhere, isHomeClosed } from './closure';
+import { confirm, withFingerprint } from './consent';
 import { oweRefund, withinCharge } from './owedRefunds';
-import { sumOf, totalOf } from './price';
-import type { MembershipRecord } from './records';
-import { fullRefundItems, passRefundItems } from './refund';
-import { nextAgreement } from './renewal';
-import { isLive } from './statuses';
-import { periodOf } from './term';
+import { sumOf } from './price';
+import type { MembershipRecord, OrderRecord } from './records';
+import { fullRefundItems, passRefundItems, unusedDaysItem } from './refund';
+import { isLive, isOpenCharge, isUsable } from './statuses';
 
-function isAlreadyLeaving(membership: MembershipRecord): boolean {
-  return !isLive(membership) || membership.status === 'cancel_pending';
+export interface Leaving {
+  cause: CancelCause;
+  /** The operator's. */
+  reason?: string;
+  /** Ends it at once, and returns all unused days. */
+  noFee?: boolean;
 }
 
-/** The last day that counts as used, if the membership stops now. */
-function lastDayUsed({ today }: Books, membership: MembershipRecord): Day | null {
-  if (membership.status === 'scheduled') return null;
-  return today < membership.periodEnd ? today : membership.periodEnd;
+/** The last day on which the member could enter, if the membership stops now. */
+function lastDayUsed(books: Books, membership: MembershipRecord): Day | null {
+  const { status, dunning, agreement, startDate } = membership;
+  if (status === 'scheduled') return null;
+  const days = [books.today, dunning?.since, books.catalog.reachOf(agreement.plan).closedOn];
+  const lastDay = days.filter((day) => typeof day === 'string').sort()[0] ?? books.today;
+  return lastDay < startDate ? null : lastDay;
 }
 
-function refundItemsOf(books: Books, membership: MembershipRecord): LineItem[] {
-  const { status, agreement, periodStart: start, periodEnd: end, chargeId } = membership;
+function refundItemsOf(books: Books, membership: MembershipRecord, noFee = false): LineItem[] {
+  const { agreement, periodStart: start, periodEnd: end, chargeId } = membership;
+  if (!isLive(membership)) return [];
   const paidKrw = chargeOf(books, membership).amountKrw;
-  if (status === 'scheduled') return withinCharge(books, chargeId, fullRefundItems(paidKrw));
-  if (status !== 'active' || agreement.plan.type === 'monthly') return [];
-  const items = passRefundItems(paidKrw, { start, end }, books.today);
-  return withinCharge(books, chargeId, items);
+  const lastDay = lastDayUsed(books, membership);
+  if (lastDay === null) return withinCharge(books, chargeId, fullRefundItems(paidKrw));
+
+  const isPass = agreement.plan.type === 'period';
+  if (noFee || admitsNowhere(books, agreement.plan) || (isPass && isHomeClosed(books, agreement))) {
+    const unused = unusedDaysItem(paidKrw, { start, end }, lastDay);
+    return unused.amountKrw > 0 ? withinCharge(books, chargeId, [unused]) : [];
+  }
+  return isPass
+    ? withinCharge(books, chargeId, passRefundItems(paidKrw, { start, end }, lastDay))
+    : [];
+}
+
+/** A paid-up subscription stays usable to the end of its cycle. */
+function runsOut(
+  books: Books,
+  { status, agreement: { plan }, periodEnd }: MembershipRecord,
+): boolean {
+  return (
+    isUsable({ status }) &&
+    plan.type === 'monthly' &&
+    books.today <= periodEnd &&
+    !admitsNowhere(books, plan)
+  );
+}
+
+function chargesInProgress(books: Books): OrderRecord[] {
+  return books.orders.filter((order) => isOpenCharge(order) && order.state === 'unknown');
+}
+
+/** What a cancel would do, for its own quote and for those of steps that include one. */
+export function cancelFacts(
+  books: Books,
+  membership: MembershipRecord,
+  noFee = false,
+): Omit<CancelQuote, 'fingerprint'> {
+  const { id, endDate, periodStart: start, periodEnd: end, pendingChange } = membership;
+  const items = refundItemsOf(books, membership, noFee);
+  const endsNow = isLive(membership) && (noFee || !runsOut(books, membership));
+  const overtaken = chargesInProgress(books).filter(
+    ({ membershipId, replaces }) => membershipId === id || replaces?.membershipId === id,
+  );
+  return {
+    items,
+    refundKrw: sumOf(items),
+    paidKrw: chargeOf(books, membership).amountKrw,
+    paidPeriod: { start, end },
+    endsNow,
+    lastDay: endsNow ? lastDayUsed(books, membership) : isLive(membership) ? end : endDate,
+    chargeInProgressKrw: sumOf(overtaken),
+    clearsChangeTo: pendingChange?.plan ?? null,
+  };
 }
 
 export function quoteCancel(books: Books, membershipId: string): CancelQuote {
-  const membership = membershipIn(books, membershipId);
-  const items = refundItemsOf(books, membership);
-  const money = { items, refundKrw: sumOf(items), paidKrw: chargeOf(books, membership).amountKrw };
-  if (isAlreadyLeaving(membership))
-    return { ...money, lastDay: membership.endDate, endsNow: false };
-
-  const runsOut =
-    membership.status === 'active' &&
-    membership.agreement.plan.type === 'monthly' &&
-    books.today <= membership.periodEnd;
-  const lastDay = runsOut ? membership.periodEnd : lastDayUsed(books, membership);
-  return { ...money, lastDay, endsNow: !runsOut };
-}
-
-export function confirmRefund(refundKrw: number, expectedRefundKrw: number | undefined): void {
-  if (expectedRefundKrw !== undefined && expectedRefundKrw !== refundKrw) {
-    throw new Refusal('refund_changed', { refundKrw });
-  }
+  return withFingerprint(books, cancelFacts(books, membershipIn(books, membershipId)));
 }
 
 export function endNow(
   books: Books,
   membership: MembershipRecord,
-  cause: CancelCause,
+  { cause, reason }: Leaving,
   refundItems: LineItem[],
 ): void {
   const lastDay = lastDayUsed(books, membership);
@@ -76,53 +111,39 @@ export function endNow(
     nextBillingDate: null,
     pendingChange: null,
     dunning: null,
+    endedBy: cause,
     cancelRefundKrw: refundKrw,
   });
-  const event = { kind: 'canceled', cause, endsNow: true, lastDay, refundKrw } as const;
+  const event = { kind: 'canceled', cause, endsNow: true, lastDay, refundKrw, reason } as const;
   // The third decline's own e-mail tells of the ending.
   if (cause === 'declines') note(books, membership.id, event);
   else notify(books, membership, event);
 }
 
-/** Returns the refund. Repeating it changes nothing and returns the same. */
-export function cancel(books: Books, membershipId: string, request: CancelRequest): number {
-  const membership = membershipIn(books, membershipId);
-  if (membership.cancelRefundKrw !== null) return membership.cancelRefundKrw;
-
-  const { items, refundKrw, lastDay, endsNow } = quoteCancel(books, membershipId);
-  confirmRefund(refundKrw, request.expectedRefundKrw);
-  if (endsNow) {
-    endNow(books, membership, 'member', items);
-  } else if (isLive(membership)) {
-    updateMembership(books, membershipId, {
-      status: 'cancel_pending',
-      endDate: lastDay,
-      pendingChange: null,
-      cancelRefundKrw: 0,
-    });
-    notify(books, membership, { kind: 'canceled', cause: 'member', endsNow, lastDay, refundKrw });
-  }
-  return refundKrw;
+/** Cancels as the quote says. Repeating it changes nothing. */
+export function leave(books: Books, membership: MembershipRecord, leaving: Leaving): void {
+  const { items, lastDay, endsNow } = cancelFacts(books, membership, leaving.noFee);
+  if (endsNow) return endNow(books, membership, leaving, items);
+  if (membership.status !== 'active') return;
+  const { cause, reason } = leaving;
+  updateMembership(books, membership.id, {
+    status: 'cancel_pending',
+    endDate: lastDay,
+    pendingChange: null,
+    endedBy: cause,
+    cancelRefundKrw: 0,
+  });
+  notify(books, membership, { kind: 'canceled', cause, endsNow, lastDay, refundKrw: 0, reason });
 }
 
-/** "Keep subscription". A plan change that resumes has set its `pendingChange` beforehand. */
-export function resume(books: Books, membershipId: string, request: ResumeRequest): void {
+/** The member's own cancel. Returns the refund, and the same again for a repeat. */
+export function cancel(books: Books, membershipId: string, request: CancelRequest): number {
   const membership = membershipIn(books, membershipId);
-  if (!isLive(membership)) throw new Refusal('membership_ended');
-  if (membership.status !== 'cancel_pending') return;
-
-  const { agreement } = nextAgreement(books, membership);
-  const date = periodOf(agreement.plan, membership).start;
-  refuseDuplicate(books, agreement.plan, date, membershipId);
-  confirmTotal(agreement, request.expectedTotalKrw);
-  if (request.cardId !== undefined) {
-    moveToCard(books, membershipId, chargeableCard(books, request.cardId).id);
-  } else if (cardIn(books, membership.cardId).removed) {
-    const message = "This subscription's card was removed. Choose another card";
-    throw new Refusal('card_required', { message });
-  }
-  updateMembership(books, membershipId, { status: 'active', endDate: null, cancelRefundKrw: null });
-  note(books, membershipId, { kind: 'resumed', totalKrw: totalOf(agreement), date });
+  const quote = quoteCancel(books, membershipId);
+  if (membership.cancelRefundKrw !== null && !quote.endsNow) return membership.cancelRefundKrw;
+  confirm(quote, request);
+  leave(books, membership, { cause: 'member' });
+  return quote.refundKrw;
 }
 
 export function quoteDeletion(books: Books): DeletionQuote {
@@ -132,13 +153,19 @@ export function quoteDeletion(books: Books): DeletionQuote {
     homeCenterName: membership.agreement.homeCenterName,
     refundKrw: sumOf(refundItemsOf(books, membership)),
   }));
-  return { memberships, refundKrw: memberships.reduce((sum, each) => sum + each.refundKrw, 0) };
+  return withFingerprint(books, {
+    memberships,
+    refundKrw: memberships.reduce((sum, each) => sum + each.refundKrw, 0),
+    chargeInProgressKrw: sumOf(chargesInProgress(books)),
+  });
 }
 
 /** Ends everything at once. The money path then sends the refunds and revokes the cards. */
-export function closeAccount(books: Books): void {
+export function closeAccount(books: Books, request: Confirmation = {}): void {
+  if (books.closed) return;
+  confirm(quoteDeletion(books), request);
   for (const membership of books.memberships.filter(isLive)) {
-    endNow(books, membership, 'account_deleted', refundItemsOf(books, membership));
+    endNow(books, membership, { cause: 'account_deleted' }, refundItemsOf(books, membership));
   }
   books.cards = books.cards.map((card) =>
     card.removed ? card : { ...card, removed: true, isDefault: false },

@@ -1,9 +1,19 @@
 import type { CardFace, CardLabel } from '../../contract/cards';
 import type { Day } from '../../contract/common';
+import type { DeclineReason } from '../../contract/payments';
 import { Refusal } from '../../contract/refusals';
-import { type Books, byId, found, membershipIn, note, replacing, updateMembership } from './books';
+import {
+  type Books,
+  byId,
+  found,
+  liveMembership,
+  membershipIn,
+  note,
+  replacing,
+  updateMembership,
+} from './books';
 import type { Account, CardRecord } from './records';
-import { isLive, isOpenCharge, isRenewing } from './statuses';
+import { isOpenCharge, isRenewing } from './statuses';
 
 export const MAX_CARDS = 20;
 
@@ -26,9 +36,24 @@ export function labelOf(books: Books, cardId: string): CardLabel {
   return { brand, last4 };
 }
 
+/** Why a card is not worth sending to the gateway on this day. */
+export function cardFault(card: CardRecord, on: Day): 'card_expired' | 'card_unusable' | null {
+  if (isExpired(card, on)) return 'card_expired';
+  return card.unusable ? 'card_unusable' : null;
+}
+
+export function needsAnotherCard(reason: DeclineReason): boolean {
+  return reason === 'card_expired' || reason === 'card_unusable';
+}
+
+export function goodCards(books: Books): CardRecord[] {
+  return savedCards(books).filter((card) => cardFault(card, books.today) === null);
+}
+
 export function chargeableCard(books: Books, id: string): CardRecord {
   const card = found(byId(savedCards(books), id));
-  if (isExpired(card, books.today)) throw new Refusal('card_expired');
+  const fault = cardFault(card, books.today);
+  if (fault) throw new Refusal(fault);
   return card;
 }
 
@@ -43,10 +68,28 @@ export function passGate(account: Account): void {
   if (step) throw new Refusal(step);
 }
 
-export function checkNewCard(books: Books, card: Pick<CardFace, 'expMonth' | 'expYear'>): void {
+/** The brand is known only once the gateway has answered. */
+type TypedCard = Pick<CardFace, 'expMonth' | 'expYear'> & Partial<CardFace>;
+
+function savedTwin(
+  books: Books,
+  { brand, last4, expMonth, expYear }: TypedCard,
+): CardRecord | undefined {
+  return savedCards(books).find(
+    (card) =>
+      card.expMonth === expMonth &&
+      card.expYear === expYear &&
+      card.last4 === (last4 ?? card.last4) &&
+      card.brand === (brand ?? card.brand),
+  );
+}
+
+export function checkNewCard(books: Books, card: TypedCard): void {
   if (books.closed) throw new Refusal('session_required');
   if (isExpired(card, books.today)) throw new Refusal('card_expired');
-  if (savedCards(books).length >= MAX_CARDS) throw new Refusal('too_many_cards');
+  if (savedCards(books).length >= MAX_CARDS && !savedTwin(books, card)) {
+    throw new Refusal('too_many_cards');
+  }
 }
 
 function newCard(books: Books, face: CardFace, gatewayToken: string): CardRecord {
@@ -60,12 +103,21 @@ function newCard(books: Books, face: CardFace, gatewayToken: string): CardRecord
     gatewayToken,
     isDefault: false,
     removed: false,
+    unusable: false,
     createdAt: books.now,
   };
 }
 
+/** A card that the member already has takes the new token, and gives up its old one. */
 export function addCard(books: Books, face: CardFace, gatewayToken: string): CardRecord {
   checkNewCard(books, face);
+  const twin = savedTwin(books, face);
+  if (twin) {
+    const renewed = { ...twin, gatewayToken, unusable: false, createdAt: books.now };
+    books.cards = replacing(books.cards, renewed);
+    if (twin.gatewayToken !== null) discardToken(books, face, twin.gatewayToken);
+    return renewed;
+  }
   const card = { ...newCard(books, face, gatewayToken), isDefault: savedCards(books).length === 0 };
   books.cards = [...books.cards, card];
   return card;
@@ -85,8 +137,7 @@ export function moveToCard(books: Books, membershipId: string, cardId: string): 
 }
 
 export function changeSubscriptionCard(books: Books, membershipId: string, cardId: string): void {
-  const membership = membershipIn(books, membershipId);
-  if (!isLive(membership)) throw new Refusal('membership_ended');
+  const membership = liveMembership(books, membershipId);
   if (membership.nextBillingDate === null) throw new Refusal('not_a_subscription');
   moveToCard(books, membershipId, chargeableCard(books, cardId).id);
 }
@@ -110,8 +161,19 @@ export function makeDefault(books: Books, cardId: string): CardRecord {
   return card;
 }
 
-export function hasOpenCharge(books: Books, cardId: string): boolean {
+function hasOpenCharge(books: Books, cardId: string): boolean {
   return books.orders.some((order) => isOpenCharge(order) && order.cardId === cardId);
+}
+
+/** A gateway may give the same token for a card that was removed and saved again. */
+export function cardsToRevoke(books: Books): CardRecord[] {
+  return books.cards.filter(
+    ({ id, removed, gatewayToken }) =>
+      removed &&
+      gatewayToken !== null &&
+      !hasOpenCharge(books, id) &&
+      !savedCards(books).some((saved) => saved.gatewayToken === gatewayToken),
+  );
 }
 
 export function removeCard(books: Books, cardId: string): void {
@@ -125,7 +187,6 @@ export function removeCard(books: Books, cardId: string): void {
   }
   books.cards = replacing(books.cards, { ...card, removed: true, isDefault: false });
 
-  const left = savedCards(books);
-  const heir = left.filter((other) => !isExpired(other, books.today)).at(-1) ?? left.at(-1);
+  const heir = goodCards(books).at(-1) ?? savedCards(books).at(-1);
   if (card.isDefault && heir) books.cards = replacing(books.cards, { ...heir, isDefault: true });
 }

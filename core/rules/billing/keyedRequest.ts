@@ -2,6 +2,7 @@ import type { Membership } from '../../contract/memberships';
 import type { Payment } from '../../contract/payments';
 import { Refusal } from '../../contract/refusals';
 import { type Books, byId } from './books';
+import { labelOf } from './cards';
 import type { OrderRecord, RequestRecord } from './records';
 import { isOpen } from './statuses';
 import { membershipView, paymentView } from './views';
@@ -63,16 +64,20 @@ export function releaseKey(books: Books, key: string): void {
 export function answerTo(books: Books, key: string): KeyedAnswer {
   const order = orderOf(books, key);
   if (order && isOpen(order)) return { state: 'processing' };
-  if (order?.state === 'declined') throw new Refusal('card_declined');
+  if (order?.state === 'declined') {
+    const reason = order.declineReason ?? 'declined';
+    throw new Refusal('card_declined', { reason, card: labelOf(books, order.cardId) });
+  }
   if (order?.state === 'not_attempted') throw new Refusal('gateway_unavailable');
   if (order?.state === 'lapsed') throw new Refusal('payment_lapsed');
 
   const membership = byId(books.memberships, requestIn(books, key)?.membershipId);
-  if (!membership) {
-    const message = 'The membership was canceled meanwhile, so this charge is refunded in full';
-    throw new Refusal('membership_ended', { message });
-  }
   const payment = byId(books.payments, order?.id);
+  // A charge that paid for no days was overtaken by a cancel, or came after we had closed it.
+  if (!membership || payment?.period === null) {
+    const message = 'This charge came too late to buy anything, so it is refunded in full';
+    throw new Refusal('membership_ended', { message, refundKrw: order?.amountKrw });
+  }
   return {
     state: 'done',
     membership: membershipView(books, membership.id),

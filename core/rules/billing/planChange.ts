@@ -1,28 +1,44 @@
+import type { PlanTerms } from '../../contract/catalog';
 import type { Day } from '../../contract/common';
+import type { Agreement } from '../../contract/memberships';
+import type { LineItem } from '../../contract/payments';
 import type {
-  Agreement,
   ChangeQuote,
   ChangeQuoteRequest,
   ChangeRequest,
-} from '../../contract/memberships';
+  Confirmation,
+  CycleQuote,
+} from '../../contract/quotes';
 import { Refusal } from '../../contract/refusals';
 import { laterOf } from '../calendar';
-import { agreementFor, confirmTotal, isSameAgreement } from './agreement';
-import { type Books, byId, found, membershipIn, note, notify, updateMembership } from './books';
-import { confirmRefund, quoteCancel, resume } from './cancellation';
-import { chargeableCard, moveToCard, passGate, savedCards } from './cards';
+import { agreementFor, isSameAgreement, isSamePlan } from './agreement';
+import {
+  type Books,
+  byId,
+  found,
+  liveMembership,
+  membershipIn,
+  note,
+  notify,
+  updateMembership,
+} from './books';
+import { cancelFacts } from './cancellation';
+import { cardIn, chargeableCard, moveToCard, passGate, savedCards } from './cards';
+import { confirm, confirmTerms } from './consent';
 import { refuseDuplicate } from './duplicates';
-import { itemsOf, totalOf } from './price';
-import { checkStart, orderPurchase, quoteOf } from './purchase';
+import { movedAlone, moveHome } from './moveHome';
+import { itemsOf, sumOf, totalOf } from './price';
+import { checkStart, offerOf, orderPurchase } from './purchase';
 import type { MembershipRecord, OrderRecord } from './records';
-import { clearWayFor, nextAgreement, nextChargeDay } from './renewal';
-import { isLive } from './statuses';
+import { clearWayFor, nextAgreement, quoteCycle } from './renewal';
+import { resume } from './resume';
+import { nextChargeDay } from './statuses';
 import { type Term, termOf } from './term';
 
 export function changeApplies(
   status: MembershipRecord['status'],
   plan: Agreement['plan'],
-): ChangeQuote['applies'] {
+): 'new_purchase' | 'next_cycle' {
   return status === 'scheduled' || plan.type === 'period' ? 'new_purchase' : 'next_cycle';
 }
 
@@ -36,37 +52,104 @@ export function changeStart(
   return status === 'scheduled' ? null : laterOf(nextCycle ?? today, today);
 }
 
+function nextTerm(books: Books, membership: MembershipRecord, plan: PlanTerms, due: Day): Term {
+  const { dunning, anchor, cycle } = membership;
+  return dunning || due < books.today
+    ? termOf(plan, laterOf(due, books.today))
+    : termOf(plan, anchor, cycle);
+}
+
 function changedTerm(
   books: Books,
   membership: MembershipRecord,
   { plan }: Agreement,
   { startDate = membership.startDate }: ChangeQuoteRequest,
 ): Term {
-  const { status, nextBillingDate, dunning, anchor, cycle } = membership;
-  const start = changeStart(status, nextChargeDay(membership) ?? nextBillingDate, books.today);
-  if (start === null) return termOf(plan, checkStart(books, startDate));
-  return !dunning && start === nextBillingDate ? termOf(plan, anchor, cycle) : termOf(plan, start);
+  const { status, nextBillingDate } = membership;
+  const due = nextChargeDay(membership) ?? nextBillingDate;
+  const start = changeStart(status, due, books.today);
+  if (start !== null && due !== null) return nextTerm(books, membership, plan, due);
+  return termOf(plan, start ?? checkStart(books, startDate));
+}
+
+function compare(
+  before: Agreement,
+  after: Agreement,
+): Pick<ChangeQuote, 'added' | 'dropped' | 'kept' | 'previousTotalKrw' | 'previousHomeCenterName'> {
+  const isIn =
+    (other: Agreement) =>
+    (item: LineItem): boolean =>
+      item.kind === 'add_on'
+        ? byId(other.addOns, item.addOnId) !== undefined
+        : isSamePlan(before.plan, after.plan);
+  return {
+    added: itemsOf(after).filter((item) => !isIn(before)(item)),
+    dropped: itemsOf(before).filter((item) => !isIn(after)(item)),
+    kept: itemsOf(after).filter(isIn(before)),
+    previousTotalKrw: totalOf(before),
+    previousHomeCenterName: before.homeCenterName,
+  };
+}
+
+function quoteMove(
+  books: Books,
+  membership: MembershipRecord,
+  moved: MembershipRecord,
+): ChangeQuote {
+  const due = nextChargeDay(moved);
+  const { agreement } = due === null ? moved : nextAgreement(books, moved);
+  const { startDate, periodEnd } = moved;
+  const term =
+    due === null
+      ? { startDate, endDate: periodEnd, billingDates: [] }
+      : nextTerm(books, moved, agreement.plan, due);
+  const nothingCharged = due === null && { items: [], kept: [], totalKrw: 0, vatKrw: 0 };
+  return offerOf(
+    books,
+    agreement,
+    { term, exceptId: moved.id },
+    {
+      applies: 'move' as const,
+      ...compare(membership.agreement, agreement),
+      refundKrw: 0,
+      refundItems: [],
+      needsResume: false,
+      // The member holds no more than before.
+      overlaps: [],
+      duplicate: false,
+      ...nothingCharged,
+    },
+  );
 }
 
 function weighChange(
   books: Books,
-  membershipId: string,
+  membership: MembershipRecord,
   request: ChangeQuoteRequest,
-): { membership: MembershipRecord; agreement: Agreement; quote: ChangeQuote } {
-  const membership = membershipIn(books, membershipId);
-  if (!isLive(membership)) throw new Refusal('membership_ended');
-  const homeCenterId = request.homeCenterId ?? membership.agreement.homeCenterId;
-  const agreement = agreementFor(books.catalog, { ...request, homeCenterId });
-  const { refundKrw, items } = quoteCancel(books, membershipId);
+): { quote: ChangeQuote } & ({ moved: MembershipRecord } | { agreement: Agreement }) {
+  const moved = movedAlone(books, membership, request);
+  if (moved) return { moved, quote: quoteMove(books, membership, moved) };
+
+  const { id, status, agreement: before, pendingChange } = membership;
+  const { homeCenterId = before.homeCenterId } = request;
+  const held = before.plan.type === 'monthly' ? [before, pendingChange ?? before] : [];
+  const agreement = agreementFor(books.catalog, { ...request, homeCenterId }, held);
+  const applies = changeApplies(status, before.plan);
+  const refundItems = applies === 'new_purchase' ? cancelFacts(books, membership).items : [];
   const term = changedTerm(books, membership, agreement, request);
-  const quote: ChangeQuote = {
-    ...quoteOf(books, agreement, term, membershipId),
-    applies: changeApplies(membership.status, membership.agreement.plan),
-    refundKrw,
-    refundItems: items,
-    needsResume: membership.status === 'cancel_pending',
-  };
-  return { membership, agreement, quote };
+  const quote = offerOf(
+    books,
+    agreement,
+    { term, exceptId: id },
+    {
+      applies,
+      ...compare(before, agreement),
+      refundKrw: sumOf(refundItems),
+      refundItems,
+      needsResume: status === 'cancel_pending',
+    },
+  );
+  return { agreement, quote };
 }
 
 export function quoteChange(
@@ -74,7 +157,7 @@ export function quoteChange(
   membershipId: string,
   request: ChangeQuoteRequest,
 ): ChangeQuote {
-  return weighChange(books, membershipId, request).quote;
+  return weighChange(books, liveMembership(books, membershipId), request).quote;
 }
 
 function setPendingChange(
@@ -125,27 +208,34 @@ export function changePlan(
   membershipId: string,
   request: ChangeRequest,
 ): OrderRecord | null {
-  const { membership, agreement, quote } = weighChange(books, membershipId, request);
+  const membership = liveMembership(books, membershipId);
+  const change = weighChange(books, membership, request);
+  const { quote } = change;
   if (quote.needsResume && !request.resume) throw new Refusal('resume_required');
   clearWayFor(books, membershipId);
-  confirmTotal(agreement, request.expectedTotalKrw);
-  confirmRefund(quote.refundKrw, request.expectedRefundKrw);
-  const { startDate } = quote;
-  if ((request.expectedStartDate ?? startDate) !== startDate) {
-    throw new Refusal('date_changed', { startDate });
+  confirm(quote, request);
+  if ('moved' in change) {
+    moveHome(books, {
+      ...change.moved,
+      pendingChange: change.moved.pendingChange ?? membership.pendingChange,
+    });
+    if (!change.moved.pendingChange) withdrawChange(books, membershipId);
+    return null;
   }
 
+  confirmTerms(request.termsVersion);
+  const { agreement } = change;
   if (quote.applies === 'new_purchase') {
     passGate(books);
     const saved = savedCards(books);
     const usual = byId(saved, membership.cardId) ?? saved.find(({ isDefault }) => isDefault);
     const cardId = chargeableCard(books, request.cardId ?? found(usual).id).id;
     const replaces = { membershipId, refundItems: quote.refundItems };
-    return orderPurchase(books, agreement, { startDate, cardId }, replaces);
+    return orderPurchase(books, agreement, quote, { cardId, replaces });
   }
 
   if (isSameAgreement(agreement, membership.agreement)) withdrawChange(books, membershipId);
-  else scheduleChange(books, membership, agreement, startDate);
+  else scheduleChange(books, membership, agreement, quote.startDate);
   if (request.cardId !== undefined) {
     moveToCard(books, membershipId, chargeableCard(books, request.cardId).id);
   }
@@ -153,13 +243,36 @@ export function changePlan(
   return null;
 }
 
-export function withdrawChange(books: Books, membershipId: string): void {
-  const membership = membershipIn(books, membershipId);
+/** The next charge as it is without a pending change, or null if there is none. */
+function unchangedCycle(books: Books, membership: MembershipRecord): CycleQuote | null {
   const due = nextChargeDay(membership);
-  if (!membership.pendingChange || due === null) return;
-  const date = laterOf(due, books.today);
+  const unchanged = { ...membership, pendingChange: null, reminder: null };
+  const card = cardIn(books, membership.cardId);
+  return due === null ? null : quoteCycle(books, unchanged, laterOf(due, books.today), card);
+}
+
+export function quoteWithdrawal(books: Books, membershipId: string): CycleQuote {
+  const membership = liveMembership(books, membershipId);
+  const quote = membership.pendingChange && unchangedCycle(books, membership);
+  if (!quote) throw new Refusal('no_pending_change');
+  return quote;
+}
+
+export function withdrawChange(
+  books: Books,
+  membershipId: string,
+  request: Confirmation = {},
+): void {
+  const membership = membershipIn(books, membershipId);
+  if (!membership.pendingChange) {
+    // A repeat finds what its quote promised. One that a renewal or a cancel overtook does not.
+    const promised = unchangedCycle(books, membership)?.fingerprint;
+    if ((request.fingerprint ?? promised) === promised) return;
+  }
+  const quote = quoteWithdrawal(books, membershipId);
+  const { totalKrw, date } = quote;
   clearWayFor(books, membershipId);
+  confirm(quote, request);
   setPendingChange(books, membership, null, date);
-  const totalKrw = totalOf(nextAgreement(books, membershipIn(books, membershipId)).agreement);
   notify(books, membership, { kind: 'change_withdrawn', totalKrw, date });
 }

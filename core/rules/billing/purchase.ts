@@ -1,12 +1,17 @@
 import type { Day } from '../../contract/common';
-import type { Agreement, PurchaseRequest, Quote, QuoteRequest } from '../../contract/memberships';
+import type { Agreement } from '../../contract/memberships';
+import type { Offer, PurchaseRequest, Quote, QuoteRequest } from '../../contract/quotes';
 import { Refusal } from '../../contract/refusals';
-import { agreementFor, confirmTotal } from './agreement';
-import { addOrder, type Books } from './books';
+import { agreementFor } from './agreement';
+import { addOrder, type Books, liveMembership } from './books';
+import { cancelFacts, leave } from './cancellation';
 import { chargeableCard, passGate } from './cards';
-import { isDuplicate, overlapsOf, refuseDuplicate } from './duplicates';
+import { admitsOf } from './closure';
+import { confirm, confirmTerms, withFingerprint } from './consent';
+import { isDuplicate, overlapsOf } from './duplicates';
 import { itemsOf, totalOf, vatIn } from './price';
 import type { OrderRecord } from './records';
+import { clearWayFor } from './renewal';
 import { isValidStart, type Term, termOf } from './term';
 
 export function checkStart({ today }: Books, startDate: Day): Day {
@@ -14,50 +19,90 @@ export function checkStart({ today }: Books, startDate: Day): Day {
   return startDate;
 }
 
-export function quoteOf(books: Books, agreement: Agreement, term: Term, exceptId?: string): Quote {
+/** The quote for an agreement over a term, with `more` facts beside it. */
+export function offerOf<More extends object>(
+  books: Books,
+  agreement: Agreement,
+  { term, exceptId }: { term: Term; exceptId?: string },
+  more: More,
+): Offer & More {
+  const { plan, homeCenterName, termsVersion } = agreement;
+  const { overlaps, startAfterOverlaps } = overlapsOf(books, term, exceptId);
   const totalKrw = totalOf(agreement);
-  return {
+  const quote = withFingerprint(books, {
+    plan,
+    homeCenterName,
     items: itemsOf(agreement),
     totalKrw,
     vatKrw: vatIn(totalKrw),
     ...term,
-    ...overlapsOf(books, term, exceptId),
-    duplicate: isDuplicate(books, agreement.plan, term.startDate, exceptId),
-    termsVersion: agreement.termsVersion,
-    today: books.today,
-  };
+    startsLater: term.startDate > books.today,
+    overlaps,
+    duplicate: isDuplicate(books, plan, term.startDate, exceptId),
+    termsVersion,
+    ...more,
+  });
+  return { ...quote, admits: admitsOf(books, plan), startAfterOverlaps, today: books.today };
+}
+
+function weighPurchase(
+  books: Books,
+  request: QuoteRequest,
+): { agreement: Agreement; quote: Quote } {
+  const agreement = agreementFor(books.catalog, request);
+  const term = termOf(agreement.plan, checkStart(books, request.startDate));
+  if (request.stopsRenewalOf === undefined) {
+    return { agreement, quote: offerOf(books, agreement, { term }, { stops: null }) };
+  }
+
+  const old = liveMembership(books, request.stopsRenewalOf);
+  if (old.nextBillingDate === null) throw new Refusal('not_a_subscription');
+  const stops = { ...cancelFacts(books, old), membershipId: old.id, plan: old.agreement.plan };
+  // Rules replace records, so cancelling in a shallow copy leaves the books as they are.
+  const stopped: Books = { ...books, events: [], notices: [] };
+  leave(stopped, old, { cause: 'member' });
+  return { agreement, quote: offerOf(stopped, agreement, { term }, { stops }) };
 }
 
 export function quotePurchase(books: Books, request: QuoteRequest): Quote {
-  const agreement = agreementFor(books.catalog, request);
-  return quoteOf(books, agreement, termOf(agreement.plan, checkStart(books, request.startDate)));
+  return weighPurchase(books, request).quote;
 }
 
 /** Records the attempt. The membership exists only once the gateway has approved it. */
 export function orderPurchase(
   books: Books,
   agreement: Agreement,
-  { startDate, cardId }: Pick<PurchaseRequest, 'startDate' | 'cardId'>,
-  replaces: OrderRecord['replaces'] = null,
+  { startDate }: Offer,
+  facts: Pick<OrderRecord, 'cardId'> & Partial<Pick<OrderRecord, 'replaces' | 'stopsRenewalOf'>>,
 ): OrderRecord {
-  refuseDuplicate(books, agreement.plan, startDate, replaces?.membershipId);
   return addOrder(books, {
+    id: books.newId(),
     purpose: 'purchase',
     membershipId: books.newId(),
-    cardId,
     amountKrw: totalOf(agreement),
     items: itemsOf(agreement),
     agreement,
     dueDate: startDate,
-    replaces,
+    ...facts,
   });
 }
 
 export function purchase(books: Books, request: PurchaseRequest): OrderRecord {
+  const { cardId, startDate } = request;
   passGate(books);
-  chargeableCard(books, request.cardId);
-  checkStart(books, request.startDate);
-  const agreement = agreementFor(books.catalog, request);
-  confirmTotal(agreement, request.expectedTotalKrw);
-  return orderPurchase(books, agreement, request);
+  confirmTerms(request.termsVersion);
+  chargeableCard(books, cardId);
+  checkStart(books, startDate);
+  const { agreement, quote } = weighPurchase(books, request);
+  confirm(quote, request);
+  if (!quote.stops) return orderPurchase(books, agreement, quote, { cardId });
+
+  const { membershipId, endsNow, items: refundItems } = quote.stops;
+  clearWayFor(books, membershipId);
+  // The refund that the member saw must hold, however late the payment is confirmed.
+  const ending =
+    endsNow && refundItems.length > 0
+      ? { replaces: { membershipId, refundItems } }
+      : { stopsRenewalOf: membershipId };
+  return orderPurchase(books, agreement, quote, { cardId, ...ending });
 }

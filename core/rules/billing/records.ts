@@ -1,9 +1,9 @@
-import type { CardFace } from '../../contract/cards';
+import type { CardFace, CardLabel } from '../../contract/cards';
 import type { PlanTerms } from '../../contract/catalog';
 import type { Day, Instant } from '../../contract/common';
 import type { Agreement, MembershipStatus } from '../../contract/memberships';
 import type { DeclineReason, LineItem, Payment, PaymentPurpose } from '../../contract/payments';
-import type { MailedEvent, MembershipEvent } from '../../contract/timeline';
+import type { CancelCause, MailedEvent, MembershipEvent } from '../../contract/timeline';
 
 export interface CardRecord extends CardFace {
   id: string;
@@ -11,7 +11,21 @@ export interface CardRecord extends CardFace {
   gatewayToken: string | null;
   isDefault: boolean;
   removed: boolean;
+  /** The gateway has said that it can no longer be charged. */
+  unusable: boolean;
+  /** When its token was issued. */
   createdAt: Instant;
+}
+
+/** A past-due subscription's declines. */
+export interface Dunning {
+  declines: number;
+  /** The day on which the member was locked out. */
+  since: Day;
+  retryOn: Day;
+  /** The card that was last declined, and why. */
+  card: CardLabel;
+  reason: DeclineReason;
 }
 
 export interface MembershipRecord {
@@ -32,9 +46,17 @@ export interface MembershipRecord {
   chargeId: string;
   /** The plan and start date as first ordered; unique among a member's live memberships. */
   purchaseKey: string | null;
-  dunning: { declines: number; since: Day; retryOn: Day } | null;
-  /** Set once the next renewal's reminder is queued. Add-ons that it called dropped stay dropped. */
+  /** How many charges have been ordered for the coming cycle. */
+  attempts: number;
+  dunning: Dunning | null;
+  /**
+   * Set once the reminder of the next renewal, or of a pass's end, is queued. Add-ons that it called
+   * dropped stay dropped.
+   */
   reminder: { droppedAddOnIds: string[] } | null;
+  /** The member has been told that the home center is closed. */
+  closureTold: boolean;
+  endedBy: CancelCause | null;
   /** What a cancel returned, so that a repeat gives the same answer. */
   cancelRefundKrw: number | null;
   createdAt: Instant;
@@ -43,9 +65,20 @@ export interface MembershipRecord {
 /**
  * `waiting`: the gateway has not seen it. `unknown`: it may have; only a look-up can tell.
  * `not_attempted` and `lapsed` closed without moving money; a lapsed one is no longer wanted.
+ * `late`: the gateway took the money after we had closed the order, so it bought nothing.
  */
 export type OrderState =
-  'waiting' | 'unknown' | 'approved' | 'declined' | 'not_attempted' | 'lapsed';
+  'waiting' | 'unknown' | 'approved' | 'declined' | 'not_attempted' | 'lapsed' | 'late';
+
+/** What a refund's order knows of its charge, and of the earlier orders for the same refund. */
+export interface RefundOf {
+  chargeId: string;
+  chargeRef: string;
+  owedSince: Instant;
+  refusals: number;
+  /** When it may next be sent; null if the gateway has said that it never can be made. */
+  sendFrom: Instant | null;
+}
 
 /** One attempt to move money. Its id is the gateway's idempotency key, and its payment's id. */
 export interface OrderRecord {
@@ -58,14 +91,19 @@ export interface OrderRecord {
   amountKrw: number;
   items: LineItem[];
   agreement: Agreement;
-  /** A purchase's start date, a renewal's billing date, or the first day to send a refund. */
+  /** A purchase's start date, a renewal's billing date, or the day on which a refund was ordered. */
   dueDate: Day;
   /** The membership that a purchase ends, and the refund that the member saw for it. */
   replaces: { membershipId: string; refundItems: LineItem[] } | null;
-  /** For a refund: its charge, and how many earlier orders for it the gateway refused. */
-  refundOf: { chargeId: string; chargeRef: string; refusals: number } | null;
+  /** The subscription that a purchase cancels once it is paid. */
+  stopsRenewalOf: string | null;
+  refundOf: RefundOf | null;
   /** For a charge: the sum of its refunds, made or owed. */
   refundedKrw: number;
+  /** The part of `refundedKrw` that the gateway knows nothing of, such as a bank transfer. */
+  refundedElsewhereKrw: number;
+  /** How many refund orders a charge has had. */
+  refundOrders: number;
   gatewayRef: string | null;
   declineReason: DeclineReason | null;
   /** The gateway was down or silent for this order at least once. */
@@ -89,6 +127,7 @@ export interface EventRecord {
 export interface NoticeFacts {
   /** The event, under the key that queued rows have for it. */
   happening: MailedEvent;
+  membershipId: string | null;
   plan: PlanTerms;
   centerName: string;
 }
@@ -106,7 +145,7 @@ export interface RequestRecord {
 
 /**
  * The part of one member's books that a decision needs: their cards, live memberships, open
- * orders, the charge behind each membership, and whatever else the request names.
+ * orders, the charge behind each membership and refund, and whatever else the request names.
  */
 export interface Account {
   profileId: string;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { APPROVED, refusalOf, SITUATIONS, startStory } from '../../testing/story';
-import { payNow } from './renewal';
+import { payNow } from './payNow';
 import { isRenewing, NEXT_STATUSES } from './statuses';
 
 describe('a subscription', () => {

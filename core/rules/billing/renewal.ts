@@ -1,24 +1,19 @@
 import type { AddOnTerms } from '../../contract/catalog';
 import type { Day } from '../../contract/common';
-import type { Agreement, Membership, PayRequest } from '../../contract/memberships';
+import type { Agreement, Membership } from '../../contract/memberships';
+import type { CycleQuote } from '../../contract/quotes';
 import { Refusal } from '../../contract/refusals';
 import { daysFrom, laterOf, plusDays, plusMonths } from '../calendar';
-import { isOfferedAt } from '../coverage';
-import { confirmTotal } from './agreement';
-import {
-  addOrder,
-  type Books,
-  membershipIn,
-  notify,
-  openChargeFor,
-  updateMembership,
-  updateOrder,
-} from './books';
-import { cardIn, chargeableCard, isExpired, labelOf } from './cards';
+import { coverageGap, isOfferedAt } from '../coverage';
+import { addOrder, type Books, closeOrder, openChargeFor, updateMembership } from './books';
+import { cardIn, isExpired } from './cards';
+import { admitsNowhere, closureEndsOn } from './closure';
+import { withFingerprint } from './consent';
+import { cycleOrderId } from './orderIds';
 import { itemsOf, totalOf } from './price';
-import type { MembershipRecord, OrderRecord } from './records';
-import { isRenewing } from './statuses';
-import { termOf } from './term';
+import type { CardRecord, MembershipRecord, OrderRecord } from './records';
+import { nextChargeDay } from './statuses';
+import { periodOf, type Schedule, termOf } from './term';
 
 export const REMINDER_DAYS_AHEAD = 3;
 
@@ -35,25 +30,33 @@ export function nextAgreement(
 ): { agreement: Agreement; dropped: AddOnTerms[] } {
   const agreed = pendingChange ?? agreement;
   const center = catalog.centers.get(agreed.homeCenterId);
+  const stillAdmits = center && coverageGap(agreed.plan, center) === null;
   const dropped = agreed.addOns.filter(
     ({ id }) =>
-      reminder?.droppedAddOnIds.includes(id) || !isOfferedAt(catalog.addOns.get(id), center),
+      !stillAdmits ||
+      reminder?.droppedAddOnIds.includes(id) ||
+      !isOfferedAt(catalog.addOns.get(id), center),
   );
   if (dropped.length === 0) return { agreement: agreed, dropped };
   const addOns = agreed.addOns.filter((addOn) => !dropped.includes(addOn));
   return { agreement: { ...agreed, addOns }, dropped };
 }
 
-/** The day of the next automatic charge, or null if there will be none. */
-export function nextChargeDay(membership: MembershipRecord): Day | null {
-  return isRenewing(membership)
-    ? (membership.dunning?.retryOn ?? membership.nextBillingDate)
-    : null;
+export function dueDateOf({ anchor, cycle }: Schedule): Day {
+  return plusMonths(anchor, cycle);
+}
+
+/** The schedule from a payment on this day. Nobody pays for a lock-out or for a long outage of ours. */
+export function scheduleIfPaidOn(membership: MembershipRecord, paidOn: Day): Schedule {
+  const { dunning, anchor, cycle } = membership;
+  const wasLockedOut = dunning !== null && paidOn > dunning.since;
+  const tooLate = daysFrom(dueDateOf(membership), paidOn) > LATE_DAYS_KEEPING_ANCHOR;
+  return wasLockedOut || tooLate ? { anchor: paidOn, cycle: 0 } : { anchor, cycle };
 }
 
 export function nextChargeOf(books: Books, membership: MembershipRecord): Membership['nextCharge'] {
   const due = nextChargeDay(membership);
-  if (due === null) return null;
+  if (due === null || closureEndsOn(books, membership)) return null;
   // A charge that an outage has delayed goes out as soon as it can.
   const date = laterOf(due, books.today);
   const { agreement, dropped } = nextAgreement(books, membership);
@@ -66,23 +69,11 @@ export function nextChargeOf(books: Books, membership: MembershipRecord): Member
   };
 }
 
-/** The next automatic charge and the renewals that follow it. */
-export function billingDatesOf(books: Books, membership: MembershipRecord): Day[] {
-  const due = nextChargeDay(membership);
-  if (due === null) return [];
-  const date = laterOf(due, books.today);
-  const { anchor, cycle } = freshAnchor(membership, date) ? { anchor: date, cycle: 0 } : membership;
+/** A charge on this date, and the renewals that follow it. */
+export function billingDatesFrom(membership: MembershipRecord, date: Day): Day[] {
+  const { anchor, cycle } = scheduleIfPaidOn(membership, date);
   const { plan } = membership.pendingChange ?? membership.agreement;
   return [date, ...termOf(plan, anchor, cycle).billingDates.slice(0, -1)];
-}
-
-/** Why paying on this day starts a fresh cycle: nobody pays for a lock-out or a long outage. */
-export function freshAnchor(
-  { dunning, anchor, cycle }: MembershipRecord,
-  paidOn: Day,
-): 'locked_out' | 'outage' | null {
-  if (dunning && paidOn > dunning.since) return 'locked_out';
-  return daysFrom(plusMonths(anchor, cycle), paidOn) > LATE_DAYS_KEEPING_ANCHOR ? 'outage' : null;
 }
 
 export function retryDatesOf({ declines, retryOn }: { declines: number; retryOn: Day }): Day[] {
@@ -91,56 +82,27 @@ export function retryDatesOf({ declines, retryOn }: { declines: number; retryOn:
   return [retryOn, ...retryDatesOf({ declines: declines + 1, retryOn: plusDays(retryOn, gap) })];
 }
 
-/** The day on which a reminder is still to go out, if any. */
-export function reminderDay(membership: MembershipRecord): Day | null {
-  const { status, nextBillingDate, reminder } = membership;
-  if (status !== 'active' || nextBillingDate === null || reminder) return null;
-  return plusDays(nextBillingDate, -REMINDER_DAYS_AHEAD);
-}
-
-function remind(books: Books, membership: MembershipRecord): void {
-  const charge = nextChargeOf(books, membership);
-  if (!charge) return;
-  const { agreement, dropped } = nextAgreement(books, membership);
-  updateMembership(books, membership.id, {
-    reminder: { droppedAddOnIds: dropped.map(({ id }) => id) },
-  });
-  const { items, ...facts } = charge;
-  notify(
-    books,
-    { id: membership.id, agreement },
-    { kind: 'renewal_reminder', ...facts, card: labelOf(books, membership.cardId) },
-  );
-}
-
-function orderCycle(
+/** Orders the next attempt at the coming cycle. */
+export function orderCycle(
   books: Books,
   membership: MembershipRecord,
   purpose: 'renewal' | 'pay_now',
   cardId: string,
 ): OrderRecord {
+  const { id, attempts } = membership;
   const { agreement } = nextAgreement(books, membership);
+  const dueDate = dueDateOf(membership);
+  updateMembership(books, id, { attempts: attempts + 1 });
   return addOrder(books, {
+    id: cycleOrderId(id, dueDate, attempts),
     purpose,
-    membershipId: membership.id,
+    membershipId: id,
     cardId,
     amountKrw: totalOf(agreement),
     items: itemsOf(agreement),
     agreement,
-    dueDate: plusMonths(membership.anchor, membership.cycle),
+    dueDate,
   });
-}
-
-/** Orders each renewal or retry that is due, and queues each reminder. */
-export function startDueWork(books: Books): void {
-  const hasCome = (day: Day | null): boolean => day !== null && day <= books.today;
-  for (const membership of books.memberships) {
-    if (!hasCome(nextChargeDay(membership))) {
-      if (hasCome(reminderDay(membership))) remind(books, membership);
-    } else if (!openChargeFor(books, membership.id)) {
-      orderCycle(books, membership, 'renewal', membership.cardId);
-    }
-  }
 }
 
 /** Makes way for something that the member asks for, unless money may be moving already. */
@@ -150,14 +112,33 @@ export function clearWayFor(books: Books, membershipId: string): void {
   if (open.state !== 'waiting' || open.purpose !== 'renewal') {
     throw new Refusal('payment_in_progress');
   }
-  updateOrder(books, open.id, { state: 'lapsed', settledAt: books.now });
+  closeOrder(books, open.id, 'lapsed');
 }
 
-export function payNow(books: Books, membershipId: string, request: PayRequest): OrderRecord {
-  const membership = membershipIn(books, membershipId);
-  if (membership.status !== 'past_due') throw new Refusal('nothing_due');
-  const card = chargeableCard(books, request.cardId ?? membership.cardId);
-  clearWayFor(books, membershipId);
-  confirmTotal(nextAgreement(books, membership).agreement, request.expectedTotalKrw);
-  return orderCycle(books, membership, 'pay_now', card.id);
+/** What charging this subscription on `date` would take and buy. */
+export function quoteCycle(
+  books: Books,
+  membership: MembershipRecord,
+  date: Day,
+  card: CardRecord | undefined,
+): CycleQuote {
+  const { agreement, dropped } = nextAgreement(books, membership);
+  const { plan } = agreement;
+  const period = periodOf(plan, scheduleIfPaidOn(membership, date));
+  return withFingerprint(books, {
+    plan,
+    items: itemsOf(agreement),
+    totalKrw: totalOf(agreement),
+    droppedAddOns: dropped.map(({ name }) => name),
+    date,
+    period,
+    nextBillingDate: plan.type === 'monthly' ? plusDays(period.end, 1) : null,
+    card: card ? { id: card.id, brand: card.brand, last4: card.last4 } : null,
+  });
+}
+
+/** A member may not ask to pay for a plan that admits nowhere. */
+export function refuseIfClosed(books: Books, { agreement, pendingChange }: MembershipRecord): void {
+  if (!admitsNowhere(books, (pendingChange ?? agreement).plan)) return;
+  throw new Refusal('plan_unavailable', { message: 'This plan no longer admits to any center' });
 }

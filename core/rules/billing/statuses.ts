@@ -37,8 +37,24 @@ export function isRenewing(membership: {
   return membership.nextBillingDate !== null && RENEWING_STATUSES.includes(membership.status);
 }
 
-export function isOpen({ state }: OrderRecord): boolean {
+/** The day of the next renewal or retry, or null if there will be none. */
+export function nextChargeDay(membership: MembershipRecord): Day | null {
+  return isRenewing(membership)
+    ? (membership.dunning?.retryOn ?? membership.nextBillingDate)
+    : null;
+}
+
+export function isOpen({ state }: Pick<OrderRecord, 'state'>): boolean {
   return OPEN_STATES.includes(state);
+}
+
+/** A charge that the member asked for and waits for, as against an automatic one. */
+export function isAskedFor({ purpose }: Pick<OrderRecord, 'purpose'>): boolean {
+  return purpose === 'purchase' || purpose === 'pay_now';
+}
+
+export function tookMoney({ purpose, state }: OrderRecord): boolean {
+  return purpose !== 'refund' && (state === 'approved' || state === 'late');
 }
 
 export function isOpenCharge(order: OrderRecord): boolean {

@@ -1,23 +1,22 @@
 import type { Card } from '../../contract/cards';
 import type { Membership } from '../../contract/memberships';
-import type { Payment } from '../../contract/payments';
+import type { OwedRefund, Payment } from '../../contract/payments';
 import type { TimelineEntry } from '../../contract/timeline';
+import { billingOpensAt } from './billingHours';
 import { type Books, membershipIn, openChargeFor } from './books';
-import { cardIn, isExpired } from './cards';
+import { cardIn, isExpired, labelOf } from './cards';
+import { admitsNowhere, admitsOf, closureEndsOn, isHomeClosed } from './closure';
+import { gatewayOrderId } from './orderIds';
+import { owedRefunds, type RefundOrder } from './owedRefunds';
 import { sumOf, totalOf, vatIn } from './price';
 import type { CardRecord, EventRecord, MembershipRecord, PaymentRecord } from './records';
-import { billingDatesOf, nextAgreement, nextChargeOf, retryDatesOf } from './renewal';
-import { isOpen } from './statuses';
-
-/** The 32 hex characters by which the gateway knows an order. */
-export function gatewayOrderId(id: string): string {
-  return id.replaceAll('-', '');
-}
+import { billingDatesFrom, nextAgreement, nextChargeOf, retryDatesOf } from './renewal';
+import { isLive } from './statuses';
 
 export function cardView({ profileId, today }: Books, card: CardRecord): Card {
-  const { id, brand, last4, expMonth, expYear, isDefault } = card;
+  const { id, brand, last4, expMonth, expYear, isDefault, unusable } = card;
   const expired = isExpired(card, today);
-  return { id, profileId, brand, last4, expMonth, expYear, isDefault, expired };
+  return { id, profileId, brand, last4, expMonth, expYear, isDefault, expired, unusable };
 }
 
 export function paymentView(profileId: string, payment: PaymentRecord): Payment {
@@ -32,30 +31,57 @@ export function timelineView({ id, at, emailed, event }: EventRecord): TimelineE
 function whatComesNext(
   books: Books,
   membership: MembershipRecord,
-): Pick<Membership, 'nextCharge' | 'chargeIfKept' | 'pastDue' | 'pendingChange'> {
+): Pick<Membership, 'nextCharge' | 'chargeIfKept' | 'billingDates' | 'pastDue' | 'pendingChange'> {
   const { status, dunning, pendingChange: pending } = membership;
   const nextCharge = nextChargeOf(books, membership);
   if (!nextCharge) {
-    const kept = status === 'cancel_pending' ? nextAgreement(books, membership).agreement : null;
-    return { nextCharge, chargeIfKept: kept && totalOf(kept), pastDue: null, pendingChange: null };
+    const canKeep = status === 'cancel_pending' && !admitsNowhere(books, membership.agreement.plan);
+    const chargeIfKept = canKeep ? totalOf(nextAgreement(books, membership).agreement) : null;
+    return { nextCharge, chargeIfKept, billingDates: [], pastDue: null, pendingChange: null };
   }
   const { amountKrw, date } = nextCharge;
   const retryDates = dunning ? retryDatesOf({ ...dunning, retryOn: date }) : [];
+  const cancelsOn = retryDates.at(-1) ?? date;
+  const payBy = billingOpensAt(cancelsOn, books.billingHours);
   return {
     nextCharge,
     chargeIfKept: null,
-    pastDue: dunning && { amountKrw, retryDates, cancelsOn: retryDates.at(-1) ?? date },
+    billingDates: billingDatesFrom(membership, date),
+    pastDue: dunning && {
+      amountKrw,
+      card: dunning.card,
+      reason: dunning.reason,
+      retryDates,
+      cancelsOn,
+      payBy,
+    },
     pendingChange: pending && { ...pending, planId: pending.plan.id, totalKrw: amountKrw, date },
+  };
+}
+
+export function owedRefundView(books: Books, refund: RefundOrder): OwedRefund {
+  const { id, membershipId, amountKrw, items, agreement, cardId, refundOf } = refund;
+  const { type, tier, months } = agreement.plan;
+  return {
+    id,
+    membershipId,
+    amountKrw,
+    items,
+    plan: { type, tier, months },
+    centerName: agreement.homeCenterName,
+    card: labelOf(books, cardId),
+    refundOf: refundOf.chargeId,
+    owedSince: refundOf.owedSince,
   };
 }
 
 export function membershipView(books: Books, id: string): Membership {
   const membership = membershipIn(books, id);
   const { agreement, status, startDate, endDate, nextBillingDate, cardId, createdAt } = membership;
-  const { brand, last4, expMonth, expYear, removed } = cardIn(books, cardId);
-  const owed = books.orders.filter(
-    (order) => order.refundOf && isOpen(order) && order.membershipId === id,
-  );
+  const { brand, last4, expMonth, expYear, removed, unusable } = cardIn(books, cardId);
+  const owed = owedRefunds(books).filter(({ membershipId }) => membershipId === id);
+  const endsOn = closureEndsOn(books, membership);
+  const isClosed = isLive(membership) && (endsOn !== null || isHomeClosed(books, agreement));
   const openCharge = openChargeFor(books, id);
   return {
     id,
@@ -71,9 +97,11 @@ export function membershipView(books: Books, id: string): Membership {
     createdAt,
     totalKrw: totalOf(agreement),
     period: { start: membership.periodStart, end: membership.periodEnd },
-    card: { brand, last4, expMonth, expYear, removed },
+    card: { brand, last4, expMonth, expYear, removed, unusable },
     ...whatComesNext(books, membership),
-    billingDates: billingDatesOf(books, membership),
+    admits: admitsOf(books, agreement.plan),
+    closure: isClosed ? { endsOn } : null,
+    endedBy: membership.endedBy,
     refundOwedKrw: sumOf(owed),
     paymentInProgress: openCharge?.state === 'unknown',
   };

@@ -1,11 +1,14 @@
 import { and, count, eq, gt, gte, lte, max, sql } from 'drizzle-orm';
 import { NIL as FIRST_ID } from 'uuid';
-import { DAY_MS } from '@gym-finder/core/rules/calendar';
-import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
+import type { Day } from '@gym-finder/core/contract/common';
+import { gatewayOrderId } from '@gym-finder/core/rules/billing/orderIds';
+import { isOpen } from '@gym-finder/core/rules/billing/statuses';
+import { DAY_MS, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
 import type { Database } from '../../db/open';
-import { IS_OPEN, orders, payments } from '../../db/schema/billing';
+import { orders, payments } from '../../db/schema/billing';
 import type { GatewayOrder } from '../../ports';
 import type { Services } from '../../services';
+import { anyIdOf, gatewayPages, unrecordedIn } from '../engine/gatewayRecords';
 import { type Finding, finding } from './finding';
 
 /** Payment records are kept for five years. */
@@ -13,6 +16,8 @@ const AUDITED_DAYS = 5 * 365;
 const PAGE = 5_000;
 
 export interface AuditOptions {
+  /** The first day whose orders and payments are compared. */
+  since?: Day;
   /** Told how many of the gateway's orders have been checked so far. */
   onProgress?: (checked: number) => void;
 }
@@ -23,11 +28,6 @@ type Ours = Pick<typeof payments.$inferSelect, keyof typeof PAYMENT>;
 
 function byOrderId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [gatewayOrderId(row.id), row]));
-}
-
-function idList(theirs: GatewayOrder[]): ReturnType<typeof sql> {
-  const ids = theirs.map(({ orderId }) => orderId).filter((text) => /^[\da-f]{32}$/.test(text));
-  return sql`any(${sql.param(ids)}::uuid[])`;
 }
 
 function compare(theirs: GatewayOrder, ours: Ours): Finding | null {
@@ -44,38 +44,57 @@ function compare(theirs: GatewayOrder, ours: Ours): Finding | null {
   return finding('wrong_amount', about, `${theirs.amountKrw} there, ${ours.amountKrw} here`);
 }
 
-/** An order may rightly have no payment yet, or, as a refused refund, never have one. */
+/** An open order rightly has no payment yet, and an outside refund is under an id of the gateway's. */
 async function* unrecorded(db: Database, unmatched: GatewayOrder[]): AsyncGenerator<Finding> {
-  if (unmatched.length === 0) return;
-  const known = byOrderId(
-    await db
-      .select({
-        id: orders.id,
-        profileId: orders.profileId,
-        state: orders.state,
-        inHand: sql<boolean>`${IS_OPEN} or exists (select from payments paid where paid.id = orders.id)`,
-      })
-      .from(orders)
-      .where(sql`${orders.id} = ${idList(unmatched)}`),
-  );
-  for (const theirs of unmatched) {
-    const order = known.get(theirs.orderId);
-    const refused =
-      theirs.kind === 'refund' && theirs.result === 'declined' && order?.state === 'declined';
-    if (order?.inHand || refused) continue;
-    const about = { ...theirs, profileId: order?.profileId ?? null };
-    yield finding('missing_payment', about, `${theirs.result} ${theirs.kind} with no payment here`);
+  for (const { theirs, ours } of await unrecordedIn(db, unmatched)) {
+    if (ours && isOpen(ours)) continue;
+    const isRefund = theirs.kind === 'refund';
+    if (isRefund && theirs.result === 'declined') continue;
+    const [outside] = isRefund
+      ? await db
+          .select()
+          .from(orders)
+          .where(and(sql`purpose = 'refund'`, eq(orders.gatewayRef, theirs.orderId)))
+      : [];
+    const about = { ...theirs, profileId: (ours ?? outside)?.profileId ?? null };
+    if (!outside) {
+      const remedy = isRefund ? '; record it with "refund --outside --order"' : '';
+      yield finding(
+        'missing_payment',
+        about,
+        `${theirs.result} ${theirs.kind} with no payment here${remedy}`,
+      );
+    } else if (outside.amountKrw !== theirs.amountKrw) {
+      yield finding('wrong_amount', about, `${theirs.amountKrw} there, ${outside.amountKrw} here`);
+    }
   }
 }
 
-async function* chargedTwice(db: Database): AsyncGenerator<Finding> {
+/** The list may lag, or end just short of an order. A gateway need keep no record of a decline. */
+async function missingThere(
+  { db, gateway }: Services,
+  payment: Ours & { refundOf: string | null },
+): Promise<Finding | null> {
+  const { amountKrw, status, refundOf } = payment;
+  const orderId = gatewayOrderId(payment.id);
+  const [charge] = refundOf
+    ? await db.select().from(payments).where(eq(payments.id, refundOf))
+    : [];
+  const refund = charge?.gatewayRef ? { chargeReference: charge.gatewayRef, amountKrw } : undefined;
+  const { result } = await gateway.lookUp(orderId, refund);
+  if (status === 'failed' ? ['declined', 'not_found'].includes(result) : result === 'done')
+    return null;
+  return finding('missing_at_gateway', { ...payment, orderId }, `${status} here, ${result} there`);
+}
+
+async function* chargedTwice(db: Database, from: Date): AsyncGenerator<Finding> {
   const start = sql<string>`${payments.period} ->> 'start'`;
   const cycles = await db
     .select({ profileId, membershipId: payments.membershipId, start, amountKrw: max(amountKrw) })
     .from(payments)
     .where(and(eq(status, 'succeeded'), sql`${start} is not null`))
     .groupBy(profileId, payments.membershipId, start)
-    .having(gt(count(), 1));
+    .having(and(gt(count(), 1), sql`max(${payments.paidAt}) >= ${from.toISOString()}`));
   for (const cycle of cycles) {
     const about = { ...cycle, orderId: null, amountKrw: cycle.amountKrw ?? 0 };
     const detail = `membership ${cycle.membershipId} has paid more than once from ${cycle.start}`;
@@ -84,23 +103,24 @@ async function* chargedTwice(db: Database): AsyncGenerator<Finding> {
 }
 
 export async function* differences(
-  { db, clock, gateway }: Services,
-  { onProgress }: AuditOptions,
+  services: Services,
+  { since, onProgress }: AuditOptions,
 ): AsyncGenerator<Finding> {
+  const { db, clock } = services;
   const now = (await clock.now()).getTime();
-  const from = new Date(now - AUDITED_DAYS * DAY_MS);
+  const from = since ? startOfSeoulDay(since) : new Date(now - AUDITED_DAYS * DAY_MS);
   const [newest] = await db.select({ seq: max(seq) }).from(payments);
   const lastSeq = newest?.seq ?? 0;
   // A byte per payment is all that is kept, whatever the size of the books.
   const seen = new Uint8Array(lastSeq + 1);
 
   let checked = 0;
-  for await (const page of gateway.listOrders(from, new Date(now + DAY_MS))) {
+  for await (const page of gatewayPages(services, from, new Date(now + DAY_MS))) {
     const ours = byOrderId(
       await db
         .select(PAYMENT)
         .from(payments)
-        .where(sql`${id} = ${idList(page)}`),
+        .where(sql`${id} = ${anyIdOf(page)}`),
     );
     for (const theirs of page) {
       const payment = ours.get(theirs.orderId);
@@ -122,31 +142,25 @@ export async function* differences(
     onProgress?.((checked += page.length));
   }
 
-  // An expired card is declined here, without a call to the gateway.
+  // An expired or unusable card is declined here, and an outside refund was never ours to send.
   const sent = and(
     lte(seq, lastSeq),
     gte(payments.paidAt, from.toISOString()),
-    sql`${payments.declineReason} is distinct from 'card_expired'`,
+    sql`coalesce(${payments.declineReason}, '') not in ('card_expired', 'card_unusable')`,
+    sql`${payments.items} -> 0 ->> 'kind' is distinct from 'outside_refund'`,
   );
   for (let lastId: string | undefined = FIRST_ID; lastId;) {
-    const page: Ours[] = await db
-      .select(PAYMENT)
+    const page: (Ours & { refundOf: string | null })[] = await db
+      .select({ ...PAYMENT, refundOf: payments.refundOf })
       .from(payments)
       .where(and(sent, gt(id, lastId)))
       .orderBy(id)
       .limit(PAGE);
     for (const payment of page.filter((each) => !seen[each.seq])) {
-      const orderId = gatewayOrderId(payment.id);
-      // The list may lag, or end just short of this order.
-      const { result } = await gateway.lookUp(orderId);
-      if (result === (payment.status === 'failed' ? 'declined' : 'done')) continue;
-      yield finding(
-        'missing_at_gateway',
-        { ...payment, orderId },
-        `${payment.status} here, ${result} there`,
-      );
+      const missing = await missingThere(services, payment);
+      if (missing) yield missing;
     }
     lastId = page.at(-1)?.id;
   }
-  yield* chargedTwice(db);
+  yield* chargedTwice(db, from);
 }

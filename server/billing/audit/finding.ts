@@ -6,6 +6,7 @@ const IS_DIFFERENCE = {
   doubled: true,
   wrong_amount: true,
   wrong_result: true,
+  billing_held: false,
   overdue_renewal: false,
   unknown_outcome: false,
   owed_refund: false,
@@ -15,6 +16,8 @@ export interface Finding {
   kind: keyof typeof IS_DIFFERENCE;
   /** Our records and the gateway's disagree. The other findings are work that is still open. */
   difference: boolean;
+  /** A difference, or work that has been open for too long. */
+  alarm: boolean;
   orderId: string | null;
   profileId: string | null;
   amountKrw: number;
@@ -25,6 +28,7 @@ export function finding(
   kind: Finding['kind'],
   { orderId, profileId, amountKrw }: Pick<Finding, 'orderId' | 'profileId' | 'amountKrw'>,
   detail: string,
+  alarm = true,
 ): Finding {
-  return { kind, difference: IS_DIFFERENCE[kind], orderId, profileId, amountKrw, detail };
+  return { kind, difference: IS_DIFFERENCE[kind], alarm, orderId, profileId, amountKrw, detail };
 }

@@ -1,50 +1,71 @@
-import { and, lte } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
+import type { Instant } from '@gym-finder/core/contract/common';
+import { billingOpensAt } from '@gym-finder/core/rules/billing/billingHours';
 import type { Books } from '@gym-finder/core/rules/billing/books';
-import { plusDays, seoulDay } from '@gym-finder/core/rules/calendar';
-import { nextChargeDay, nextChargeOf } from '@gym-finder/core/rules/billing/renewal';
-import { isOpen } from '@gym-finder/core/rules/billing/statuses';
-import { gatewayOrderId } from '@gym-finder/core/rules/billing/views';
-import { billingAccounts } from '../../db/schema/billing';
+import { gatewayOrderId } from '@gym-finder/core/rules/billing/orderIds';
+import { nextChargeOf } from '@gym-finder/core/rules/billing/renewal';
+import { isOpen, nextChargeDay } from '@gym-finder/core/rules/billing/statuses';
+import { DAY_MS, MINUTE_MS, seoulDay } from '@gym-finder/core/rules/calendar';
+import { billingAccounts, IS_OPEN, orders } from '../../db/schema/billing';
 import type { Services } from '../../services';
-import { after, type DueAccount } from '../run/claimDue';
-import { type Finding, finding } from './finding';
+import { holdReason } from '../engine/hold';
 import { readBooks } from '../engine/readBooks';
+import { finding, type Finding } from './finding';
 
 const PAGE = 500;
+const ALARM_AFTER_MS = { renewal: DAY_MS, unknown: 60 * MINUTE_MS, refund: 3 * DAY_MS };
 
 function* openWorkIn(books: Books): Generator<Finding> {
-  const { profileId, today } = books;
+  const { profileId } = books;
+  const msSince = (then: Instant): number => Date.parse(books.now) - Date.parse(then);
   for (const membership of books.memberships) {
+    const due = nextChargeDay(membership);
     const charge = nextChargeOf(books, membership);
-    if (!charge || charge.date > today) continue;
-    const detail = `membership ${membership.id}, due on ${nextChargeDay(membership)}`;
-    yield finding('overdue_renewal', { ...charge, orderId: null, profileId }, detail);
+    const lateMs = due === null ? -1 : msSince(billingOpensAt(due, books.billingHours));
+    if (!charge || lateMs < 0) continue;
+    const about = { ...charge, orderId: null, profileId };
+    yield finding(
+      'overdue_renewal',
+      about,
+      `membership ${membership.id}, due on ${due}`,
+      lateMs > ALARM_AFTER_MS.renewal,
+    );
   }
   for (const { id, amountKrw, purpose, state, sentAt, refundOf } of books.orders.filter(isOpen)) {
     const order = { orderId: gatewayOrderId(id), profileId, amountKrw };
-    if (state === 'unknown')
-      yield finding('unknown_outcome', order, `${purpose} sent at ${sentAt}`);
+    if (state === 'unknown') {
+      const alarm = msSince(sentAt ?? books.now) >= ALARM_AFTER_MS.unknown;
+      yield finding('unknown_outcome', order, `${purpose} sent at ${sentAt}`, alarm);
+    }
     if (refundOf) {
-      const detail = `of payment ${refundOf.chargeId}; refused ${refundOf.refusals} times`;
-      yield finding('owed_refund', order, detail);
+      const { chargeId, refusals, sendFrom, owedSince } = refundOf;
+      const refused =
+        sendFrom === null ? 'refused for good, so pay it another way' : `refused ${refusals} times`;
+      yield finding(
+        'owed_refund',
+        order,
+        `of payment ${chargeId}; ${refused}`,
+        msSince(owedSince) >= ALARM_AFTER_MS.refund,
+      );
     }
   }
 }
 
 export async function* openWork(services: Services): AsyncGenerator<Finding> {
-  const { dueOn, profileId } = billingAccounts;
-  // A refused refund waits until tomorrow at the latest.
-  const tomorrow = plusDays(seoulDay(await services.clock.now()), 1);
-  let last: DueAccount | undefined;
-  do {
-    const page: DueAccount[] = await services.db
-      .select({ dueOn, profileId })
-      .from(billingAccounts)
-      .where(and(lte(dueOn, tomorrow), after(last)))
-      .orderBy(dueOn, profileId)
-      .limit(PAGE);
-    const accounts = await Promise.all(page.map((each) => readBooks(services, each.profileId)));
-    for (const books of accounts) yield* openWorkIn(books);
-    last = page.at(-1);
-  } while (last);
+  const { db, clock } = services;
+  const held = await holdReason(services);
+  if (held) yield finding('billing_held', { orderId: null, profileId: null, amountKrw: 0 }, held);
+
+  const accounts = await db
+    .select({ profileId: billingAccounts.profileId })
+    .from(billingAccounts)
+    .where(lte(billingAccounts.dueOn, seoulDay(await clock.now())))
+    .union(db.select({ profileId: orders.profileId }).from(orders).where(IS_OPEN));
+  for (let first = 0; first < accounts.length; first += PAGE) {
+    const page = accounts.slice(first, first + PAGE);
+    for (const books of await Promise.all(
+      page.map(({ profileId }) => readBooks(services, profileId)),
+    ))
+      yield* openWorkIn(books);
+  }
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Books, byId } from '@gym-finder/core/rules/billing/books';
-import { isOpen } from '@gym-finder/core/rules/billing/statuses';
+import { isAskedFor, isOpen } from '@gym-finder/core/rules/billing/statuses';
 import type { Services } from '../../services';
 import { memoizeByOwner } from '../../utils/memoizeByOwner';
 import { withTimeout } from '../../utils/withTimeout';
 import { AccountJob, type Step } from './accountJob';
+import { refusePastDeclineLimit } from './declineLimit';
 import type { AccountQuery } from './readBooks';
 import { changed } from './saveBooks';
 
@@ -39,7 +40,7 @@ async function awaitTurn(job: AccountJob, orderIds: string[]): Promise<void> {
     const order = byId(job.books?.orders ?? [], id);
     return order !== undefined && isOpen(order);
   };
-  while (!job.hasCall && orderIds.some(isPending) && performance.now() < giveUpAt) {
+  while (job.waitsForLease && orderIds.some(isPending) && performance.now() < giveUpAt) {
     await sleep(POLL_MS);
     await job.step(() => undefined);
   }
@@ -57,12 +58,16 @@ export async function applyRule<Result>(
   requestsOf(services).lastAt = performance.now();
   const lease = { profileId: query.profileId, holder: randomUUID(), confirmedAt: 0 };
   const job = new AccountJob(services, query, lease);
-  const { books, result: decided } = await job.step((open) => {
+  const { books, result: decided } = await job.step((open, { declinedAt }) => {
     const before = open.orders;
-    return { result: rule(open), ordered: changed(before, open.orders).filter(isOpen) };
+    const result = rule(open);
+    const ordered = changed(before, open.orders).filter(isOpen);
+    if (ordered.some((order) => isAskedFor(order) && !byId(before, order.id)))
+      refusePastDeclineLimit(open, declinedAt);
+    return { result, ordered };
   });
 
-  if (job.hasCall || decided.ordered.length > 0) {
+  if (job.hasCall || (job.waitsForLease && decided.ordered.length > 0)) {
     const work = job.holding(async () => {
       await awaitTurn(
         job,

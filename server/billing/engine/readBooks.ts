@@ -17,18 +17,22 @@ import {
   payments,
 } from '../../db/schema/billing';
 import type { Services } from '../../services';
+import { digestOf } from '../../utils/digest';
 import { memoizeByOwner } from '../../utils/memoizeByOwner';
 
 /** Whose account to read, and which closed records to read with it. */
 export interface AccountQuery {
   profileId: string;
   membershipIds?: string[];
+  /** An order, with its refunds. */
   orderId?: string;
   key?: string;
 }
 
 export interface StoredAccount {
   account: Account;
+  contact: Record<'legalName' | 'phone' | 'email', string | null>;
+  declinedAt: number[];
   version: number;
   dueOn: Day | null;
   leaseHolder: string | null;
@@ -43,13 +47,16 @@ const ASKED_FOR = sql`json_to_recordset(${sql.placeholder('asked')}::json)
     select * from keyed_requests where profile_id = ask."profileId" and key = ask.key offset 0
   ) request on true
   cross join lateral (
-    select array_agg(id) || array[ask."orderId", request.order_id] as ids,
-      array_agg(membership_id) || array_agg((replaces ->> 'membershipId')::uuid) as membership_ids
+    select array_agg(id) || array_agg((refund_of ->> 'chargeId')::uuid) || request.order_id as ids,
+      array_agg(membership_id) || array_agg((replaces ->> 'membershipId')::uuid)
+        || array_agg(stops_renewal_of) as membership_ids
     from (
-      select id, membership_id, replaces from orders
+      select id, refund_of, membership_id, replaces, stops_renewal_of from orders
       where profile_id = ask."profileId" and ${IS_OPEN}
       union all
-      select id, membership_id, replaces from orders where id = ask."orderId"
+      select id, refund_of, membership_id, replaces, stops_renewal_of from orders
+      where profile_id = ask."profileId" and ask."orderId" is not null
+        and ask."orderId" in (id, (refund_of ->> 'chargeId')::uuid)
     ) wanted
   ) named
   cross join lateral (
@@ -65,31 +72,30 @@ const STORED_ACCOUNT = sql<StoredAccount | null>`(
     'dueOn', due_on,
     'leaseHolder', lease_holder,
     'leaseLive', coalesce(lease_until > now(), false),
-    'account', (
-      select json_build_object(
-        'profileId', profiles.id,
-        'verified', verified_at is not null,
-        'closed', deletion_requested_at is not null,
-        'memberships', held.records,
-        'cards', (
-          select ${jsonRecords(cards, sql`id`)} from cards where profile_id = ask."profileId"
-        ),
-        'orders', (
-          select ${jsonRecords(orders, sql`id`)} from (
-            select * from orders where id = any(named.ids || held.charge_ids) offset 0
-          ) chosen where profile_id = ask."profileId"
-        ),
-        'payments', (
-          select ${jsonRecords(payments, sql`seq`)} from payments where id = request.order_id
-        ),
-        'requests', (
-          select ${jsonRecords(keyedRequests, sql`key`)} from (select request.*) own where key is not null
-        )
+    'declinedAt', declined_at,
+    'contact', json_build_object('legalName', legal_name, 'phone', phone, 'email', email),
+    'account', json_build_object(
+      'profileId', profiles.id,
+      'verified', verified_at is not null,
+      'closed', deletion_requested_at is not null,
+      'memberships', held.records,
+      'cards', (
+        select ${jsonRecords(cards, sql`id`)} from cards where profile_id = ask."profileId"
+      ),
+      'orders', (
+        select ${jsonRecords(orders, sql`id`)} from (
+          select * from orders where id = any(named.ids || held.charge_ids) offset 0
+        ) chosen where profile_id = ask."profileId"
+      ),
+      'payments', (
+        select ${jsonRecords(payments, sql`seq`)} from payments where id = request.order_id
+      ),
+      'requests', (
+        select ${jsonRecords(keyedRequests, sql`key`)} from (select request.*) own where key is not null
       )
-      from profiles where id = ask."profileId"
     )
   )
-  from billing_accounts where profile_id = ask."profileId"
+  from billing_accounts, profiles where profile_id = ask."profileId" and id = ask."profileId"
 )`;
 
 const readerFor = memoizeByOwner((db: Database) => {
@@ -110,10 +116,20 @@ export function readAccount(db: Database, query: AccountQuery): Promise<StoredAc
   return readerFor(db)(query);
 }
 
-export async function ruleContextOf({ clock, catalog }: Services): Promise<RuleContext> {
+export async function ruleContextOf({
+  clock,
+  catalog,
+  billingHours,
+}: Services): Promise<RuleContext> {
   const [now, snapshot] = await Promise.all([clock.now(), catalog()]);
   // Time-ordered ids keep inserts at the end of each index.
-  return { now: now.toISOString(), catalog: snapshot, newId: () => newId() };
+  return {
+    now: now.toISOString(),
+    catalog: snapshot,
+    billingHours,
+    newId: () => newId(),
+    digest: digestOf,
+  };
 }
 
 /** A member's books as of now, for reading only. */

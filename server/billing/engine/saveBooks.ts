@@ -1,18 +1,21 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { accountOf, type Books, byId } from '@gym-finder/core/rules/billing/books';
-import { dueOn } from '@gym-finder/core/rules/billing/gatewayCalls';
+import { AT_ONCE, dueOn } from '@gym-finder/core/rules/billing/dueWork';
 import { batched } from '../../db/batched';
+import { isFaultOfOneRow } from '../../db/errors';
 import { insertJson, patchJson, patchOf } from '../../db/jsonRows';
 import type { Database } from '../../db/open';
 import {
   cards,
   keyedRequests,
   memberships,
+  NEVER_TRIED,
   orders,
   payments,
   timelineEvents,
 } from '../../db/schema/billing';
 import { memoizeByOwner } from '../../utils/memoizeByOwner';
+import { declinesAfter } from './declineLimit';
 import { LEASE_END } from './leases';
 import type { StoredAccount } from './readBooks';
 
@@ -30,13 +33,17 @@ const LISTS = [
 type Rows = Record<(typeof LISTS)[number], readonly object[]>;
 
 interface Write extends Rows {
-  head: Pick<StoredAccount, 'version' | 'dueOn' | 'leaseHolder'> & {
+  head: Pick<StoredAccount, 'version' | 'dueOn' | 'leaseHolder' | 'declinedAt'> & {
     profileId: string;
     now: string;
     holds: boolean;
+    tried: boolean;
     closes: boolean;
   };
 }
+
+/** `outdated`: somebody has written since the read. `locked`: somebody has the member's row locked. */
+export type NotSaved = 'outdated' | 'locked';
 
 const given = (name: keyof Write): SQL => sql`${sql.placeholder(name)}`;
 const WON = sql`"profileId" = any(array(select profile_id from won))`;
@@ -46,14 +53,29 @@ const WON = sql`"profileId" = any(array(select profile_id from won))`;
 const wonAfter = (step: string): SQL =>
   sql`${WON} and (select count(*) from ${sql.raw(step)}) >= 0`;
 
-// An upsert always goes through the primary key, and its order keeps batches from deadlocking.
+// Waiting for one member's row would hold up the whole batch, and a connection with it. Every row
+// that we add refers to the profile, and so takes this same lock on it.
+const UNLOCKED = sql`
+  select profile_id, tried_at from billing_accounts
+  where profile_id = any(array(
+    select id from profiles where id = any(array(select "profileId" from heads))
+    for key share skip locked))
+  for no key update skip locked`;
+
+// An upsert always goes through the primary key.
 const RAISE_VERSIONS = sql`
-  insert into billing_accounts as held (profile_id, version, due_on, lease_holder, lease_until)
-  select "profileId", version, "dueOn", "leaseHolder", case when holds then ${LEASE_END} end
-  from heads order by "profileId"
+  insert into billing_accounts as held
+    (profile_id, version, due_on, declined_at, lease_holder, lease_until, tried_at)
+  select "profileId", version, "dueOn", "declinedAt", "leaseHolder",
+    case when holds then ${LEASE_END} end,
+    case when "dueOn" is distinct from '${sql.raw(AT_ONCE)}' then ${NEVER_TRIED}
+      when tried then now() else tried_at end
+  from heads join unlocked on profile_id = "profileId"
   on conflict (profile_id) do update set
     version = excluded.version,
     due_on = excluded.due_on,
+    declined_at = excluded.declined_at,
+    tried_at = excluded.tried_at,
     lease_holder = excluded.lease_holder,
     lease_until = case when excluded.lease_holder is not null
       then coalesce(excluded.lease_until, held.lease_until) end
@@ -63,7 +85,9 @@ const RAISE_VERSIONS = sql`
 
 const STEPS: Record<string, SQL> = {
   heads: sql`select * from json_to_recordset(${given('head')}::json) as head("profileId" uuid,
-    version int, "dueOn" date, "leaseHolder" uuid, now timestamptz, holds boolean, closes boolean)`,
+    version int, "dueOn" date, "declinedAt" jsonb, "leaseHolder" uuid, now timestamptz,
+    holds boolean, tried boolean, closes boolean)`,
+  unlocked: UNLOCKED,
   won: RAISE_VERSIONS,
   closed: sql`update profiles
     set deletion_requested_at = (select now from heads where "profileId" = profiles.id)
@@ -81,18 +105,24 @@ const STEPS: Record<string, SQL> = {
     select "profileId", email, language, facts, now
     from jsonb_to_recordset(${given('notices')}::jsonb)
       as notice("profileId" uuid, facts jsonb, now timestamptz),
-      lateral (select email, language from profiles where id = "profileId" offset 0) member
+      lateral (
+        select coalesce(email, parting_email) as email, language from profiles
+        where id = "profileId" offset 0
+      ) member
     where ${WON} and email is not null`,
 };
 
 const writerFor = memoizeByOwner((db: Database) => {
   const statement = db
     .with(...Object.entries(STEPS).map(([name, step]) => db.$with(name, {}).as(step)))
-    .select({ profileId: sql<string>`profile_id` })
-    .from(sql`won`)
+    .select({
+      profileId: sql<string>`profile_id`,
+      won: sql<boolean>`profile_id in (select profile_id from won)`,
+    })
+    .from(sql`unlocked`)
     .prepare('save_accounts');
 
-  async function writeAll(writes: Write[]): Promise<Write[]> {
+  async function writeAll(writes: Write[]): Promise<(write: Write) => 'saved' | NotSaved> {
     const values = LISTS.map((list) => [
       list,
       JSON.stringify(
@@ -103,30 +133,29 @@ const writerFor = memoizeByOwner((db: Database) => {
     ]);
     const head = JSON.stringify(writes.map((write) => write.head));
     const rows = await statement.execute({ head, ...Object.fromEntries(values) });
-    const won = new Set(rows.map(({ profileId }) => profileId));
-    return writes.filter((write) => won.has(write.head.profileId));
+    const unlocked = new Map(rows.map(({ profileId, won }) => [profileId, won]));
+    const sent = new Set(writes);
+    return (write) => {
+      const won = unlocked.get(write.head.profileId);
+      if (won === undefined) return 'locked';
+      return won && sent.has(write) ? 'saved' : 'outdated';
+    };
   }
 
-  return batched<Write, boolean>(async (writes) => {
+  return batched<Write, 'saved' | NotSaved>(async (writes) => {
     // At most one write per member can win, so the others need not be sent.
     const rivals = [...new Map(writes.toReversed().map((w) => [w.head.profileId, w])).values()];
     try {
-      const won = new Set(await writeAll(rivals));
-      return writes.map((write) => won.has(write));
+      return writes.map(await writeAll(rivals));
     } catch (error) {
-      if (writes.length === 1 || !isBadData(error)) throw error;
-      // One member's bad row must not fail the rest of the batch.
+      if (writes.length === 1 || !isFaultOfOneRow(error)) throw error;
+      // One member's row must not fail the rest of the batch.
       return Promise.all(
-        writes.map((write) => writeAll([write]).then(({ length }) => length > 0, asError)),
+        writes.map((write) => writeAll([write]).then((resultOf) => resultOf(write), asError)),
       );
     }
   });
 });
-
-/** SQLSTATE classes 22 and 23: the statement was refused whole, so nothing of it was written. */
-function isBadData(error: unknown): boolean {
-  return /^2[23]/.test((error as { cause?: { code?: string } }).cause?.code ?? '');
-}
 
 function asError(error: unknown): Error {
   return error instanceof Error ? error : new Error(String(error));
@@ -153,20 +182,22 @@ function patchesAndNew<Row extends { id: string }>(
 
 /**
  * Writes all that a decision changed in one atomic statement, provided that nobody else has
- * written since `before` was read. Returns the account as now stored, or null if somebody has.
+ * written since `before` was read. Returns the account as now stored.
  */
 export async function saveBooks(
   db: Database,
   before: StoredAccount,
   books: Books,
-  { leaseHolder, holds }: { leaseHolder: string | null; holds: boolean },
-): Promise<StoredAccount | null> {
+  { leaseHolder, holds, tried }: Pick<Write['head'], 'leaseHolder' | 'holds' | 'tried'>,
+): Promise<StoredAccount | NotSaved> {
   const { now, events, notices } = books;
   const account = accountOf(books);
   const was = before.account;
   const head = {
     leaseHolder,
     holds,
+    tried,
+    declinedAt: declinesAfter(before.declinedAt, changed(was.orders, account.orders)),
     profileId: account.profileId,
     now,
     version: before.version + 1,
@@ -191,9 +222,19 @@ export async function saveBooks(
   };
 
   const sameHead =
-    head.dueOn === before.dueOn && leaseHolder === before.leaseHolder && !head.closes;
+    head.dueOn === before.dueOn && leaseHolder === before.leaseHolder && !head.closes && !tried;
   if (sameHead && LISTS.every((list) => rows[list].length === 0)) return before;
-  if (!(await writerFor(db)({ head, ...rows }))) return null;
-  const { version } = head;
-  return { account, version, dueOn: head.dueOn, leaseHolder, leaseLive: leaseHolder !== null };
+  const result = await writerFor(db)({ head, ...rows });
+  if (result !== 'saved') return result;
+  const { version, declinedAt } = head;
+  const leaseLive = leaseHolder !== null;
+  return {
+    account,
+    contact: before.contact,
+    declinedAt,
+    version,
+    dueOn: head.dueOn,
+    leaseHolder,
+    leaseLive,
+  };
 }

@@ -1,14 +1,16 @@
 import { idParams, listOf, pageQuery } from '@gym-finder/core/contract/common';
-import { deletionQuote } from '@gym-finder/core/contract/memberships';
-import { payment } from '@gym-finder/core/contract/payments';
+import { owedRefund, payment } from '@gym-finder/core/contract/payments';
+import { deletionQuote } from '@gym-finder/core/contract/quotes';
 import { quoteDeletion } from '@gym-finder/core/rules/billing/cancellation';
+import { owedRefunds } from '@gym-finder/core/rules/billing/owedRefunds';
+import { owedRefundView } from '@gym-finder/core/rules/billing/views';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
+import { readBooks } from '../engine/readBooks';
+import { getPayment, listPayments } from '../readPayments';
 import { cardRoutes } from './cardRoutes';
 import { membershipRoutes } from './membershipRoutes';
 import { payingRoutes } from './payingRoutes';
-import { getPayment, listPayments } from '../readPayments';
-import { readBooks } from '../engine/readBooks';
 
 export function billingRoutes(api: Api, services: Services): void {
   cardRoutes(api, services);
@@ -25,6 +27,18 @@ export function billingRoutes(api: Api, services: Services): void {
     '/payments/:id',
     { schema: { params: idParams, response: { 200: payment } } },
     ({ profileId, params }) => getPayment(services, profileId, params.id),
+  );
+
+  api.get(
+    '/owed-refunds',
+    { schema: { response: { 200: listOf(owedRefund) } } },
+    async ({ profileId }) => {
+      const books = await readBooks(services, profileId);
+      return {
+        items: owedRefunds(books).map((refund) => owedRefundView(books, refund)),
+        nextCursor: null,
+      };
+    },
   );
 
   api.get(

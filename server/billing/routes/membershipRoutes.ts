@@ -1,17 +1,24 @@
 import { idParams, listOf } from '@gym-finder/core/contract/common';
 import * as contract from '@gym-finder/core/contract/memberships';
+import * as quotes from '@gym-finder/core/contract/quotes';
 import type { Books } from '@gym-finder/core/rules/billing/books';
-import { cancel, quoteCancel, resume } from '@gym-finder/core/rules/billing/cancellation';
+import { cancel, quoteCancel } from '@gym-finder/core/rules/billing/cancellation';
 import { changeSubscriptionCard } from '@gym-finder/core/rules/billing/cards';
-import { quoteChange, withdrawChange } from '@gym-finder/core/rules/billing/planChange';
+import { quotePayNow } from '@gym-finder/core/rules/billing/payNow';
+import {
+  quoteChange,
+  quoteWithdrawal,
+  withdrawChange,
+} from '@gym-finder/core/rules/billing/planChange';
 import { quotePurchase } from '@gym-finder/core/rules/billing/purchase';
+import { quoteResume, resume } from '@gym-finder/core/rules/billing/resume';
 import { membershipView } from '@gym-finder/core/rules/billing/views';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
-import { getMembership } from '../getMembership';
-import { listMemberships } from '../listMemberships';
 import { applyRule } from '../engine/applyRule';
 import { readBooks } from '../engine/readBooks';
+import { getMembership } from '../getMembership';
+import { listMemberships } from '../listMemberships';
 
 interface About {
   profileId: string;
@@ -40,8 +47,12 @@ export function membershipRoutes(api: Api, services: Services): void {
 
   api.post(
     '/quotes',
-    { schema: { body: contract.quoteRequest, response: { 200: contract.quote } } },
-    async ({ profileId, body }) => quotePurchase(await readBooks(services, profileId), body),
+    { schema: { body: quotes.quoteRequest, response: { 200: quotes.quote } } },
+    async ({ profileId, body }) =>
+      quotePurchase(
+        await readBooks(services, profileId, body.stopsRenewalOf ? [body.stopsRenewalOf] : []),
+        body,
+      ),
   );
 
   api.get(
@@ -63,13 +74,13 @@ export function membershipRoutes(api: Api, services: Services): void {
 
   api.get(
     '/memberships/:id/cancel-quote',
-    { schema: { params, response: { 200: contract.cancelQuote } } },
+    { schema: { params, response: { 200: quotes.cancelQuote } } },
     async (request) => quoteCancel(await booksAbout(request), request.params.id),
   );
 
   api.post(
     '/memberships/:id/cancel',
-    { schema: { params, body: contract.cancelRequest, response: { 200: contract.canceled } } },
+    { schema: { params, body: quotes.cancelRequest, response: { 200: contract.canceled } } },
     async (request) => {
       const { membership, result } = await update(request, (books, id) =>
         cancel(books, id, request.body),
@@ -80,7 +91,7 @@ export function membershipRoutes(api: Api, services: Services): void {
 
   api.post(
     '/memberships/:id/resume',
-    { schema: { params, body: contract.resumeRequest, response } },
+    { schema: { params, body: quotes.resumeRequest, response } },
     (request) => update(request, (books, id) => resume(books, id, request.body)),
   );
 
@@ -96,14 +107,34 @@ export function membershipRoutes(api: Api, services: Services): void {
     {
       schema: {
         params,
-        body: contract.changeQuoteRequest,
-        response: { 200: contract.changeQuote },
+        body: quotes.changeQuoteRequest,
+        response: { 200: quotes.changeQuote },
       },
     },
     async (request) => quoteChange(await booksAbout(request), request.params.id, request.body),
   );
 
-  api.delete('/memberships/:id/change', { schema: { params, response } }, (request) =>
-    update(request, withdrawChange),
+  const cycleQuotes = {
+    'pay-quote': quotePayNow,
+    'resume-quote': quoteResume,
+    'withdraw-quote': quoteWithdrawal,
+  };
+  for (const [name, quote] of Object.entries(cycleQuotes)) {
+    api.get(
+      `/memberships/:id/${name}`,
+      { schema: { params, querystring: quotes.cardQuery, response: { 200: quotes.cycleQuote } } },
+      async (request) => quote(await booksAbout(request), request.params.id, request.query.cardId),
+    );
+  }
+
+  // Some proxies drop the body of a DELETE, so the query will do as well.
+  const { confirmation } = quotes;
+  api.delete(
+    '/memberships/:id/change',
+    { schema: { params, querystring: confirmation, body: confirmation, response } },
+    (request) =>
+      update(request, (books, id) =>
+        withdrawChange(books, id, { ...request.query, ...request.body }),
+      ),
   );
 }

@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { idParams } from '@gym-finder/core/contract/common';
 import * as contract from '@gym-finder/core/contract/memberships';
 import { payment } from '@gym-finder/core/contract/payments';
+import * as quotes from '@gym-finder/core/contract/quotes';
 import type { Books } from '@gym-finder/core/rules/billing/books';
 import type { Acted } from '@gym-finder/core/rules/billing/keyedRequest';
+import { payNow } from '@gym-finder/core/rules/billing/payNow';
 import { changePlan } from '@gym-finder/core/rules/billing/planChange';
 import { purchase } from '@gym-finder/core/rules/billing/purchase';
-import { payNow } from '@gym-finder/core/rules/billing/renewal';
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
 import { applyOnce } from '../engine/applyOnce';
@@ -21,7 +22,7 @@ const changed = contract.oneMembership.extend({ payment: payment.nullable() });
 interface KeyedRequest {
   profileId: string;
   headers: z.infer<typeof headers>;
-  body: { repeatOnly?: boolean };
+  body: { repeatOnly?: boolean; stopsRenewalOf?: string };
 }
 
 /** The routes that may charge a card. */
@@ -32,7 +33,8 @@ export function payingRoutes(api: Api, services: Services): void {
     { action, id }: { action: 'purchase' | 'pay' | 'change'; id?: string },
     rule: (books: Books) => Acted,
   ): Promise<void> {
-    const query = { profileId, key, membershipIds: id ? [id] : [] };
+    const named = id ?? body.stopsRenewalOf;
+    const query = { profileId, key, membershipIds: named ? [named] : [] };
     const outcome = await applyOnce(services, query, { action, body }, rule);
     const success = action === 'purchase' ? 201 : 200;
     await reply.code(outcome.state === 'processing' ? 202 : success).send(outcome);
@@ -43,7 +45,7 @@ export function payingRoutes(api: Api, services: Services): void {
     {
       schema: {
         headers,
-        body: contract.purchaseRequest,
+        body: quotes.purchaseRequest,
         response: { 201: contract.paidMembership, 202: contract.processing },
       },
     },
@@ -57,7 +59,7 @@ export function payingRoutes(api: Api, services: Services): void {
       schema: {
         headers,
         params: idParams,
-        body: contract.payRequest,
+        body: quotes.payRequest,
         response: { 200: contract.paidMembership, 202: contract.processing },
       },
     },
@@ -75,7 +77,7 @@ export function payingRoutes(api: Api, services: Services): void {
       schema: {
         headers,
         params: idParams,
-        body: contract.changeRequest,
+        body: quotes.changeRequest,
         response: { 200: changed, 202: contract.processing },
       },
     },

@@ -1,26 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and } from 'drizzle-orm';
-import { MAX as LAST_ID } from 'uuid';
-import type { Day } from '@gym-finder/core/contract/common';
-import { seoulDay } from '@gym-finder/core/rules/calendar';
-import { AT_ONCE } from '@gym-finder/core/rules/billing/gatewayCalls';
+import { AT_ONCE } from '@gym-finder/core/rules/billing/dueWork';
 import type { Database } from '../../db/open';
 import type { Services } from '../../services';
 import {
   after,
   among,
-  dueAccounts,
-  IS_LEASED,
-  leasedUpTo,
   type DueAccount,
+  dueAccounts,
+  IS_WORTH_WAITING_FOR,
+  leasedUpTo,
+  notTriedFromNowOn,
   WAS_SKIPPED,
 } from './claimDue';
-import { type BillingCounts, type RunOptions, JobPool } from './jobPool';
+import { compareWithGateway } from './compareWithGateway';
+import { type BillingCounts, JobPool, paceFor, type RunOptions } from './jobPool';
+import { wakeMembersOfClosedCenters } from './wakeForClosures';
 
 const POLL_MS = 200;
 const LOOK_BACK_EVERY_MS = 5_000;
 
-async function walkDueAccounts(pool: JobPool): Promise<void> {
+async function walkDueAccounts(db: Database, pool: JobPool): Promise<void> {
+  const isUntried = await notTriedFromNowOn(db);
   let last: DueAccount | undefined;
   let lookedBackAt = performance.now();
   do {
@@ -30,18 +31,18 @@ async function walkDueAccounts(pool: JobPool): Promise<void> {
       lookedBackAt = performance.now();
     }
     // With the gateway down, reminders still go out; only accounts that wait for it are skipped.
-    if (pool.counts.gatewayDown && last?.dueOn === AT_ONCE) last = { ...last, profileId: LAST_ID };
-    last = (await pool.take(after(last))).at(-1);
+    if (!pool.mayCall() && last?.dueOn === AT_ONCE) last = { ...last, triedAt: 'infinity' };
+    last = (await pool.take(and(isUntried, after(last)))).at(-1);
   } while (last);
 }
 
 /** Comes back to accounts that were busy, and waits out their leases in case the holder is dead. */
-async function workOnSkipped(db: Database, today: Day, pool: JobPool): Promise<void> {
+async function workOnSkipped(services: Services, pool: JobPool): Promise<void> {
   if (!pool.mayCall()) return;
-  const skipped = await dueAccounts(db, today, WAS_SKIPPED);
+  const skipped = await dueAccounts(services, WAS_SKIPPED);
   let awaited = skipped.filter((profileId) => !pool.failedAccounts.has(profileId));
   while (awaited.length > 0 && pool.mayCall()) {
-    const leased = await dueAccounts(db, today, and(among(awaited), IS_LEASED));
+    const leased = await dueAccounts(services, and(among(awaited), IS_WORTH_WAITING_FOR));
     const taken = new Set((await pool.take(among(awaited))).map(({ profileId }) => profileId));
     awaited = taken.size > 0 ? awaited.filter((profileId) => !taken.has(profileId)) : leased;
     if (taken.size === 0 && leased.length > 0) await sleep(POLL_MS);
@@ -53,9 +54,15 @@ export async function billDueAccounts(
   services: Services,
   options: RunOptions,
 ): Promise<BillingCounts> {
-  const today = seoulDay(await services.clock.now());
-  const pool = new JobPool(services, today, options);
-  await walkDueAccounts(pool).finally(() => pool.drain());
-  await workOnSkipped(services.db, today, pool).finally(() => pool.drain());
-  return pool.counts;
+  const pace = paceFor(services, options);
+  const pool = new JobPool(services, pace, options);
+  await wakeMembersOfClosedCenters(services.db);
+  const comparison = await compareWithGateway(services, pace);
+  if (comparison === 'held' || comparison === 'nothing_due') return pool.counts;
+  // Without the gateway's list this process may not charge, but it can still remind.
+  pace.isDown ||= comparison === 'unanswered';
+  await walkDueAccounts(services.db, pool).finally(() => pool.drain());
+  await workOnSkipped(services, pool).finally(() => pool.drain());
+  if (pace.isDown) services.log.error('nothing gets through to the gateway, so the rest stays due');
+  return { ...pool.counts, gatewayDown: pace.isDown };
 }

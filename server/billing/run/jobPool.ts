@@ -1,26 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import type { SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Day } from '@gym-finder/core/contract/common';
 import type { Books } from '@gym-finder/core/rules/billing/books';
 import type { CallOutcome } from '@gym-finder/core/rules/billing/gatewayCalls';
 import type { Account } from '@gym-finder/core/rules/billing/records';
 import { isOpen } from '@gym-finder/core/rules/billing/statuses';
 import type { Services } from '../../services';
 import { AccountJob, type RunHooks } from '../engine/accountJob';
-import { claimDue, type DueAccount } from './claimDue';
 import { isServingMembers } from '../engine/applyRule';
 import { changed } from '../engine/saveBooks';
+import { claimDue, type DueAccount, isDueNow } from './claimDue';
+import { GatewayPace } from './gatewayPace';
 
 export const DEFAULT_MAX_IN_FLIGHT = 200;
+const PATIENCE_MS = 5_000;
 
 // `ahead` is how many accounts may be in hand beyond those at the gateway. Members' requests share
 // statements with the run, so while there are any it keeps its batches small.
 const FULL_PACE = { claim: 100, ahead: 300 };
 const GIVING_WAY = { claim: 12, ahead: 6 };
-
-/** This many "unavailable" answers in a row, and the gateway is left alone until the next run. */
-const OUTAGE_STREAK = 10;
 
 const COUNTED_AS = { succeeded: 'charged', failed: 'declined', refunded: 'refunded' } as const;
 
@@ -41,12 +39,13 @@ export interface RunOptions {
   /** Stops claiming and calling; calls under way are still settled. */
   signal?: AbortSignal;
   maxInFlight?: number;
+  /** How long the gateway may refuse every call. The sandbox's is either up or down. */
+  patienceMs?: number;
   onProgress?: (counts: BillingCounts) => void;
 }
 
-/** The jobs of one billing run: how many go on at once, and what came of them. */
-export class JobPool implements RunHooks {
-  readonly counts: BillingCounts = {
+export function noCounts(): BillingCounts {
+  return {
     accounts: 0,
     charged: 0,
     declined: 0,
@@ -56,32 +55,46 @@ export class JobPool implements RunHooks {
     failed: 0,
     gatewayDown: false,
   };
+}
+
+export function paceFor({ sandbox }: Services, options: RunOptions): GatewayPace {
+  const {
+    signal,
+    maxInFlight = DEFAULT_MAX_IN_FLIGHT,
+    patienceMs = sandbox ? 0 : PATIENCE_MS,
+  } = options;
+  return new GatewayPace({ signal, maxInFlight, patienceMs });
+}
+
+/** The jobs of one billing run: how many go on at once, and what came of them. */
+export class JobPool implements RunHooks {
+  readonly counts = noCounts();
   readonly failedAccounts = new Set<string>();
   private readonly holder = randomUUID();
   private readonly jobs = new Set<Promise<void>>();
-  private readonly calls: LimitFunction;
-  private unavailableStreak = 0;
   private onRoomMade = (): void => undefined;
 
   constructor(
     private readonly services: Services,
-    private readonly today: Day,
+    private readonly pace: GatewayPace,
     private readonly options: RunOptions,
-  ) {
-    this.calls = pLimit(options.maxInFlight ?? DEFAULT_MAX_IN_FLIGHT);
-  }
+  ) {}
 
   /** Waits for room, claims a batch of due accounts and starts on them. Empty if none is free. */
   async take(where: SQL | undefined): Promise<DueAccount[]> {
-    const { services, today, holder, options } = this;
-    const { claim: limit, ahead } = isServingMembers(services) ? GIVING_WAY : FULL_PACE;
-    while (this.jobs.size - this.calls.activeCount > ahead) {
+    const { services, pace, holder, options } = this;
+    const { claim, ahead } = isServingMembers(services) ? GIVING_WAY : FULL_PACE;
+    // An account in hand is leased, so its member's own payments wait for its turn.
+    const appetite = (): number => (pace.isOpen ? pace.appetite : Infinity);
+    while (this.jobs.size - pace.inFlight > Math.min(ahead, appetite())) {
       await new Promise<void>((resolve) => (this.onRoomMade = resolve));
     }
     if (options.signal?.aborted) return [];
 
+    const due = and(await isDueNow(services), where);
+    const limit = Math.min(claim, appetite());
     const claimedAt = performance.now();
-    const claimed = await claimDue(services.db, { today, holder, limit, where });
+    const claimed = await claimDue(services.db, { holder, limit, where: due });
     for (const { profileId } of claimed) {
       const running: Promise<void> = this.runJob(profileId, claimedAt).then(() => {
         this.jobs.delete(running);
@@ -98,17 +111,13 @@ export class JobPool implements RunHooks {
   }
 
   mayCall(): boolean {
-    return !this.counts.gatewayDown && !this.options.signal?.aborted;
+    return this.pace.isOpen;
   }
 
   queue(call: () => Promise<CallOutcome>): Promise<CallOutcome> {
-    return this.calls(async () => {
+    return this.pace.send(() => {
       this.onRoomMade();
-      if (!this.mayCall()) return { result: 'unavailable' };
-      const outcome = await call();
-      this.unavailableStreak = outcome.result === 'unavailable' ? this.unavailableStreak + 1 : 0;
-      this.counts.gatewayDown ||= this.unavailableStreak >= OUTAGE_STREAK;
-      return outcome;
+      return call();
     });
   }
 

@@ -4,10 +4,11 @@ import { existsSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
+import { buildApp } from '../../app';
 import { finishPaymentsInFlight } from '../../billing/engine/applyRule';
 import type { Database } from '../../db/open';
 import { profiles } from '../../db/schema/accounts';
-import { buildApp } from '../../app';
+import { drainerOf } from '../../http/drain';
 import { createLogger } from '../../http/logger';
 import { claimMode } from '../../live/mode';
 import { liveServices } from '../../live/services';
@@ -25,8 +26,6 @@ interface ServeOptions extends OutputOptions {
   sandbox?: boolean;
   billing: boolean;
 }
-
-const IDLE_SWEEP_MS = 100;
 
 /** Tried first, so that a start which cannot listen marks no database. */
 async function checkAddress({ HOST, PORT }: Settings): Promise<void> {
@@ -67,7 +66,7 @@ export async function serve(options: ServeOptions): Promise<void> {
   const log = createLogger(settings.LOG_LEVEL ?? (live ? 'info' : 'warn'), process.stderr);
   const signal = stopSignal();
   const stopAsked = once(signal, 'abort');
-  const { db, close } = await openDatabase(settings, log);
+  const { db, close } = await openDatabase(settings, log, { timeLimits: true });
   try {
     await checkAddress(settings);
     await claimMode(db, live ? 'live' : 'sandbox');
@@ -93,6 +92,7 @@ export async function serve(options: ServeOptions): Promise<void> {
       trustProxy: live?.trustedProxies,
       publicUrl: live?.publicUrl,
     });
+    const drain = drainerOf(app);
     await app.listen({ host: settings.HOST, port: settings.PORT });
 
     const url = listeningUrl(settings.HOST, (app.server.address() as AddressInfo).port);
@@ -104,9 +104,7 @@ export async function serve(options: ServeOptions): Promise<void> {
 
     await stopAsked;
     log.info('draining');
-    // A kept-alive connection whose request ends from now on would otherwise hold the server open.
-    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
-    await Promise.all([app.close(), billingEnded]);
+    await Promise.all([drain(), billingEnded]);
     await finishPaymentsInFlight(services);
     log.info('stopped');
   } finally {

@@ -31,6 +31,8 @@ function oneOf(column: string, values: readonly string[]): SQL {
   return sql.raw(`${column} in (${values.map((value) => `'${value}'`).join(', ')})`);
 }
 
+export const NEVER_TRIED = sql`'epoch'::timestamptz`;
+
 /** One row per profile, made by a trigger. Every write to a member's books raises `version`. */
 export const billingAccounts = pgTable(
   'billing_accounts',
@@ -39,13 +41,17 @@ export const billingAccounts = pgTable(
     version: integer().notNull().default(0),
     /** The first day on which a billing run has something to do here. */
     dueOn: date(),
+    /** Real time: when the gateway was last asked about work that is still open. */
+    triedAt: instant().notNull().default(NEVER_TRIED),
+    /** Real time, in milliseconds: the recent declines of charges that the member asked for. */
+    declinedAt: jsonb().$type<number[]>().notNull().default([]),
     /** Only the lease's holder calls the gateway for this member. */
     leaseHolder: uuid(),
     leaseUntil: instant(),
   },
   (table) => [
     index()
-      .on(table.dueOn, table.profileId)
+      .on(table.dueOn, table.triedAt, table.profileId)
       .where(sql`due_on is not null`),
   ],
 );
@@ -62,6 +68,7 @@ export const cards = pgTable(
     expYear: integer().notNull(),
     isDefault: boolean().notNull(),
     removed: boolean().notNull(),
+    unusable: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -93,8 +100,11 @@ export const memberships = pgTable(
     periodEnd: date().notNull(),
     chargeId: uuid().notNull(),
     purchaseKey: text(),
+    attempts: integer().notNull().default(0),
     dunning: jsonb().$type<MembershipRecord['dunning']>(),
     reminder: jsonb().$type<MembershipRecord['reminder']>(),
+    closureTold: boolean().notNull().default(false),
+    endedBy: text().$type<MembershipRecord['endedBy']>(),
     cancelRefundKrw: integer(),
     createdAt: instant().notNull(),
   },
@@ -126,8 +136,11 @@ export const orders = pgTable(
     agreement: jsonb().$type<OrderRecord['agreement']>().notNull(),
     dueDate: date().notNull(),
     replaces: jsonb().$type<OrderRecord['replaces']>(),
+    stopsRenewalOf: uuid(),
     refundOf: jsonb().$type<OrderRecord['refundOf']>(),
     refundedKrw: integer().notNull(),
+    refundedElsewhereKrw: integer().notNull().default(0),
+    refundOrders: integer().notNull().default(0),
     gatewayRef: text(),
     declineReason: text().$type<OrderRecord['declineReason']>(),
     delayed: boolean().notNull(),
@@ -137,6 +150,9 @@ export const orders = pgTable(
   },
   (table) => [
     index().on(table.profileId, table.state),
+    index('orders_refunds')
+      .on(table.gatewayRef)
+      .where(sql`purpose = 'refund'`),
     uniqueIndex('orders_one_open_purchase')
       .on(table.profileId, sql`(agreement #>> '{plan,id}')`, table.dueDate)
       .where(sql`purpose = 'purchase' and ${IS_OPEN}`),

@@ -1,0 +1,29 @@
+import type { Logger } from 'pino';
+import type { Books } from '@gym-finder/core/rules/billing/books';
+import type { Account } from '@gym-finder/core/rules/billing/records';
+
+const UNTRACED = ['canceled', 'resumed', 'change_scheduled', 'change_withdrawn'];
+
+/** These leave no trace at the gateway, so after a restore the operator repeats them from the log. */
+export function logChoices(
+  log: Logger,
+  before: Account,
+  { profileId, closed, events }: Books,
+): void {
+  const choices = events.filter(({ event }) => UNTRACED.includes(event.kind));
+  if (closed && !before.closed) {
+    const membershipIds = choices.map(({ membershipId }) => membershipId);
+    return log.info(
+      { choice: 'account_deleted', profileId, membershipIds },
+      'an account was deleted',
+    );
+  }
+  for (const { membershipId, event } of choices) {
+    // Billing ends these again by itself.
+    if (event.kind === 'canceled' && ['declines', 'closure'].includes(event.cause)) continue;
+    log.info(
+      { choice: event.kind, profileId, membershipIds: [membershipId] },
+      'a membership was changed',
+    );
+  }
+}
