@@ -74,6 +74,11 @@ test.each([
   expect(await gateway().lookUp(order.orderId)).toEqual({ result: 'declined', reason });
 });
 
+test('a refund that expects another balance is refused', async () => {
+  const order = { ...(await refundOrder(1000)), expectedBalanceKrw: 9000 };
+  expect(await gateway().refund(order)).toEqual({ result: 'refused' });
+});
+
 test('the card form is switched, and stays through a switch that does not name it', async () => {
   expect(await cardFieldsOf(gateway())).toEqual(['cvc']);
   await box.control.put('/sandbox/gateway', { mode: 'approve', cardForm: 'korean' });
