@@ -80,6 +80,16 @@ test('a deletion refunds, signs out, erases and frees the address, and keeps the
   expect((await ok(returned.get('/payments'))).items).toEqual([]);
 });
 
+test('a deletion that was quoted before its refund changed erases nothing', async () => {
+  const member = await regular();
+  const quote = () => ok(member.get('/account/delete-quote'));
+  const { fingerprint } = await quote();
+  await box.setClock('2027-03-11');
+  expect((await member.post('/account/delete', { fingerprint })).status).toBe(409);
+  expect(await personalTraces(member)).toContain('profiles');
+  await ok(member.post('/account/delete', { fingerprint: (await quote()).fingerprint }));
+});
+
 test('an erasure that a crash cut short is finished by the next run', async () => {
   const member = await regular();
   await closeAccount(box.services, member.profileId);

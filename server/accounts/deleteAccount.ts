@@ -1,4 +1,5 @@
 import { and, inArray, isNull, sql } from 'drizzle-orm';
+import type { Confirmation } from '@gym-finder/core/contract/quotes';
 import { closeAccount } from '../billing/closeAccount';
 import { eraseBillingTraces } from '../billing/eraseBillingTraces';
 import { anonymizeCheckIns } from '../checkin/anonymizeCheckIns';
@@ -42,7 +43,11 @@ export async function eraseMembers(db: Database, profileIds: string[]): Promise<
   });
 }
 
-export async function deleteAccount(services: Services, profileId: string): Promise<void> {
-  await closeAccount(services, profileId);
+export async function deleteAccount(
+  services: Services,
+  profileId: string,
+  confirmed: Confirmation,
+): Promise<void> {
+  await closeAccount(services, profileId, confirmed);
   await eraseMembers(services.db, [profileId]);
 }

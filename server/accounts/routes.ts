@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import * as contract from '@gym-finder/core/contract/accounts';
+import { confirmation } from '@gym-finder/core/contract/quotes';
 import type { Api } from '../http/api';
 import { bearerToken } from './requireSession';
 import type { Services } from '../services';
@@ -112,8 +113,12 @@ export function accountRoutes(api: Api, services: Services): void {
     { schema: { body: contract.languageRequest, response: { 200: contract.me } } },
     ({ profileId, body }) => setLanguage(services, profileId, body.language),
   );
-  api.post('/account/delete', { schema: { response: NO_CONTENT } }, async (request, reply) => {
-    await deleteAccount(services, request.profileId);
-    return reply.code(204).send();
-  });
+  api.post(
+    '/account/delete',
+    { schema: { body: confirmation, response: NO_CONTENT } },
+    async (request, reply) => {
+      await deleteAccount(services, request.profileId, request.body);
+      return reply.code(204).send();
+    },
+  );
 }

@@ -181,6 +181,17 @@ describe('a refusal gives the reason of the membership that came closest', () =>
   });
 });
 
+test('a member whose subscription declines ended is told so, until a later membership has ended', async () => {
+  const member = await holderOf(gym.monthly);
+  await box.setGateway('decline');
+  await box.moveClock('2027-04-14');
+  expect(await outcomeAt(member)).toBe('ended_by_declines');
+  await box.setGateway('approve');
+  await member.buy({ planId: gym.pass.id, homeCenterId: gym.center.id });
+  await box.setClock('2027-07-14');
+  expect(await outcomeAt(member)).toBe('no_membership');
+});
+
 test('rejections are limited, but a member who has mended the cause gets in', async () => {
   const member = await box.newMember();
   const { code } = await box.centerCode(gym.center.id);

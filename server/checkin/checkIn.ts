@@ -7,6 +7,7 @@ import { refuseIfSpent, takeAttempt } from '../db/attempts';
 import { readBooks } from '../billing/engine/readBooks';
 import { checkIns } from '../db/schema/checkins';
 import type { Services } from '../services';
+import { endedByDeclines } from './endedByDeclines';
 import { matchCode } from './matchCode';
 
 export const WRONG_CODES = { max: 10, windowSeconds: 10 * 60 };
@@ -44,6 +45,8 @@ export async function checkIn(
   if (matches.length === 0) await takeAttempt(services, guesses, WRONG_CODES);
 
   const { rejection, center, membership } = decideEntry(books, matches);
+  const wasDeclined =
+    rejection === 'no_membership' && (await endedByDeclines(services.db, profileId));
   const centerName = center?.name ?? null;
   const { reasonCode } = await record(services, {
     profileId,
@@ -52,7 +55,7 @@ export async function checkIn(
     centerName,
     at,
     method: request.method,
-    reasonCode: rejection,
+    reasonCode: wasDeclined ? 'ended_by_declines' : rejection,
   });
   if (reasonCode) {
     return { result: 'rejected', reason: ENTRY_REJECTIONS[reasonCode], reasonCode, centerName, at };
