@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type Answer, ok } from './client';
 import type { RunningServer } from '../cli/testing/command';
+import { type Answer, ok } from './client';
 
 /** A client for a server in another process. */
 export function caller(url: string, always: Record<string, string> = {}) {
@@ -27,10 +27,14 @@ export const asMember = (url: string, token: string) =>
 export const sandboxControl = ({ url, sandboxKey }: RunningServer) =>
   caller(url, { 'x-sandbox-key': sandboxKey });
 
-/** Buys the first plan of the first center, starting today, with the member's first card. */
-export async function subscribe(member: ReturnType<typeof caller>): Promise<Answer> {
+/** Buys the first plan of this type at the first center, starting today, with the member's first card. */
+export async function subscribe(
+  member: ReturnType<typeof caller>,
+  type = 'monthly',
+): Promise<Answer> {
   const [center] = (await ok(member('GET', '/centers'))).items;
-  const [plan] = (await ok(member('GET', `/plans?regionId=${center.regionId}`))).items;
+  const plans = (await ok(member('GET', `/plans?regionId=${center.regionId}`))).items;
+  const plan = plans.find((each: { type: string }) => each.type === type);
   const [card] = (await ok(member('GET', '/cards'))).items;
   return member('POST', '/memberships', {
     planId: plan.id,

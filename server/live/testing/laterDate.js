@@ -1,8 +1,17 @@
-// Live mode has no clock to move, so a test preloads this to start a process on a later date.
-const aheadMs = Number(process.env.TEST_AHEAD_MS);
-const realNow = Date.now;
+// Live mode has no clock to move, so a test preloads this and keeps the offset in a file.
+import { readFileSync } from 'node:fs';
 
-Date.now = () => realNow() + aheadMs;
+const realNow = Date.now;
+let aheadMs = 0;
+let readAt = -Infinity;
+
+Date.now = () => {
+  if (performance.now() - readAt > 10) {
+    readAt = performance.now();
+    aheadMs = Number(readFileSync(process.env.TEST_AHEAD_FILE, 'utf8'));
+  }
+  return realNow() + aheadMs;
+};
 globalThis.Date = new Proxy(Date, {
   construct: (RealDate, given, target) =>
     Reflect.construct(RealDate, given.length > 0 ? given : [Date.now()], target),
