@@ -1,5 +1,5 @@
 import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useWording } from '../../store/hooks/useWording';
 import type { PlanChoice } from '../../utils/planChoice';
 import { OptionBox } from '../ui/OptionBox';
@@ -39,6 +39,8 @@ interface Props {
 /** Each add-on with what it costs for the chosen plan's whole term. */
 export function AddOnSection({ offered, choice, onToggle }: Props): ReactNode {
   const { t } = useWording();
+  // The new total is drawn first, and these prices straight after it.
+  const plan = useDeferredValue(choice.plan);
   if (offered.length === 0) return null;
   return (
     <Section title={t('picker.addOns')}>
@@ -46,7 +48,7 @@ export function AddOnSection({ offered, choice, onToggle }: Props): ReactNode {
         <AddOnOption
           key={addOn.id}
           addOn={addOn}
-          plan={choice.plan}
+          plan={plan}
           chosen={choice.addOns.includes(addOn)}
           onToggle={onToggle}
         />
