@@ -2,20 +2,26 @@ import type { Card, CardInput } from '@gym-finder/core/contract/cards';
 import type { Day, List } from '@gym-finder/core/contract/common';
 import type {
   Canceled,
-  CancelQuote,
-  ChangeQuote,
-  ChangeQuoteRequest,
-  ChangeRequest,
   Membership,
   MembershipDetail,
   MembershipStatus,
   PaidMembership,
+} from '@gym-finder/core/contract/memberships';
+import type {
+  CancelQuote,
+  CancelRequest,
+  ChangeQuote,
+  ChangeQuoteRequest,
+  ChangeRequest,
+  Confirmation,
+  CycleQuote,
   PayRequest,
+  PurchaseRequest,
   Quote,
   QuoteRequest,
   ResumeRequest,
-} from '@gym-finder/core/contract/memberships';
-import type { Payment } from '@gym-finder/core/contract/payments';
+} from '@gym-finder/core/contract/quotes';
+import type { OwedRefund, Payment } from '@gym-finder/core/contract/payments';
 
 /** The outcome is not known yet: make the same call again, with the same key. */
 export interface Processing {
@@ -32,19 +38,19 @@ export interface MembershipFilter {
 }
 
 /** What the member saw and agreed to, and the key that makes repeating the call harmless. */
-export interface Confirmation {
-  homeCenterId: string;
-  expectedTotalKrw: number;
+type Agreed = Omit<PurchaseRequest, 'planId' | 'addOnIds' | 'startDate' | 'cardId'> & {
   idempotencyKey: string;
-  repeatOnly?: boolean;
-}
+};
+
+/** The steps that decide a subscription's next charge. */
+export type CycleStep = 'pay' | 'resume' | 'withdraw';
 
 type Buy = (
   planId: string,
   addOnIds: string[],
   startDate: Day,
   cardId: string,
-  confirmation: Confirmation,
+  agreed: Agreed,
 ) => Promise<PaidMembership | Processing>;
 
 /** Cards, memberships and payments. A refusal is thrown; `failureOf` reads it. */
@@ -62,7 +68,8 @@ export interface BillingService {
   listMemberships(filter: MembershipFilter, cursor?: string): Promise<List<Membership>>;
   getMembership(membershipId: string): Promise<MembershipDetail>;
   quoteCancel(membershipId: string): Promise<CancelQuote>;
-  cancel(membershipId: string, expectedRefundKrw?: number): Promise<Canceled>;
+  cancel(membershipId: string, request?: CancelRequest): Promise<Canceled>;
+  quoteCycle(membershipId: string, step: CycleStep, cardId?: string): Promise<CycleQuote>;
   resume(membershipId: string, request: ResumeRequest): Promise<OneMembership>;
   switchCard(membershipId: string, cardId: string): Promise<OneMembership>;
   payNow(
@@ -76,8 +83,9 @@ export interface BillingService {
     request: ChangeRequest,
     idempotencyKey: string,
   ): Promise<OneMembership | Processing>;
-  withdrawChange(membershipId: string): Promise<OneMembership>;
+  withdrawChange(membershipId: string, request?: Confirmation): Promise<OneMembership>;
 
   listPayments(cursor?: string): Promise<List<Payment>>;
   getPayment(paymentId: string): Promise<Payment>;
+  listOwedRefunds(): Promise<List<OwedRefund>>;
 }

@@ -6,8 +6,8 @@ import type { BillingService } from './BillingService';
 /** The real BillingService: each method is one route of the API. */
 export function createServerBilling(http: Http): BillingService {
   // The server tells a pass from a subscription by its plan.
-  const buy: BillingService['charge'] = (planId, addOnIds, startDate, cardId, confirmation) => {
-    const { idempotencyKey, ...seen } = confirmation;
+  const buy: BillingService['charge'] = (planId, addOnIds, startDate, cardId, agreed) => {
+    const { idempotencyKey, ...seen } = agreed;
     const body = { planId, addOnIds, startDate, cardId, ...seen };
     return http('POST', '/memberships', { body, idempotencyKey });
   };
@@ -27,8 +27,9 @@ export function createServerBilling(http: Http): BillingService {
       http('GET', '/memberships', { query: { ...filter, cursor } }),
     getMembership: (id) => http('GET', `/memberships/${id}`),
     quoteCancel: (id) => http('GET', `/memberships/${id}/cancel-quote`),
-    cancel: (id, expectedRefundKrw) =>
-      http('POST', `/memberships/${id}/cancel`, { body: { expectedRefundKrw } }),
+    cancel: (id, body = {}) => http('POST', `/memberships/${id}/cancel`, { body }),
+    quoteCycle: (id, step, cardId) =>
+      http('GET', `/memberships/${id}/${step}-quote`, { query: { cardId } }),
     resume: (id, body) => http('POST', `/memberships/${id}/resume`, { body }),
     switchCard: (id, cardId) => http('POST', `/memberships/${id}/card`, { body: { cardId } }),
     payNow: (id, body, idempotencyKey) =>
@@ -36,9 +37,10 @@ export function createServerBilling(http: Http): BillingService {
     quoteChange: (id, body) => http('POST', `/memberships/${id}/change-quote`, { body }),
     change: (id, body, idempotencyKey) =>
       http('POST', `/memberships/${id}/change`, { body, idempotencyKey }),
-    withdrawChange: (id) => http('DELETE', `/memberships/${id}/change`),
+    withdrawChange: (id, query) => http('DELETE', `/memberships/${id}/change`, { query }),
 
     listPayments: (cursor) => http('GET', '/payments', { query: { cursor } }),
     getPayment: (id) => http('GET', `/payments/${id}`),
+    listOwedRefunds: () => http('GET', '/owed-refunds'),
   };
 }

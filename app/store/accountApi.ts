@@ -10,7 +10,7 @@ import type {
 } from '@gym-finder/core/contract/accounts';
 import type { CheckIn, CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
 import type { Language, List } from '@gym-finder/core/contract/common';
-import type { DeletionQuote } from '@gym-finder/core/contract/memberships';
+import type { DeletionQuote } from '@gym-finder/core/contract/quotes';
 import { api, BY_CURSOR, type Services } from './api';
 
 const get =

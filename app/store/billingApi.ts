@@ -1,19 +1,19 @@
 import type { Card, CardInput } from '@gym-finder/core/contract/cards';
 import type { List } from '@gym-finder/core/contract/common';
+import type { Canceled, Membership, MembershipDetail } from '@gym-finder/core/contract/memberships';
 import type {
-  Canceled,
   CancelQuote,
   CancelRequest,
   ChangeQuote,
   ChangeQuoteRequest,
-  Membership,
-  MembershipDetail,
+  Confirmation,
+  CycleQuote,
   Quote,
   QuoteRequest,
   ResumeRequest,
-} from '@gym-finder/core/contract/memberships';
-import type { Payment } from '@gym-finder/core/contract/payments';
-import type { BillingService, OneMembership } from '../billing/BillingService';
+} from '@gym-finder/core/contract/quotes';
+import type { OwedRefund, Payment } from '@gym-finder/core/contract/payments';
+import type { BillingService, CycleStep, OneMembership } from '../billing/BillingService';
 import { api, BY_CURSOR, type Services } from './api';
 
 type Of<Request> = Request & { membershipId: string };
@@ -65,9 +65,13 @@ export const billingApi = api.injectEndpoints({
       ...QUOTES,
     }),
     cancel: build.mutation<Canceled, Of<CancelRequest>>({
-      query: ({ membershipId, expectedRefundKrw }) =>
-        ask((it) => it.cancel(membershipId, expectedRefundKrw)),
+      query: ({ membershipId, ...request }) => ask((it) => it.cancel(membershipId, request)),
       ...WRITES,
+    }),
+    cycleQuote: build.query<CycleQuote, Of<{ step: CycleStep; cardId?: string }>>({
+      query: ({ membershipId, step, cardId }) =>
+        ask((it) => it.quoteCycle(membershipId, step, cardId)),
+      ...QUOTES,
     }),
     resume: build.mutation<OneMembership, Of<ResumeRequest>>({
       query: ({ membershipId, ...request }) => ask((it) => it.resume(membershipId, request)),
@@ -81,8 +85,9 @@ export const billingApi = api.injectEndpoints({
       query: ({ membershipId, ...request }) => ask((it) => it.quoteChange(membershipId, request)),
       ...QUOTES,
     }),
-    withdrawChange: build.mutation<OneMembership, string>({
-      query: (membershipId) => ask((it) => it.withdrawChange(membershipId)),
+    withdrawChange: build.mutation<OneMembership, Of<Confirmation>>({
+      query: ({ membershipId, ...request }) =>
+        ask((it) => it.withdrawChange(membershipId, request)),
       ...WRITES,
     }),
 
@@ -93,6 +98,10 @@ export const billingApi = api.injectEndpoints({
     }),
     payment: build.query<Payment, string>({
       query: (paymentId) => ask((it) => it.getPayment(paymentId)),
+      ...READS,
+    }),
+    owedRefunds: build.query<List<OwedRefund>, void>({
+      query: () => ask((it) => it.listOwedRefunds()),
       ...READS,
     }),
   }),
@@ -108,10 +117,12 @@ export const {
   useMembershipQuery,
   useCancelQuoteQuery,
   useCancelMutation,
+  useCycleQuoteQuery,
   useResumeMutation,
   useSwitchCardMutation,
   useChangeQuoteQuery,
   useWithdrawChangeMutation,
   usePaymentsInfiniteQuery,
   usePaymentQuery,
+  useOwedRefundsQuery,
 } = billingApi;

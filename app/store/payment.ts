@@ -1,9 +1,5 @@
-import type {
-  ChangeRequest,
-  Membership,
-  PayRequest,
-  PurchaseRequest,
-} from '@gym-finder/core/contract/memberships';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { ChangeRequest, PayRequest, PurchaseRequest } from '@gym-finder/core/contract/quotes';
 import { MEMBER_WAITS_MS } from '@gym-finder/core/rules/billing/term';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
@@ -98,14 +94,15 @@ const pursue =
   async (dispatch, getState, { billing }) => {
     const isCurrent = (): boolean => getState().payment.unconfirmed === attempt;
     for (let round = 0; isCurrent(); round++) {
-      const outcome = await send(billing, attempt).then(
+      const outcome: PaymentOutcome | null = await send(billing, attempt).then(
         (reply) => ('membership' in reply ? { membership: reply.membership } : null),
         (error: unknown) => {
           const failure = failureOf(error);
           return isFinal(failure, sentBefore || round > 0) ? { failure } : null;
         },
       );
-      if (outcome && isCurrent()) {
+      // A Confirm that ended the session is over too, and must not be sent after the next sign-in.
+      if (outcome && (isCurrent() || outcome.failure?.status === 401)) {
         // If this fails, the next launch only hears the same outcome again.
         await AsyncStorage.removeItem(storageKey(profileId)).catch(() => {});
         if (!isCurrent()) break;

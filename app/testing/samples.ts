@@ -22,6 +22,7 @@ export const REGION = {
   centroidLat: 37.57,
   centroidLng: 126.98,
   centerCount: 2,
+  planCount: 3,
   bounds: { south: 37.5, west: 126.9, north: 37.6, east: 127.1 },
 };
 
@@ -71,6 +72,7 @@ export const TOWEL = {
   kind: 'towel',
   name: 'Towel',
   monthlyPriceKrw: 5_000,
+  centerCount: null,
   centerIds: null,
 };
 const PILATES = {
@@ -78,6 +80,7 @@ const PILATES = {
   kind: 'program',
   name: 'Pilates',
   monthlyPriceKrw: 90_000,
+  centerCount: 1,
   centerIds: [PREMIUM_CENTER.id],
 };
 export const ADD_ONS = [TOWEL, PILATES];
@@ -91,4 +94,5 @@ export const CARD = {
   expYear: 2060,
   isDefault: true,
   expired: false,
+  unusable: false,
 };

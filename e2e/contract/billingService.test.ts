@@ -137,7 +137,7 @@ describe.each(['real', 'local'])('the %s BillingService', (version) => {
       expect((await billing.listMemberships(filter)).items).toMatchObject([{ id: membership.id }]);
     }
     expect(await billing.quoteCancel(membership.id)).toMatchObject({ refundKrw: 165_000 });
-    expect(await billing.cancel(membership.id, 165_000)).toMatchObject({
+    expect(await billing.cancel(membership.id, { expectedRefundKrw: 165_000 })).toMatchObject({
       refundKrw: 165_000,
       membership: { status: 'canceled' },
     });

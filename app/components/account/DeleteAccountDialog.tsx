@@ -1,4 +1,4 @@
-import type { DeletionQuote } from '@gym-finder/core/contract/memberships';
+import type { DeletionQuote } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeleteAccountMutation, useDeletionQuoteQuery } from '../../store/accountApi';

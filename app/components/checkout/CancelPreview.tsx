@@ -1,4 +1,4 @@
-import type { Quote } from '@gym-finder/core/contract/memberships';
+import type { Quote } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';

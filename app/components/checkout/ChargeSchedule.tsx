@@ -1,4 +1,4 @@
-import type { Quote } from '@gym-finder/core/contract/memberships';
+import type { Quote } from '@gym-finder/core/contract/quotes';
 import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/billing/renewal';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { QuoteRequest } from '@gym-finder/core/contract/memberships';
+import type { QuoteRequest } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { catalogApi } from '../../store/catalogApi';
 import { useToday } from '../../store/hooks/state';

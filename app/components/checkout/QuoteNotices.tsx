@@ -1,4 +1,4 @@
-import type { Quote } from '@gym-finder/core/contract/memberships';
+import type { Offer } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { useJourneys } from '../../store/hooks/useJourneys';
 import { useWording } from '../../store/hooks/useWording';
@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  quote: Quote;
+  quote: Offer;
   /** The total that the member last saw for these choices. */
   seenKrw: number | undefined;
   choose(choices: Choices): void;

@@ -1,4 +1,4 @@
-import type { Quote } from '@gym-finder/core/contract/memberships';
+import type { Offer } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
@@ -9,7 +9,7 @@ import { Section } from '../ui/Section';
 import type { Consent } from './useConsent';
 
 interface Props {
-  quote: Quote;
+  quote: Offer;
   consent: Consent;
   /** In place of the usual sentence, which says that the card is charged today. */
   sentence?: string;

@@ -1,4 +1,4 @@
-import type { Quote } from '@gym-finder/core/contract/memberships';
+import type { Offer } from '@gym-finder/core/contract/quotes';
 import { useState } from 'react';
 import { termsKey } from '../../utils/quoteFacts';
 
@@ -11,7 +11,7 @@ export interface Consent {
 }
 
 /** The tick under a quote's terms. It lapses when the terms change. */
-export function useConsent(quote: Quote | undefined): Consent {
+export function useConsent(quote: Offer | undefined): Consent {
   const [agreedTo, setAgreedTo] = useState<string>();
   const [missed, setMissed] = useState(false);
   const terms = quote && termsKey(quote);

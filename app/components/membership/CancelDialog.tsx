@@ -1,4 +1,5 @@
-import type { CancelQuote, Membership } from '@gym-finder/core/contract/memberships';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { CancelQuote } from '@gym-finder/core/contract/quotes';
 import { type ReactNode, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useCancelMutation, useCancelQuoteQuery } from '../../store/billingApi';

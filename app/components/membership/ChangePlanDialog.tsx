@@ -1,8 +1,5 @@
-import type {
-  ChangeQuote,
-  ChangeQuoteRequest,
-  Membership,
-} from '@gym-finder/core/contract/memberships';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { ChangeQuote, ChangeQuoteRequest } from '@gym-finder/core/contract/quotes';
 import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { api } from '../../store/api';

@@ -1,4 +1,5 @@
-import type { ChangeQuote, Membership } from '@gym-finder/core/contract/memberships';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { ChangeQuote } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';

@@ -15,7 +15,7 @@ export function WithdrawDialog({ membership, onClose, onDone }: Props): ReactNod
   if (!pendingChange) return null;
 
   const confirm = async (): Promise<void> => {
-    const { data } = await withdraw(id);
+    const { data } = await withdraw({ membershipId: id });
     // The server has nothing to withdraw once the new plan has been charged.
     if (data?.membership.period.start === membership.period.start) onDone(t('change.withdrawn'));
     else if (data) onDone(t('change.tooLate'));

@@ -1,4 +1,5 @@
-import type { ChangeQuote, Membership } from '@gym-finder/core/contract/memberships';
+import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { ChangeQuote } from '@gym-finder/core/contract/quotes';
 import { lastPaidDay, planLineOf } from '../../utils/quoteFacts';
 import type { Wording } from '../../utils/text/wording';
 import type { Step } from '../ui/Steps';

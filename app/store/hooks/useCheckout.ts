@@ -1,5 +1,5 @@
 import type { Card } from '@gym-finder/core/contract/cards';
-import type { Quote, QuoteRequest } from '@gym-finder/core/contract/memberships';
+import type { Quote, QuoteRequest } from '@gym-finder/core/contract/quotes';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { type Failure, failureOf } from '../../utils/failure';

@@ -6,6 +6,21 @@ import type { Wording } from './wording';
 type Sentence = string | false;
 type Of<Kind> = Extract<MembershipEvent, { kind: Kind }>;
 
+/** A cause that only a newer server knows goes without its sentence. */
+const UNSAID = { defaultValue: '' };
+
+function reasonSentence({ t }: Wording, reason: string | undefined): Sentence {
+  return reason !== undefined && t('timeline.because', { reason });
+}
+
+export function closureSentence(
+  { t, day, number }: Wording,
+  { centerCount: count, endsOn }: { centerCount: number; endsOn: string | null },
+): string {
+  if (endsOn) return t('closure.endsOn', { date: day(endsOn) });
+  return count > 0 ? t('closure.others', { count, centers: number(count) }) : t('closure.none');
+}
+
 export function droppedSentence({ t, name }: Wording, addOns: readonly string[]): Sentence {
   return addOns.length > 0 && t('detail.dropped', { names: addOns.map(name).join(', ') });
 }
@@ -53,19 +68,19 @@ function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Senten
     case 'declined':
       return [
         t('timeline.declined', facts),
-        t(`timeline.reason.${entry.reason}`, facts),
+        words.decline(entry.card, entry.reason),
         entry.retryDates.length > 0
-          ? t('timeline.retries', { dates: dayList(words, entry.retryDates) })
+          ? t('timeline.retries', { dates: dayList(words, entry.retryDates, entry.retryTime) })
           : t('timeline.lastTry'),
       ];
     case 'attempt_declined':
       return [
         t('timeline.declined', facts),
-        t(`timeline.reason.${entry.reason}`, facts),
+        words.decline(entry.card, entry.reason),
         t('timeline.notCounted'),
       ];
     case 'charge_delayed':
-      return [t('timeline.delayed', facts), t(`timeline.delay.${entry.cause}`)];
+      return [t('timeline.delayed', facts), t(`timeline.delay.${entry.cause}`, UNSAID)];
     case 'charged_after_cancel':
       return [t('timeline.chargedAfterCancel', facts), t('timeline.chargedAfterCancelText', facts)];
     case 'billing_day_moved': {
@@ -73,7 +88,7 @@ function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Senten
       const period = free.start === free.end ? words.day(free.start) : words.period(free);
       return [
         t('timeline.moved', { date: words.day(entry.to) }),
-        t(`timeline.movedCause.${entry.cause}`, { period }),
+        t(`timeline.movedCause.${entry.cause}`, { ...UNSAID, period }),
       ];
     }
     case 'change_scheduled':
@@ -85,13 +100,30 @@ function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Senten
     case 'card_changed':
       return [t('timeline.cardChanged'), t('timeline.cardChangedText', facts)];
     case 'canceled':
-      return [t(`timeline.canceled.${entry.cause}`), endingSentence(words, entry)];
+      return [
+        t([`timeline.canceled.${entry.cause}`, 'status.canceled']),
+        endingSentence(words, entry),
+        reasonSentence(words, entry.reason),
+      ];
     case 'resumed':
       return [t('timeline.resumed'), t('next.renews', facts)];
     case 'refunded':
-      return [t('timeline.refunded', facts), t('timeline.refundedText', facts)];
+      return [
+        t('timeline.refunded', facts),
+        t(entry.outside ? 'timeline.refundedOutside' : 'timeline.refundedText', facts),
+        reasonSentence(words, entry.reason),
+      ];
     case 'refund_delayed':
       return [t('timeline.refundDelayed', facts), t('timeline.refundDelayedText')];
+    case 'pass_ending':
+      return [t('timeline.passEnding'), t('next.lastDay', { date: words.day(entry.lastDay) })];
+    case 'home_center_closed':
+      return [t('closure.title', { center: entry.centerName }), closureSentence(words, entry)];
+    case 'home_center_moved':
+      return [t('timeline.homeMoved', { center: entry.centerName })];
+    default:
+      entry satisfies never;
+      return [t('unknown.event'), t('unknown.update')];
   }
 }
 

@@ -26,9 +26,10 @@ export function whatNext(words: Wording, membership: Membership, today: Day): st
   return status === 'cancel_pending' ? [ahead, t('next.noMoreCharges')] : [ahead];
 }
 
-/** 11 Apr and 13 Apr */
-export function dayList({ t, day }: Wording, days: readonly Day[]): string {
-  return days.map(day).join(t('pastDue.and'));
+/** 11 Apr and 13 Apr, from 10:00 */
+export function dayList({ t, day }: Wording, days: readonly Day[], time?: string): string {
+  const dates = days.map(day).join(t('pastDue.and'));
+  return time ? t('pastDue.fromTime', { dates, time }) : dates;
 }
 
 export function retrySentence(words: Wording, pastDue: NonNullable<Membership['pastDue']>): string {

@@ -1,6 +1,6 @@
 import type { CardFace, CardLabel } from '@gym-finder/core/contract/cards';
 import type { Day, Instant, Language } from '@gym-finder/core/contract/common';
-import type { LineItem, Period } from '@gym-finder/core/contract/payments';
+import type { DeclineReason, LineItem, Period } from '@gym-finder/core/contract/payments';
 import { seoulDay, seoulTime, weekdayOf } from '@gym-finder/core/rules/calendar';
 import { grouped as number } from '@gym-finder/core/wording/digits';
 import { WORDING, type Wording as SharedWording } from '@gym-finder/core/wording/wording';
@@ -26,6 +26,8 @@ export interface Wording extends Omit<SharedWording, 'day' | 'period'> {
   card(card: CardLabel): string;
   /** 09/31 */
   expiry(card: CardFace): string;
+  /** Visa •••• 4242 was over its limit. */
+  decline(card: CardLabel, reason: string | undefined): string;
   /** The translation of an error's code, or else the server's message. */
   failure(error: unknown): string;
 }
@@ -35,6 +37,7 @@ export function createWording(language: Language, today: Day): Wording {
   const shared = WORDING[language];
   const { name, plan } = shared;
   const day: Wording['day'] = (value) => shared.day(value, today);
+  const card: Wording['card'] = ({ brand, last4 }) => `${name(brand)} ••••\u00a0${last4}`;
   const failures = new Map(Object.entries(t('failure', { returnObjects: true })));
 
   return {
@@ -46,7 +49,9 @@ export function createWording(language: Language, today: Day): Wording {
       t('date.withWeekday', { date: day(value), weekday: t(`weekday.${weekdayOf(value)}`) }),
     period: (period) => shared.period(period, today),
     instant: (at) => t('date.withTime', { date: day(seoulDay(at)), time: seoulTime(at) }),
-    card: ({ brand, last4 }) => `${name(brand)} ••••\u00a0${last4}`,
+    card,
+    decline: (label, reason) =>
+      t([`decline.${reason as DeclineReason}`, 'decline.declined'], { card: card(label) }),
     expiry: ({ expMonth, expYear }) =>
       `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(2)}`,
     line(item) {
@@ -56,8 +61,10 @@ export function createWording(language: Language, today: Day): Wording {
           ? name(item.name)
           : t('line.add_on', { name: name(item.name), months: item.months });
       }
-      if (item.kind !== 'unused_days') return t(`line.${item.kind}`);
-      return t('line.unused_days', { unused: item.unusedDays, total: item.totalDays });
+      if (item.kind === 'unused_days') {
+        return t('line.unused_days', { unused: item.unusedDays, total: item.totalDays });
+      }
+      return t(`line.${item.kind}`, { reason: item.name, defaultValue: item.name });
     },
     failure(error) {
       const { code, message, retryAfterSeconds } = failureOf(error);
