@@ -12,8 +12,11 @@ import { Account } from './screens/Account';
 import { AddCard } from './screens/AddCard';
 import { Cards } from './screens/Cards';
 import { CenterDetail } from './screens/CenterDetail';
+import { ChangeEmail } from './screens/ChangeEmail';
+import { ChangePhone } from './screens/ChangePhone';
 import { CheckIn } from './screens/CheckIn';
 import { Checkout } from './screens/Checkout';
+import { ConfirmEmail } from './screens/ConfirmEmail';
 import { Home } from './screens/Home';
 import { MembershipDetail } from './screens/MembershipDetail';
 import { MyMemberships } from './screens/MyMemberships';
@@ -97,6 +100,9 @@ export function Navigator({ initialState }: { initialState?: InitialState }): Re
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentity} />
             <Stack.Screen name="AddCard" component={AddCard} />
+            <Stack.Screen name="ConfirmEmail" component={ConfirmEmail} />
+            <Stack.Screen name="ChangeEmail" component={ChangeEmail} />
+            <Stack.Screen name="ChangePhone" component={ChangePhone} />
             <Stack.Screen name="PlanPicker" component={PlanPicker} />
             <Stack.Screen name="Checkout" component={Checkout} />
           </Stack.Navigator>

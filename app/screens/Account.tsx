@@ -2,6 +2,8 @@ import type { Profile } from '@gym-finder/core/contract/accounts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteAccountDialog } from '../components/account/DeleteAccountDialog';
+import { ReceiptAddress } from '../components/account/ReceiptAddress';
+import { SellerDetails } from '../components/account/SellerDetails';
 import { Screen } from '../components/frame/Screen';
 import { ReminderSwitch } from '../components/membership/ReminderSwitch';
 import { AppText } from '../components/ui/AppText';
@@ -23,11 +25,12 @@ import { useWording } from '../store/hooks/useWording';
 import { signOut } from '../store/session';
 import { SPACE } from '../utils/look';
 import { type ScreenProps, useAppNavigation } from '../utils/routes';
+import { hyphenated } from '../utils/text/phone';
 
 function ProfileTile({ profile }: { profile: Profile }): ReactNode {
   const { t, fullDay } = useWording();
   const navigation = useAppNavigation();
-  const { legalName, email, phone, birthDate, verifiedAt } = profile;
+  const { legalName, phone, birthDate, verifiedAt } = profile;
   return (
     <Tile>
       <View style={styles.name}>
@@ -38,15 +41,16 @@ function ProfileTile({ profile }: { profile: Profile }): ReactNode {
         )}
         <Badge label={t(verifiedAt ? 'account.verified' : 'account.unverified')} />
       </View>
-      <AppText tone="muted">{email}</AppText>
-      {phone && (
-        <Fact
-          label={t('account.phone')}
-          value={phone.replace(/^(\d{3})(\d+)(\d{4})$/, '$1-$2-$3')}
-        />
-      )}
+      {phone && <Fact label={t('account.phone')} value={hyphenated(phone)} />}
       {birthDate && <Fact label={t('account.birthDate')} value={fullDay(birthDate)} />}
-      {!verifiedAt && (
+      {verifiedAt ? (
+        <Button
+          small
+          kind="outline"
+          label={t('titles.changePhone')}
+          onPress={() => navigation.navigate('ChangePhone')}
+        />
+      ) : (
         <Button
           small
           label={t('checkIn.verify')}
@@ -99,6 +103,7 @@ export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
   return (
     <Screen title={t('titles.account')} icon="person">
       {profile && <ProfileTile profile={profile} />}
+      <ReceiptAddress />
       <Row
         icon="receipt-outline"
         title={t('titles.payments')}
@@ -131,6 +136,7 @@ export function Account({ navigation }: ScreenProps<'Account'>): ReactNode {
         <Button kind="outline" label={t('common.signOut')} onPress={() => dispatch(signOut())} />
         <OnlineButton kind="danger" label={t('account.delete')} onPress={() => setDeleting(true)} />
       </View>
+      <SellerDetails />
       {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </Screen>
   );

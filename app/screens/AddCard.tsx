@@ -1,3 +1,4 @@
+import type { CardField } from '@gym-finder/core/contract/cards';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,8 @@ import { useServerForm } from '../components/forms/useServerForm';
 import { Screen } from '../components/frame/Screen';
 import { Hint } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
+import { Loaded } from '../components/ui/States';
+import { useServiceQuery } from '../store/accountApi';
 import { useAddCardMutation } from '../store/billingApi';
 import { chose } from '../store/cart';
 import { useAppDispatch, useToday } from '../store/hooks/state';
@@ -18,19 +21,36 @@ import { SPACE } from '../utils/look';
 import { endDetour, type ScreenProps } from '../utils/routes';
 
 const TEST_CARDS = { approves: '4242 4242 4242 4242', declines: '4000 0000 0000 0002' };
+const TEST_DETAILS = { cvc: '123', passwordDigits: '12', birthOrBusinessNumber: '900517' };
+const GATEWAY_FIELDS: CardField[] = ['cvc', 'passwordDigits', 'birthOrBusinessNumber'];
 
 export function AddCard({ route, navigation }: ScreenProps<'AddCard'>): ReactNode {
   const { thenPick, cartKey } = route.params ?? {};
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useToday();
+  const service = useServiceQuery();
+  const asked = GATEWAY_FIELDS.filter((name) => service.data?.cardFields.includes(name));
   const [addCard, { data: added }] = useAddCardMutation();
   const form = useServerForm({
-    fields: { number: 'cardNumber', expiry: 'expiry', cvc: 'cvc' },
-    fieldOf: { card_expired: 'expiry', card_refused: 'number' },
-    async send({ number, expiry, cvc }) {
+    fields: {
+      number: 'cardNumber',
+      expiry: 'expiry',
+      cvc: 'cvc',
+      passwordDigits: 'passwordDigits',
+      birthOrBusinessNumber: 'birthOrBusinessNumber',
+    },
+    without: GATEWAY_FIELDS.filter((name) => !asked.includes(name)),
+    fieldOf: {
+      card_expired: 'expiry',
+      expMonth: 'expiry',
+      expYear: 'expiry',
+      card_refused: 'number',
+    },
+    async send({ number, expiry, ...typed }) {
+      const details = Object.fromEntries(asked.map((name) => [name, typed[name]]));
       const expires = readExpiry(expiry);
-      if (expires) await addCard({ number, cvc, ...expires }).unwrap();
+      if (expires) await addCard({ number, ...expires, ...details }).unwrap();
     },
   });
 
@@ -41,7 +61,7 @@ export function AddCard({ route, navigation }: ScreenProps<'AddCard'>): ReactNod
   }, [added, cartKey, thenPick, dispatch, navigation]);
 
   const fillIn = (number: string): void =>
-    form.fill({ number, expiry: `12/${Number(today.slice(2, 4)) + 5}`, cvc: '123' });
+    form.fill({ number, expiry: `12/${Number(today.slice(2, 4)) + 5}`, ...TEST_DETAILS });
 
   return (
     <Screen
@@ -57,16 +77,31 @@ export function AddCard({ route, navigation }: ScreenProps<'AddCard'>): ReactNod
       }
     >
       <Lead>{t('addCard.lead')}</Lead>
-      <FormField {...form.field('number')} />
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <FormField {...form.field('expiry')} />
-        </View>
-        <View style={styles.half}>
-          <FormField {...form.field('cvc')} />
-        </View>
-      </View>
-      <Submit form={form} label={t('addCard.save')} />
+      <Loaded query={service}>
+        {() => (
+          <>
+            <FormField {...form.field('number')} />
+            <View style={styles.pair}>
+              <View style={styles.half}>
+                <FormField {...form.field('expiry')} />
+              </View>
+              {asked.includes('cvc') && (
+                <View style={styles.half}>
+                  <FormField {...form.field('cvc')} />
+                </View>
+              )}
+            </View>
+            {asked.includes('passwordDigits') && <FormField {...form.field('passwordDigits')} />}
+            {asked.includes('birthOrBusinessNumber') && (
+              <FormField
+                {...form.field('birthOrBusinessNumber')}
+                hint={t('field.birthOrBusinessNumber.hint')}
+              />
+            )}
+            <Submit form={form} label={t('addCard.save')} />
+          </>
+        )}
+      </Loaded>
       <Hint>{t('addCard.safe')}</Hint>
       <SandboxHelp text={t('addCard.sandbox', TEST_CARDS)}>
         <Button
@@ -82,7 +117,7 @@ export function AddCard({ route, navigation }: ScreenProps<'AddCard'>): ReactNod
           onPress={() => fillIn(TEST_CARDS.declines)}
         />
       </SandboxHelp>
-      {Object.values(form.values).some(Boolean) && !added && <DiscardGuard />}
+      {Object.values(form.values).some(Boolean) && !added && <DiscardGuard saving={form} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useMemberships } from '../store/hooks/useMemberships';
 import { useRefetchOnReturn } from '../store/hooks/useRefetchOnReturn';
 import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
-import type { ScreenProps } from '../utils/routes';
+import { type ScreenProps, useAppNavigation } from '../utils/routes';
 
 const DIALOGS = { default: DefaultCardDialog, remove: RemoveCardDialog };
 type DialogName = keyof typeof DIALOGS;
@@ -34,6 +34,8 @@ function SavedCard({ card, memberships, onAsk }: SavedCardProps): ReactNode {
   const words = useWording();
   const { t } = words;
   const users = subscriptionsOn(memberships, card.id).filter(isRenewing);
+  const navigation = useAppNavigation();
+  const isRenewable = card.unusable && !card.expired;
   const missed = users.find(({ nextCharge }) => nextCharge?.cardWillHaveExpired)?.nextCharge;
   return (
     <Panel testID="card" style={styles.card}>
@@ -43,10 +45,12 @@ function SavedCard({ card, memberships, onAsk }: SavedCardProps): ReactNode {
         </AppText>
         {card.isDefault && <Badge kind="filled" label={t('card.default')} />}
         {card.expired && <Badge kind="danger" label={t('cards.expired')} />}
+        {isRenewable && <Badge kind="danger" label={t('cards.unusable')} />}
       </View>
       <AppText variant="caption" tone="muted">
         {t(card.expired ? 'card.expiredOn' : 'card.expires', { expiry: words.expiry(card) })}
       </AppText>
+      {isRenewable && <AppText variant="caption">{t('cards.unusableText')}</AppText>}
       {users.length > 0 && (
         <AppText variant="caption">
           {t('cards.pays', { plans: users.map(({ plan }) => words.plan(plan)).join(', ') })}
@@ -58,7 +62,14 @@ function SavedCard({ card, memberships, onAsk }: SavedCardProps): ReactNode {
         </AppText>
       )}
       <View style={[styles.line, styles.actions]}>
-        {!card.isDefault && !card.expired && (
+        {isRenewable && (
+          <Button
+            kind="link"
+            label={t('cards.saveAgain')}
+            onPress={() => navigation.navigate('AddCard')}
+          />
+        )}
+        {!card.isDefault && !card.expired && !card.unusable && (
           <Button kind="link" label={t('cards.makeDefault')} onPress={() => onAsk('default')} />
         )}
         <Button

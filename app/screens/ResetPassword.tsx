@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CodeForm } from '../components/forms/CodeForm';
 import { FormField } from '../components/forms/FormField';
 import { Lead } from '../components/forms/Lead';
 import { SandboxHelp } from '../components/forms/SandboxHelp';
@@ -14,35 +15,12 @@ import {
 } from '../store/accountApi';
 import type { ScreenProps } from '../utils/routes';
 
-function NewPassword({ email }: { email: string }): ReactNode {
-  const { t } = useTranslation();
-  const [confirm] = useConfirmResetMutation();
-  const savedPassword = useRef<string>(undefined);
-  const [signIn] = useSignInMutation();
-  const form = useServerForm({
-    fields: { code: 'code', password: 'newPassword' },
-    fieldOf: { wrong_code: 'code' },
-    async send({ code, password }) {
-      // The code works once, so a second try after a failed sign-in skips it.
-      if (savedPassword.current !== password) await confirm({ email, code, password }).unwrap();
-      savedPassword.current = password;
-      await signIn({ email, password }).unwrap();
-    },
-  });
-  return (
-    <>
-      <Lead>{t('auth.resetSent', { email })}</Lead>
-      <FormField {...form.field('code')} autoFocus />
-      <FormField {...form.field('password')} hint={t('field.newPassword.hint')} />
-      <Submit form={form} label={t('auth.savePassword')} />
-      <SandboxHelp text={t('auth.sandboxMail')} />
-    </>
-  );
-}
-
 export function ResetPassword({ route }: ScreenProps<'ResetPassword'>): ReactNode {
   const { t } = useTranslation();
   const [request] = useRequestResetMutation();
+  const [confirm] = useConfirmResetMutation();
+  const [signIn] = useSignInMutation();
+  const saved = useRef<string>(undefined);
   const [sentTo, setSentTo] = useState<string>();
   const form = useServerForm({
     fields: { email: 'email' },
@@ -52,12 +30,27 @@ export function ResetPassword({ route }: ScreenProps<'ResetPassword'>): ReactNod
       setSentTo(email.trim());
     },
   });
+
+  async function saveAndSignIn(email: string, code: string, password: string): Promise<void> {
+    // The code works once, so a second try after a failed sign-in skips it.
+    if (saved.current !== code + password) await confirm({ email, code, password }).unwrap();
+    saved.current = code + password;
+    await signIn({ email, password }).unwrap();
+  }
+
   return (
     <Screen title={t('titles.reset')} icon="key" layout="form">
       {sentTo ? (
         <>
-          <NewPassword email={sentTo} />
+          <CodeForm
+            withPassword
+            lead={t('auth.resetSent', { email: sentTo })}
+            label={t('auth.savePassword')}
+            confirm={({ code, password }) => saveAndSignIn(sentTo, code, password)}
+            sendAgain={() => request({ email: sentTo }).unwrap()}
+          />
           <Button kind="link" label={t('auth.noCode')} onPress={() => setSentTo(undefined)} />
+          <SandboxHelp text={t('auth.sandboxMail')} />
         </>
       ) : (
         <>

@@ -23,6 +23,7 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [signIn] = useSignInMutation();
   const form = useServerForm({
     fields: { email: 'email', password: 'password' },
+    fieldOf: { wrong_credentials: 'password' },
     send: (values) => signIn(values).unwrap(),
   });
   const open = (screen: 'SignUp' | 'ResetPassword'): void =>

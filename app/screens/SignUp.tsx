@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SellerDetails } from '../components/account/SellerDetails';
 import { FormField } from '../components/forms/FormField';
 import { Lead } from '../components/forms/Lead';
 import { Submit } from '../components/forms/Submit';
@@ -25,6 +26,7 @@ export function SignUp({ route }: ScreenProps<'SignUp'>): ReactNode {
       <FormField {...form.field('email')} />
       <FormField {...form.field('password')} hint={t('field.newPassword.hint')} />
       <Submit form={form} label={t('auth.signUp')} />
+      <SellerDetails />
     </Screen>
   );
 }

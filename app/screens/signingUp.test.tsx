@@ -34,6 +34,7 @@ test('a newcomer goes from sign-up through verification and Add Card to the tabs
   type('Legal name', 'Sample Member');
   type('Date of birth', '19900517');
   type('Mobile number', '+82 10-1234-5678');
+  fireEvent.press(screen.getByRole('checkbox'));
   await tap('Send code');
   await tap('Fill in the code');
   replies['GET /me'] = { profile: PROFILE };

@@ -1,5 +1,7 @@
 import type {
   CodeSent,
+  EmailChangeRequest,
+  PhoneChangeRequest,
   Me,
   Profile,
   ResetConfirmRequest,
@@ -11,6 +13,7 @@ import type {
 import type { CheckIn, CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
 import type { Language, List } from '@gym-finder/core/contract/common';
 import type { DeletionQuote } from '@gym-finder/core/contract/quotes';
+import type { Service } from '@gym-finder/core/contract/service';
 import { api, BY_CURSOR, type Services } from './api';
 
 const get =
@@ -22,15 +25,27 @@ const post =
   ({ http }: Services) =>
     http('POST', path, { body });
 
+/** Where the code for each purpose is entered. */
+const CONFIRMS_AT = {
+  identity: '/verify/confirm',
+  address: '/verify/email/confirm',
+  email: '/me/email/confirm',
+  phone: '/me/phone/confirm',
+};
+
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
+    service: build.query<Service, void>({
+      query: () => get('/service'),
+      keepUnusedDataFor: Infinity,
+    }),
     signIn: build.mutation<SignedIn, SignInRequest>({
       query: (body) => post('/auth/sign-in', body),
     }),
     signUp: build.mutation<SignedIn, SignUpRequest>({
       query: (body) => post('/auth/sign-up', body),
     }),
-    requestReset: build.mutation<unknown, { email: string }>({
+    requestReset: build.mutation<CodeSent, { email: string }>({
       query: (body) => post('/auth/reset', body),
     }),
     confirmReset: build.mutation<null, ResetConfirmRequest>({
@@ -40,9 +55,15 @@ export const accountApi = api.injectEndpoints({
       query: (body) => post('/verify/sms', body),
       invalidatesTags: (_, error) => (error?.code === 'already_verified' ? ['Profile'] : []),
     }),
-    confirmSms: build.mutation<{ profile: Profile }, { code: string }>({
-      query: (body) => post('/verify/confirm', body),
-      // The reply may be lost after the server has verified the member.
+    sendEmailCode: build.mutation<CodeSent, void>({ query: () => post('/verify/email') }),
+    changeContact: build.mutation<CodeSent, EmailChangeRequest | PhoneChangeRequest>({
+      query: (body) => post('email' in body ? '/me/email' : '/me/phone', body),
+    }),
+    confirmCode: build.mutation<
+      { profile: Profile },
+      { of: keyof typeof CONFIRMS_AT; code: string }
+    >({
+      query: ({ of, code }) => post(CONFIRMS_AT[of], { code }),
       invalidatesTags: ['Profile'],
     }),
     me: build.query<Me, void>({ query: () => get('/me'), providesTags: ['Profile'] }),
@@ -73,12 +94,15 @@ export const accountApi = api.injectEndpoints({
 });
 
 export const {
+  useServiceQuery,
   useSignInMutation,
   useSignUpMutation,
   useRequestResetMutation,
   useConfirmResetMutation,
   useSendSmsMutation,
-  useConfirmSmsMutation,
+  useSendEmailCodeMutation,
+  useChangeContactMutation,
+  useConfirmCodeMutation,
   useMeQuery,
   useSetLanguageMutation,
   useDeletionQuoteQuery,

@@ -12,7 +12,7 @@ interface Session {
 }
 
 const SIGNED_OUT: Session = { member: null, fresh: false, expired: false };
-const { signIn, signUp, me, confirmSms, deleteAccount } = accountApi.endpoints;
+const { signIn, signUp, me, confirmCode, deleteAccount } = accountApi.endpoints;
 
 export const session = createSlice({
   name: 'session',
@@ -32,7 +32,7 @@ export const session = createSlice({
         member: payload,
         fresh: true,
       }))
-      .addMatcher(isAnyOf(me.matchFulfilled, confirmSms.matchFulfilled), (state, { payload }) => {
+      .addMatcher(isAnyOf(me.matchFulfilled, confirmCode.matchFulfilled), (state, { payload }) => {
         if (state.member?.profile.id === payload.profile.id) state.member.profile = payload.profile;
       })
       .addMatcher(deleteAccount.matchFulfilled, () => SIGNED_OUT),

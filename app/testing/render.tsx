@@ -8,6 +8,20 @@ import { sessionRestored } from '../store/session';
 import { createStore } from '../store/store';
 import { ADD_ONS, CARD, CENTER, PLANS, PREMIUM_CENTER, PROFILE, REGION, TODAY } from './samples';
 
+export const SERVICE = {
+  seller: {
+    name: 'Sample Seller',
+    representative: null,
+    number: '000-00-00000',
+    mailOrderNumber: null,
+    address: null,
+  },
+  support: { phone: '02-0000-0000', email: 'help@example.com' },
+  termsUrl: 'https://example.com/terms',
+  privacyUrl: 'https://example.com/privacy',
+  cardFields: ['cvc'],
+};
+
 export const list = (items) => ({ items, nextCursor: null });
 
 export const reply = (status, body) => Response.json(body, { status });
@@ -40,7 +54,15 @@ export function answerRequests(replies) {
 }
 
 const TAB_OF = { Home: 'CentersTab', CheckIn: 'CheckInTab', MyMemberships: 'MembershipsTab' };
-const OVER_TABS = ['VerifyIdentity', 'AddCard', 'PlanPicker', 'Checkout'];
+const OVER_TABS = [
+  'VerifyIdentity',
+  'AddCard',
+  'ConfirmEmail',
+  'ChangeEmail',
+  'ChangePhone',
+  'PlanPicker',
+  'Checkout',
+];
 
 function stateShowing(name, params) {
   if (OVER_TABS.includes(name)) return { routes: [{ name: 'Tabs' }, { name, params }] };
@@ -72,6 +94,7 @@ export async function renderScreen(name, params?, options: any = {}) {
   const replies = {
     'GET /health': { status: 'ok', sandbox: true, today: TODAY },
     'GET /me': { profile: { ...profile, language }, today: TODAY },
+    'GET /service': SERVICE,
     'GET /regions': list([REGION]),
     'GET /centers': list([CENTER, PREMIUM_CENTER]),
     [`GET /centers/${CENTER.id}`]: CENTER,

@@ -64,7 +64,7 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker' };
 });
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn(async () => true) }));
 jest.mock('expo-location', () => jest.requireActual('./sensors').location);
 jest.mock('expo-camera', () => jest.requireActual('./sensors').camera);
 

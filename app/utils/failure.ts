@@ -25,6 +25,11 @@ export function failureOf(error: unknown): Failure {
   return { code: 'internal_error', message: String(error) };
 }
 
+/** Whether a write went unanswered, and so may have been done. */
+export function isUnconfirmed(error: unknown): boolean {
+  return failureOf(error).code === 'unconfirmed';
+}
+
 export function isFailure(value: unknown): value is Failure {
   const { code, message } = (value ?? {}) as Partial<Failure>;
   return typeof code === 'string' && typeof message === 'string';

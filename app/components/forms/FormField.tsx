@@ -5,6 +5,8 @@ import { TextField, type TextFieldProps } from '../ui/TextField';
 import { FIELD_KINDS, type FieldKind } from './fieldKinds';
 
 export interface FormFieldProps extends Omit<TextFieldProps, 'label'> {
+  /** In place of the kind's own. */
+  label?: string;
   kind: keyof typeof FIELD_KINDS;
   value: string;
   onChangeText(typed: string): void;

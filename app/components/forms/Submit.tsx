@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../utils/look';
-import { Notice } from '../ui/Notice';
+import { FailureNotice } from '../ui/Notice';
 import { OnlineButton } from '../ui/OnlineButton';
 import type { ServerForm } from './useServerForm';
 
@@ -13,7 +13,7 @@ interface Props {
 export function Submit({ label, form }: Props): ReactNode {
   return (
     <>
-      {form.problem && <Notice danger title={form.problem} />}
+      <FailureNotice error={form.problem} />
       <OnlineButton label={label} busy={form.sending} onPress={form.submit} style={styles.submit} />
     </>
   );

@@ -67,4 +67,14 @@ export const FIELD_KINDS = {
     read: FIELDS.cvc.read,
     keyboard: { inputMode: 'numeric', autoComplete: 'cc-csc', maxLength: 4 },
   },
+  passwordDigits: {
+    read: FIELDS.passwordDigits.read,
+    secret: true,
+    // Nothing here for a password manager to keep.
+    keyboard: { inputMode: 'numeric', autoComplete: 'off', maxLength: 2 },
+  },
+  birthOrBusinessNumber: {
+    read: FIELDS.birthOrBusinessNumber.read,
+    keyboard: { inputMode: 'numeric', autoComplete: 'off', placeholder: 'YYMMDD' },
+  },
 } satisfies Record<string, FieldKind>;

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import { useWording } from '../../store/hooks/useWording';
+import { isUnconfirmed } from '../../utils/failure';
 import { RADIUS, SPACE } from '../../utils/look';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   title: string;
@@ -18,6 +20,7 @@ interface Props {
 /** Something the member should read before going on. Screen readers announce it. */
 export function Notice({ title, text, icon, danger, children }: Props): ReactNode {
   const palette = usePalette();
+  useAnnouncement(title, text);
   const tone = danger ? 'danger' : 'text';
   return (
     <View
@@ -44,9 +47,19 @@ export function Notice({ title, text, icon, danger, children }: Props): ReactNod
 }
 
 /** A mutation's error in the member's language, or nothing if there is none. */
-export function FailureNotice({ error }: { error: unknown }): ReactNode {
+export function FailureNotice({
+  error,
+  children,
+}: {
+  error: unknown;
+  children?: ReactNode;
+}): ReactNode {
   const { failure } = useWording();
-  return error ? <Notice danger title={failure(error)} /> : null;
+  return error ? (
+    <Notice danger={!isUnconfirmed(error)} title={failure(error)}>
+      {children}
+    </Notice>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,8 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import { RADIUS, SPACE } from '../../utils/look';
-import { AppText } from './AppText';
+import { AppText, Subtitle } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FrameProps {
   label: string;
@@ -12,24 +13,25 @@ interface FrameProps {
   children: ReactNode;
 }
 
+/** What is wrong, under the field or tick box that it is about. */
+export function FieldError({ text }: { text: string }): ReactNode {
+  useAnnouncement(text);
+  return (
+    <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+      {text}
+    </AppText>
+  );
+}
+
 /** A field's label, box and error. */
 export function FieldFrame({ label, error, hint, focused, children }: FrameProps): ReactNode {
   const palette = usePalette();
   const borderColor = error ? palette.danger : focused ? palette.text : palette.outline;
-  const note = error ?? hint;
   return (
     <View style={styles.field}>
       <AppText variant="tag">{label}</AppText>
       <View style={[styles.box, { borderColor }, focused && styles.focused]}>{children}</View>
-      {note ? (
-        <AppText
-          variant="caption"
-          tone={error ? 'danger' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
-        </AppText>
-      ) : null}
+      {error ? <FieldError text={error} /> : <Subtitle text={hint} />}
     </View>
   );
 }
