@@ -105,6 +105,9 @@ export function Navigator({ initialState }: { initialState?: InitialState }): Re
             <Stack.Screen name="ChangePhone" component={ChangePhone} />
             <Stack.Screen name="PlanPicker" component={PlanPicker} />
             <Stack.Screen name="Checkout" component={Checkout} />
+            {/* Also here, to show where a plan admits without leaving a purchase. */}
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="CenterDetail" component={CenterDetail} />
           </Stack.Navigator>
           <MemberSync />
           <PaymentOutcomeDialog />

@@ -38,6 +38,7 @@ export function Dialog({ title, children, actions, onClose, scrollRef }: Props):
             <ScrollView
               ref={scrollRef}
               tabIndex={0}
+              keyboardShouldPersistTaps="handled"
               style={styles.scroller}
               contentContainerStyle={styles.content}
             >
