@@ -4,23 +4,26 @@ import { isOpenAt } from '@gym-finder/core/rules/entry/hours';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CenterActions } from '../components/centers/CenterActions';
 import { CenterPhotos } from '../components/centers/CenterPhotos';
+import { HeldPlanNotice } from '../components/centers/HeldPlanNotice';
+import { TierBadge } from '../components/centers/TierBadge';
 import { Screen } from '../components/frame/Screen';
 import { AppText } from '../components/ui/AppText';
 import { Badge } from '../components/ui/Badge';
-import { Button } from '../components/ui/Button';
 import { Fact } from '../components/ui/Fact';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Notice } from '../components/ui/Notice';
 import { Panel } from '../components/ui/Panel';
 import { Section } from '../components/ui/Section';
 import { Loaded } from '../components/ui/States';
+import { useMembershipsToday } from '../store/hooks/useAdmission';
 import { useCenter } from '../store/hooks/useCenter';
-import { useJourneys } from '../store/hooks/useJourneys';
 import { usePosition } from '../store/hooks/usePosition';
 import { useServerNow } from '../store/hooks/useServerNow';
 import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
+import { admits, isKnownTier, isKnownType } from '../utils/map/admission';
 import { distanceText, metresBetween } from '../utils/map/distance';
 import type { ScreenProps } from '../utils/routes';
 
@@ -63,21 +66,41 @@ function Tags({ title, names }: { title: string; names: string[] }): ReactNode {
   );
 }
 
+function AcceptedPlans({ center }: { center: Center }): ReactNode {
+  const { t } = useWording();
+  const premium = center.tier === 'premium';
+  // Only premium plans admit to a premium center, and those work whatever their type.
+  const types = premium ? EVERY_PLAN_TYPE : center.acceptedPlanTypes;
+  const names = types.map((type) => t(isKnownType(type) ? `planType.${type}` : 'center.otherType'));
+  const note = premium ? 'center.premiumOnly' : 'center.premiumToo';
+  return (
+    <Section title={t('center.plans')}>
+      <Panel style={styles.lines}>
+        {[...new Set(names)].map((name) => (
+          <Line key={name} icon="checkmark" text={name} />
+        ))}
+        <AppText variant="caption" tone="muted">
+          {t(isKnownTier(center.tier) ? note : 'center.otherTierNote')}
+        </AppText>
+      </Panel>
+    </Section>
+  );
+}
+
 function About({ center }: { center: Center }): ReactNode {
-  const { t, tierName } = useWording();
+  const { t } = useWording();
   const position = usePosition();
   const now = useServerNow();
   const open = center.active && isOpenAt(center.hours, now);
-  const premium = center.tier === 'premium';
-  // Only premium plans admit to a premium center, and those work whatever their type.
-  const planTypes = premium ? EVERY_PLAN_TYPE : center.acceptedPlanTypes;
+  const covering = useMembershipsToday().filter((it) => admits(it.plan, center));
   return (
     <>
       <View style={[styles.tags, styles.centered]}>
-        <Badge kind={premium ? 'filled' : 'outlined'} label={tierName(center.tier)} />
+        <TierBadge tier={center.tier} />
         <Badge kind={open ? 'filled' : 'grey'} label={t(open ? 'center.open' : 'center.closed')} />
       </View>
       {!center.active && <Notice title={t('center.gone')} />}
+      <HeldPlanNotice covering={covering} />
       <CenterPhotos photos={center.photos} />
       <Panel style={styles.lines}>
         <Line icon="location-outline" text={center.address} />
@@ -88,16 +111,7 @@ function About({ center }: { center: Center }): ReactNode {
           />
         )}
       </Panel>
-      <Section title={t('center.plans')}>
-        <Panel style={styles.lines}>
-          {planTypes.map((type) => (
-            <Line key={type} icon="checkmark" text={t(`planType.${type}`)} />
-          ))}
-          <AppText variant="caption" tone="muted">
-            {t(premium ? 'center.premiumOnly' : 'center.premiumToo')}
-          </AppText>
-        </Panel>
-      </Section>
+      <AcceptedPlans center={center} />
       <Section title={t('center.hours')}>
         <Panel style={styles.lines}>
           {WEEKDAYS.map((day) => {
@@ -123,12 +137,13 @@ function About({ center }: { center: Center }): ReactNode {
 export function CenterDetail({ route }: ScreenProps<'CenterDetail'>): ReactNode {
   const { t } = useWording();
   const center = useCenter(route.params.centerId);
-  const { buy } = useJourneys();
   return (
     <Screen
       title={center.data?.name ?? t('center.title')}
       footer={
-        center.data?.active && <Button label={t('common.buy')} onPress={() => buy(route.params)} />
+        center.data?.active && (
+          <CenterActions center={center.data} startDate={route.params.startDate} />
+        )
       }
     >
       <Loaded query={center}>{(loaded) => <About center={loaded} />}</Loaded>

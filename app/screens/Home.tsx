@@ -1,26 +1,26 @@
 import type { Region } from '@gym-finder/core/contract/catalog';
 import { laterOf } from '@gym-finder/core/rules/calendar';
+import type { PlanScope } from '@gym-finder/core/rules/coverage';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AdmittingLabel } from '../components/centers/AdmittingLabel';
 import { CenterFilterBar } from '../components/centers/CenterFilterBar';
 import { CenterResults } from '../components/centers/CenterResults';
+import { MissingCenters } from '../components/centers/MissingCenters';
 import { NEAR_ME, RegionPicker, type RegionPickerProps } from '../components/centers/RegionPicker';
+import { useArea } from '../components/centers/useArea';
 import { Screen } from '../components/frame/Screen';
 import { AppText } from '../components/ui/AppText';
-import { Button } from '../components/ui/Button';
-import { Notice } from '../components/ui/Notice';
 import { Loaded, Loading } from '../components/ui/States';
 import { Tile } from '../components/ui/Tile';
-import { useMembershipsInfiniteQuery } from '../store/billingApi';
 import { useAddOnsQuery, useRegionsQuery } from '../store/catalogApi';
 import { useToday } from '../store/hooks/state';
-import { type Locating, useLocating, usePosition } from '../store/hooks/usePosition';
+import { type Locating, useLocating } from '../store/hooks/usePosition';
 import { useRegionCatalog } from '../store/hooks/useRegionCatalog';
 import { useWording } from '../store/hooks/useWording';
-import { usePreference } from '../utils/device/preference';
 import { SPACE } from '../utils/look';
 import type { CenterFilters } from '../utils/map/centerSearch';
-import { regionsNear } from '../utils/map/distance';
+import type { ScreenProps } from '../utils/routes';
 
 const UNREAD = { selectFromResult: () => ({}) };
 
@@ -44,80 +44,77 @@ function PickerPage({ title, text, picker }: PickerPageProps): ReactNode {
   );
 }
 
-function Finder({ regions, locating }: { regions: Region[]; locating: Locating }): ReactNode {
-  const { t, failure } = useWording();
+interface FinderProps {
+  regions: Region[];
+  locating: Locating;
+  admitting: PlanScope | undefined;
+}
+
+function Finder({ regions, locating, admitting }: FinderProps): ReactNode {
+  const { t } = useWording();
   const today = useToday();
-  const position = usePosition();
-  const [lastRegion, rememberRegion] = usePreference<string>('region', '');
-  const [chosenArea, setChosenArea] = useState(NEAR_ME);
+  const { picker, regionIds } = useArea(regions, locating, admitting);
+  const catalog = useRegionCatalog(regionIds ?? []);
   const [chosen, setChosen] = useState<CenterFilters>({});
+  const [typing, setTyping] = useState(false);
   // A start date of today becomes tomorrow's at midnight.
-  const filters = { ...chosen, startDate: chosen.startDate && laterOf(chosen.startDate, today) };
+  const startDate = chosen.startDate && laterOf(chosen.startDate, today);
+  const filters = { ...chosen, startDate, admitting };
 
-  const nearMe = chosenArea === NEAR_ME && (locating === 'found' || locating === 'searching');
-  const regionId = chosenArea === NEAR_ME ? lastRegion : chosenArea;
-  const region = nearMe ? undefined : regions.find(({ id }) => id === regionId);
-  const shown = region ? [region] : nearMe && position ? regionsNear(position, regions) : [];
-  const catalog = useRegionCatalog(shown.map(({ id }) => id));
-  const picker: RegionPickerProps = {
-    regions,
-    locating,
-    area: nearMe ? NEAR_ME : region?.id,
-    onChoose(area) {
-      setChosenArea(area);
-      if (area !== NEAR_ME) rememberRegion(area);
-    },
-  };
-
-  if (lastRegion === undefined) return <Loading />;
   if (!picker.area) {
+    if (!regionIds) return <Loading />;
     return <PickerPage title={t('home.choose.region')} text={t('home.welcome')} picker={picker} />;
   }
-  const searching = nearMe && !position;
-  if (!searching && catalog.data?.centers.length === 0) {
+  if (regionIds && catalog.data?.centers.length === 0) {
     return <PickerPage title={t('home.empty')} text={t('home.tryAnother')} picker={picker} />;
   }
-  const notice = catalog.error ? (
-    <Notice title={t('home.partial')} text={failure(catalog.error)}>
-      <Button small kind="outline" label={t('common.retry')} onPress={catalog.refetch} />
-    </Notice>
-  ) : undefined;
   return (
     <>
       <CenterFilterBar
-        picker={picker}
+        {...{ picker, filters, typing }}
         centers={catalog.data?.centers ?? []}
-        filters={filters}
         onChange={setChosen}
+        onTyping={setTyping}
       />
-      {searching ? (
-        <Loading />
-      ) : (
+      {regionIds ? (
         <Loaded query={catalog}>
           {(data) => (
             <CenterResults
               key={picker.area}
               {...data}
-              {...{ nearMe, filters, notice }}
+              {...{ filters, typing }}
+              nearMe={picker.area === NEAR_ME}
+              notice={catalog.error ? <MissingCenters {...catalog} /> : undefined}
               onClearFilters={() => setChosen({})}
             />
           )}
         </Loaded>
+      ) : (
+        <Loading />
       )}
     </>
   );
 }
 
-export function Home(): ReactNode {
+export function Home({ route, navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useWording();
   const regions = useRegionsQuery();
   const locating = useLocating();
+  const admitting = route.params?.admitting;
+  const pushed = navigation.getState().routes[0]?.key !== route.key;
   // Fetched here, on the first screen, so that they are saved before the connection goes.
   useAddOnsQuery(undefined, UNREAD);
-  useMembershipsInfiniteQuery(undefined, UNREAD);
   return (
-    <Screen title={t('titles.centers')} icon="location" tab layout="fixed">
-      <Loaded query={regions}>{(all) => <Finder regions={all} locating={locating} />}</Loaded>
+    <Screen title={t('titles.centers')} icon="location" tab={!pushed} layout="fixed">
+      {admitting && (
+        <AdmittingLabel
+          plan={admitting}
+          onClear={() => navigation.setParams({ admitting: undefined })}
+        />
+      )}
+      <Loaded query={regions}>
+        {(all) => <Finder regions={all} {...{ locating, admitting }} />}
+      </Loaded>
     </Screen>
   );
 }

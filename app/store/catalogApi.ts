@@ -37,6 +37,10 @@ export const catalogApi = api.injectEndpoints({
     }),
     /** All of them, so that any cached center's Plan Picker opens offline. */
     addOns: build.query<AddOn[], void>({ query: () => list('/add-ons'), ...KEPT }),
+    addOnsAt: build.query<AddOn[], string>({
+      query: (centerId) => list('/add-ons', { centerId }),
+      ...KEPT,
+    }),
   }),
 });
 

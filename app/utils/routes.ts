@@ -1,4 +1,5 @@
 import type { Day } from '@gym-finder/core/contract/common';
+import type { PlanScope } from '@gym-finder/core/rules/coverage';
 import {
   type NavigatorScreenParams,
   type RouteProp,
@@ -15,7 +16,8 @@ export interface PlanPickerParams {
 
 /** The screens inside the tabs. Each tab's stack has its own first screen and all the others. */
 export type TabStackRoutes = {
-  Home: undefined;
+  /** With `admitting`, only the centers that this plan admits to. */
+  Home: { admitting?: PlanScope } | undefined;
   CheckIn: undefined;
   MyMemberships: { confirmedMembershipId?: string } | undefined;
   CenterDetail: { centerId: string; startDate?: Day };
@@ -40,6 +42,9 @@ export type RootRoutes = {
   VerifyIdentity: { thenPick?: PlanPickerParams } | undefined;
   /** `cartKey` names the purchase that the new card is to pay for. */
   AddCard: { thenPick?: PlanPickerParams; cartKey?: string } | undefined;
+  ConfirmEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePhone: undefined;
   PlanPicker: PlanPickerParams;
   /** `seenTotalKrw` is the total that Plan Picker showed. */
   Checkout: { centerId: string; seenTotalKrw: number };
@@ -55,6 +60,13 @@ export interface ScreenProps<Name extends keyof Routes> {
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
+}
+
+/** Shows where a plan admits, over the current screen, so that Back finds that as it was left. */
+export function useShowAdmitting(): (plan: PlanScope) => void {
+  const navigation = useAppNavigation();
+  return ({ tier, type, regionId }) =>
+    navigation.push('Home', { admitting: { tier, type, regionId } });
 }
 
 /** Leaves Identity Verification or Add Card for wherever the member was, or was going. */

@@ -12,21 +12,28 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Dialog } from '../ui/Dialog';
 import { OptionBox } from '../ui/OptionBox';
-import { NEAR_ME, RegionPicker, type RegionPickerProps } from './RegionPicker';
+import { EVERYWHERE, NEAR_ME, RegionPicker, type RegionPickerProps } from './RegionPicker';
+import { SearchField } from './SearchField';
+
+type Choice = 'tier' | 'program' | 'startDate';
 
 interface Props {
   picker: RegionPickerProps;
   /** All of the area's, whose programs are the ones on offer. */
   centers: Center[];
   filters: CenterFilters;
+  /** The search field takes the place of the chips, which a small phone has no room to keep. */
+  typing: boolean;
   onChange(filters: CenterFilters): void;
+  onTyping(typing: boolean): void;
 }
 
-export function CenterFilterBar({ picker, centers, filters, onChange }: Props): ReactNode {
+export function CenterFilterBar(props: Props): ReactNode {
+  const { picker, centers, filters, typing, onChange, onTyping } = props;
   const { t, name, day, tierName } = useWording();
   const today = useToday();
-  const [open, setOpen] = useState<'region' | keyof CenterFilters>();
-  const { tier, program, startDate } = filters;
+  const [open, setOpen] = useState<'region' | Choice>();
+  const { tier, program, startDate, text = '' } = filters;
   const region = picker.regions.find((it) => it.id === picker.area);
 
   const close = (): void => setOpen(undefined);
@@ -34,7 +41,7 @@ export function CenterFilterBar({ picker, centers, filters, onChange }: Props): 
     onChange({ ...filters, ...change });
     close();
   };
-  const chip = (filter: keyof CenterFilters, value: string | undefined): ReactNode => (
+  const chip = (filter: Choice, value: string | undefined): ReactNode => (
     <Chip
       role="button"
       label={value ?? t(`home.filter.${filter}`)}
@@ -55,14 +62,39 @@ export function CenterFilterBar({ picker, centers, filters, onChange }: Props): 
     />
   );
 
+  if (typing) {
+    return (
+      <View style={[styles.bar, styles.line]}>
+        <View style={styles.fill}>
+          <SearchField
+            text={text}
+            onChange={(typed) => onChange({ ...filters, text: typed })}
+            onSubmit={() => onTyping(false)}
+          />
+        </View>
+        <Button kind="link" label={t('common.done')} onPress={() => onTyping(false)} />
+      </View>
+    );
+  }
   return (
     <View style={styles.bar}>
       <ChipRow scroll>
         <Chip
           role="button"
+          icon="search"
+          label={text.trim() || t('home.search.open')}
+          chosen={text.trim() !== ''}
+          onPress={() => onTyping(true)}
+        />
+        <Chip
+          role="button"
           chosen
           icon={picker.area === NEAR_ME ? 'navigate' : 'location'}
-          label={region ? name(region.name) : t('home.nearMe')}
+          label={
+            region
+              ? name(region.name)
+              : t(picker.area === EVERYWHERE ? 'home.everywhere' : 'home.nearMe')
+          }
           onPress={() => setOpen('region')}
         />
         {chip('tier', tier && tierName(tier))}
@@ -120,4 +152,8 @@ export function CenterFilterBar({ picker, centers, filters, onChange }: Props): 
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  line: { flexDirection: 'row', gap: SPACE.sm },
+  fill: { flex: 1 },
+});

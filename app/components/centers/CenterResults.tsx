@@ -2,41 +2,49 @@ import type { Center } from '@gym-finder/core/contract/catalog';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
+import { useCanEnter } from '../../store/hooks/useAdmission';
 import { usePosition } from '../../store/hooks/usePosition';
 import type { RegionCatalog } from '../../store/hooks/useRegionCatalog';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { type CenterFilters, matching, nearestFirst } from '../../utils/map/centerSearch';
 import type { MapSize } from '../../utils/map/mapView';
+import { textSearchOver } from '../../utils/map/textSearch';
 import { useAppNavigation } from '../../utils/routes';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CenterMap } from './CenterMap';
-import { CenterSheet } from './CenterSheet';
+import { CenterSheet, HALF, FULL, restingHeight } from './CenterSheet';
 
 interface Props extends RegionCatalog {
   nearMe: boolean;
   filters: CenterFilters;
+  /** The list rises over the map meanwhile, to stay clear of the keyboard. */
+  typing: boolean;
   /** Above the list. */
   notice?: ReactElement;
   onClearFilters(): void;
 }
 
-const SHEET_SHARE = 0.5;
 const NEAREST_IN_VIEW = 4;
 
 /** The map and the list over it, showing the same centers. */
 export function CenterResults(props: Props): ReactNode {
-  const { centers, plans, nearMe, filters, notice, onClearFilters } = props;
+  const { centers, plans, nearMe, filters, typing, notice, onClearFilters } = props;
   const { t } = useWording();
   const { card, border } = usePalette();
   const navigation = useAppNavigation();
   const position = usePosition();
+  const canEnter = useCanEnter();
   const [size, setSize] = useState<MapSize>();
+  const [stop, setStop] = useState(HALF);
 
-  // Left to itself, the compiler would sort again at every change of filter.
+  // Left to itself, the compiler would sort and index again at every change of filter.
   const sorted = useMemo(() => nearestFirst(centers, position), [centers, position]);
-  const found = matching(sorted, filters, plans);
+  const searches = typing || Boolean(filters.text);
+  const search = useMemo(() => searches && textSearchOver(sorted), [searches, sorted]);
+  const found = matching(search ? search(filters.text ?? '') : sorted, filters, plans);
+  const searchKey = JSON.stringify(filters);
   const shown = found.length > 0 ? found : sorted;
   const overview = nearMe && position ? [position, ...shown.slice(0, NEAREST_IN_VIEW)] : shown;
 
@@ -47,7 +55,7 @@ export function CenterResults(props: Props): ReactNode {
     const { width, height } = layout;
     // A browser gives a covered screen no size at all.
     if (height === 0 || (width === size?.width && height === size.height)) return;
-    setSize({ width, height, covered: Math.round(height * SHEET_SHARE) });
+    setSize({ width, height, covered: restingHeight(height) });
   };
 
   return (
@@ -58,10 +66,16 @@ export function CenterResults(props: Props): ReactNode {
     >
       {size && (
         <>
-          <CenterMap centers={found} {...{ overview, size, position, onOpen }} />
+          <CenterMap
+            centers={found}
+            hidden={stop === FULL}
+            follows={nearMe}
+            {...{ overview, searchKey, size, position, canEnter, onOpen }}
+          />
           <CenterSheet
             centers={found}
-            searchKey={JSON.stringify(filters)}
+            raised={typing}
+            onStop={setStop}
             header={notice}
             empty={
               <View style={styles.none}>
@@ -71,7 +85,7 @@ export function CenterResults(props: Props): ReactNode {
                 <Button small kind="outline" label={t('home.clear')} onPress={onClearFilters} />
               </View>
             }
-            {...{ size, position, onOpen }}
+            {...{ searchKey, stop, size, position, canEnter, onOpen }}
           />
         </>
       )}

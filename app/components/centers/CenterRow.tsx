@@ -1,40 +1,42 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
+import type { Instant } from '@gym-finder/core/contract/common';
+import { isOpenAt } from '@gym-finder/core/rules/entry/hours';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { distanceText, type LatLng, metresBetween } from '../../utils/map/distance';
-import { AppText } from '../ui/AppText';
+import { AppText, Subtitle } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Row';
+import { TierBadge } from './TierBadge';
 
 interface Props {
   center: Center;
   position: LatLng | undefined;
+  now: Instant;
+  /** One of the member's plans admits to it. */
+  mine?: boolean;
   onOpen(center: Center): void;
 }
 
-export function CenterRow({ center, position, onOpen }: Props): ReactNode {
-  const { name, tierName } = useWording();
-  const { tier, programs } = center;
+export function CenterRow({ center, position, now, mine, onOpen }: Props): ReactNode {
+  const { t, name } = useWording();
+  const open = isOpenAt(center.hours, now);
   return (
-    <Row
-      testID="center-row"
-      title={center.name}
-      subtitle={center.address}
-      onPress={() => onOpen(center)}
-    >
+    <Row testID="center-row" title={center.name} onPress={() => onOpen(center)}>
       <View style={styles.facts}>
         {position && (
           <AppText variant="strong">{distanceText(metresBetween(position, center))}</AppText>
         )}
-        <Badge kind={tier === 'premium' ? 'filled' : 'outlined'} label={tierName(tier)} />
-        {programs.length > 0 && (
-          <AppText variant="caption" tone="muted" style={styles.programs}>
-            {programs.map(name).join(' · ')}
-          </AppText>
-        )}
+        <AppText variant="tag" tone={open ? 'text' : 'muted'}>
+          {t(open ? 'center.open' : 'center.closed')}
+        </AppText>
+        <TierBadge tier={center.tier} />
+        {mine && <Badge kind="filled" label={`✓ ${t('center.mine')}`} />}
       </View>
+      <Subtitle text={center.address} />
+      <Subtitle text={center.programs.map(name).join(' · ')} />
     </Row>
   );
 }
@@ -46,7 +48,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
-    marginTop: 2,
   },
-  programs: { flexShrink: 1 },
 });

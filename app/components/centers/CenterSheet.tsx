@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { createContext, type ReactElement, type ReactNode, use, useRef, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
 import {
   FlatList,
   type GestureResponderEvent,
@@ -10,9 +10,11 @@ import {
   View,
 } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
+import type { CanEnter } from '../../store/hooks/useAdmission';
+import { useServerNow } from '../../store/hooks/useServerNow';
 import { useWording } from '../../store/hooks/useWording';
 import { RADIUS, SPACE } from '../../utils/look';
-import type { LatLng } from '../../utils/map/distance';
+import { clamp, type LatLng } from '../../utils/map/distance';
 import type { MapSize } from '../../utils/map/mapView';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -23,11 +25,16 @@ interface Props {
   centers: Center[];
   /** The list goes back to its top when this changes. */
   searchKey: string;
+  /** Where the sheet stands, and whether it is to rise to the top. */
+  stop: number;
+  raised: boolean;
   size: MapSize;
   position: LatLng | undefined;
   header?: ReactElement;
   empty: ReactElement;
+  canEnter: CanEnter;
   onOpen(center: Center): void;
+  onStop(stop: number): void;
 }
 
 interface Contents extends Props {
@@ -37,12 +44,17 @@ interface Contents extends Props {
 }
 
 const HANDLE_HEIGHT = 52;
-const ROW_HEIGHT = 110;
+const ROW_HEIGHT = 130;
 const TAP_SLOP = 10;
-const [HALF, FULL] = [1, 2];
+export const [HALF, FULL] = [1, 2];
 // A wheel cannot drag the sheet up, so in a browser the list scrolls at any height.
 const LIST_DRAGS_SHEET = Platform.OS !== 'web';
 const List = LIST_DRAGS_SHEET ? BottomSheetFlatList : FlatList;
+
+/** Half of the room, or on a small phone as much as one row needs. */
+export function restingHeight(room: number): number {
+  return Math.round(clamp(HANDLE_HEIGHT + ROW_HEIGHT, room / 2, room * 0.8));
+}
 
 // The sheet is slow to render and gives its handle no props, so its contents go around it.
 const ContentsContext = createContext({} as Contents);
@@ -52,7 +64,8 @@ function Handle(): ReactNode {
   const { t, number } = useWording();
   const { outline } = usePalette();
   const title = t('home.count', { count: centers.length, total: number(centers.length) });
-  const order = t(position ? 'home.byDistance' : 'home.byName');
+  const oneRegion = centers[0]?.regionId === centers.at(-1)?.regionId;
+  const order = t(position ? 'home.byDistance' : oneRegion ? 'home.byName' : 'home.byRegion');
   const full = height === size.height;
   const pressedAt = useRef(NaN);
   // A browser follows a drag of the handle with a click on it.
@@ -89,19 +102,21 @@ function Background({ style }: { style?: View['props']['style'] }): ReactNode {
 }
 
 function Rows(): ReactNode {
-  const { centers, searchKey, size, height, position, header, empty, onOpen } =
+  const { centers, searchKey, size, height, position, header, empty, canEnter, onOpen } =
     use(ContentsContext);
+  const now = useServerNow();
   const hidden = LIST_DRAGS_SHEET ? 0 : size.height - height;
   return (
     <List
       key={searchKey}
       testID="center-list"
       data={centers}
-      extraData={position}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={LIST_DRAGS_SHEET ? 'on-drag' : 'none'}
       keyExtractor={(center: Center) => center.id}
       renderItem={({ item }: ListRenderItemInfo<Center>) => (
         <View style={styles.item}>
-          <CenterRow center={item} position={position} onOpen={onOpen} />
+          <CenterRow center={item} mine={canEnter(item)} {...{ position, now, onOpen }} />
         </View>
       )}
       ListHeaderComponent={header}
@@ -116,16 +131,15 @@ function Rows(): ReactNode {
 }
 
 export function CenterSheet(props: Props): ReactNode {
-  const { size } = props;
+  const { size, stop, raised, onStop } = props;
   const sheet = useRef<BottomSheet>(null);
-  const [stop, setStop] = useState(HALF);
   const heights = [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height];
   const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
   return (
     <ContentsContext value={{ ...props, height: heights[stop] ?? size.covered, toggle }}>
       <BottomSheet
         ref={sheet}
-        index={HALF}
+        index={raised ? FULL : HALF}
         snapPoints={heights}
         animateOnMount={false}
         enableDynamicSizing={false}
@@ -136,8 +150,8 @@ export function CenterSheet(props: Props): ReactNode {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}
-        onAnimate={(_, to) => setStop(to)}
-        onChange={setStop}
+        onAnimate={(_, to) => onStop(to)}
+        onChange={onStop}
       >
         <Rows />
       </BottomSheet>

@@ -28,7 +28,15 @@ function viewpointOf({ latitude, longitude, longitudeDelta }: MapRegion, size: M
   return { lat: latitude, lng: longitude, zoom };
 }
 
-function PinMarker({ pin, onPin }: { pin: Pin; onPin(pin: Pin): void }): ReactNode {
+function PinMarker({
+  pin,
+  mine,
+  onPin,
+}: {
+  pin: Pin;
+  mine: boolean;
+  onPin(pin: Pin): void;
+}): ReactNode {
   const words = useWording();
   // Android redraws a tracked marker on every frame, and an untracked one before its icon is there.
   const [drawn, setDrawn] = useState(false);
@@ -39,18 +47,19 @@ function PinMarker({ pin, onPin }: { pin: Pin; onPin(pin: Pin): void }): ReactNo
   return (
     <Marker
       testID="pin"
-      accessibilityLabel={pinLabel(pin, words)}
+      accessibilityLabel={pinLabel(pin, mine, words)}
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!drawn}
       onPress={() => onPin(pin)}
     >
-      <PinFace pin={pin} />
+      <PinFace pin={pin} mine={mine} />
     </Marker>
   );
 }
 
-function StreetMap({ viewpoint, size, position, findPins, onMove, onPin }: MapProps): ReactNode {
+function StreetMap(props: MapProps): ReactNode {
+  const { viewpoint, size, position, findPins, canEnter, onMove, onPin } = props;
   const { scheme } = usePalette();
   const map = useRef<MapView>(null);
   const reported = useRef<Viewpoint>(undefined);
@@ -84,9 +93,11 @@ function StreetMap({ viewpoint, size, position, findPins, onMove, onPin }: MapPr
         onMove(() => seen);
       }}
     >
-      {findPins(viewpoint, size, size.width / 3).map((pin) => (
-        <PinMarker key={pin.key} pin={pin} onPin={onPin} />
-      ))}
+      {findPins(viewpoint, size, size.width / 3).map((pin) => {
+        const mine = pin.center !== undefined && canEnter(pin.center);
+        // A marker that is no longer tracked would keep its old face.
+        return <PinMarker key={`${pin.key} ${mine}`} {...{ pin, mine, onPin }} />;
+      })}
     </MapView>
   );
 }

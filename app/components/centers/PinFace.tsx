@@ -1,16 +1,18 @@
 import type { Tier } from '@gym-finder/core/contract/catalog';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Inverted, usePalette } from '../../context/AppearanceContext';
 import type { Pin } from '../../utils/map/pins';
 import type { Wording } from '../../utils/text/wording';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { tierLabel } from './TierBadge';
 
-export function pinLabel({ center, count }: Pin, { t, tierName }: Wording): string {
-  return center
-    ? t('home.pin', { name: center.name, tier: tierName(center.tier) })
-    : t('home.cluster', { total: count });
+export function pinLabel({ center, count }: Pin, mine: boolean, words: Wording): string {
+  const { t } = words;
+  if (!center) return t('home.cluster', { total: count });
+  const label = t('home.pin', { name: center.name, tier: tierLabel(center.tier, words) });
+  return mine ? `${label}, ${t('center.mine')}` : label;
 }
 
 /** Premium is filled and standard is outlined, on the map, in its legend and in the list. */
@@ -33,9 +35,28 @@ export function TierMark({ tier, size }: { tier: Tier; size: number }): ReactNod
   );
 }
 
-export function PinFace({ pin: { center, count } }: { pin: Pin }): ReactNode {
+/** The tick on a center that the member can enter. */
+export function MineMark({ style }: { style?: ViewStyle }): ReactNode {
+  const { text, page } = usePalette();
+  return (
+    <View style={[styles.round, styles.mine, { backgroundColor: text, borderColor: page }, style]}>
+      <Inverted>
+        <Icon name="checkmark-sharp" size={12} />
+      </Inverted>
+    </View>
+  );
+}
+
+export function PinFace({ pin: { center, count }, mine }: { pin: Pin; mine: boolean }): ReactNode {
   const { text, grey } = usePalette();
-  if (center) return <TierMark tier={center.tier} size={32} />;
+  if (center) {
+    return (
+      <View style={styles.single}>
+        <TierMark tier={center.tier} size={32} />
+        {mine && <MineMark style={styles.corner} />}
+      </View>
+    );
+  }
   const size = Math.min(48, 32 + 4 * String(count).length);
   const look = { minWidth: size, height: size, borderColor: text, backgroundColor: grey };
   return (
@@ -49,6 +70,10 @@ export function PinFace({ pin: { center, count } }: { pin: Pin }): ReactNode {
 
 const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: 24 },
+  // Android cuts off whatever reaches past a marker's own box.
+  single: { padding: 5 },
+  mine: { width: 18, height: 18, borderWidth: 1 },
+  corner: { position: 'absolute', top: 0, right: 0 },
   cluster: { borderWidth: 2 },
   count: { fontWeight: '900' },
 });

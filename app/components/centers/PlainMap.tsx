@@ -2,6 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/AppearanceContext';
+import type { CanEnter } from '../../store/hooks/useAdmission';
 import { useWording } from '../../store/hooks/useWording';
 import { TOUCH_TARGET } from '../../utils/look';
 import type { LatLng } from '../../utils/map/distance';
@@ -25,6 +26,7 @@ export interface MapProps {
   size: MapSize;
   position: LatLng | undefined;
   findPins: PinFinder;
+  canEnter: CanEnter;
   onMove(change: (from: Viewpoint) => Viewpoint): void;
   onPin(pin: Pin): void;
 }
@@ -46,15 +48,16 @@ interface PinButtonProps {
   /** What found the pin. With another finder, the same label may stand for other centers. */
   finder: PinFinder;
   label: string;
+  mine: boolean;
   onPin(pin: Pin): void;
 }
 
 // A drag moves dozens of pins a frame, and finds each as a new object.
 const PinButton = memo(
-  function PinButton({ pin, label, onPin }: PinButtonProps): ReactNode {
+  function PinButton({ pin, label, mine, onPin }: PinButtonProps): ReactNode {
     return (
       <Touchable testID="pin" aria-label={label} onPress={() => onPin(pin)} style={styles.pin}>
-        <PinFace pin={pin} />
+        <PinFace pin={pin} mine={mine} />
       </Touchable>
     );
   },
@@ -64,7 +67,7 @@ const PinButton = memo(
 
 /** Pins on a plain background, where there is no street map: on the web, and on Android without a key. */
 export function PlainMap(props: MapProps): ReactNode {
-  const { viewpoint, size, position, findPins, onMove, onPin } = props;
+  const { viewpoint, size, position, findPins, canEnter, onMove, onPin } = props;
   const words = useWording();
   const { card } = usePalette();
   const [dragging, setDragging] = useState(false);
@@ -85,7 +88,8 @@ export function PlainMap(props: MapProps): ReactNode {
   const corner = cornerOf(viewpoint, size);
   const spots = findPins(viewpoint, size, TOUCH_TARGET / 2).map((pin) => {
     const { x, y } = project(pin, viewpoint.zoom);
-    return { pin, x: x - corner.x, y: y - corner.y };
+    const mine = pin.center !== undefined && canEnter(pin.center);
+    return { pin, mine, x: x - corner.x, y: y - corner.y };
   });
   return (
     <GestureDetector gesture={gestures}>
@@ -96,7 +100,8 @@ export function PlainMap(props: MapProps): ReactNode {
             <PinButton
               pin={spot.pin}
               finder={findPins}
-              label={pinLabel(spot.pin, words)}
+              label={pinLabel(spot.pin, spot.mine, words)}
+              mine={spot.mine}
               onPin={dragging ? ignore : onPin}
             />
             {spot.pin.center && hasRoom(spot, spots) && (

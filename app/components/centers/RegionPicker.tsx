@@ -8,22 +8,32 @@ import { Hint } from '../ui/AppText';
 import { OptionBox } from '../ui/OptionBox';
 import { SettingsLink } from '../ui/SettingsLink';
 
-/** Stands for "near me" where a region's id would. */
+/** These stand where a region's id would. */
 export const NEAR_ME = 'near';
+export const EVERYWHERE = 'everywhere';
 
 export interface RegionPickerProps {
   regions: Region[];
   locating: Locating;
   area: string | undefined;
+  offersEverywhere: boolean;
   onChoose(area: string): void;
 }
 
-export function RegionPicker({ regions, locating, area, onChoose }: RegionPickerProps): ReactNode {
+export function RegionPicker(props: RegionPickerProps): ReactNode {
+  const { regions, locating, area, offersEverywhere, onChoose } = props;
   const { t, name, number } = useWording();
   const lost = locating === 'denied' || locating === 'unavailable';
   return (
     <View style={styles.choices}>
       <View role="radiogroup" aria-label={t('home.choose.region')} style={styles.choices}>
+        {offersEverywhere && (
+          <OptionBox
+            title={t('home.everywhere')}
+            chosen={area === EVERYWHERE}
+            onPress={() => onChoose(EVERYWHERE)}
+          />
+        )}
         {!lost && (
           <OptionBox
             title={t('home.nearMe')}
@@ -31,7 +41,8 @@ export function RegionPicker({ regions, locating, area, onChoose }: RegionPicker
             onPress={() => onChoose(NEAR_ME)}
           />
         )}
-        {[...regions]
+        {regions
+          .filter(({ centerCount, planCount }) => centerCount > 0 || planCount > 0)
           .sort((one, other) => other.centerCount - one.centerCount)
           .map(({ id, name: published, centerCount }) => (
             <OptionBox

@@ -11,6 +11,8 @@ const PATIENCE_MS = 8_000;
 
 // Only ever in memory: the position is neither saved nor sent.
 let position: LatLng | undefined;
+/** Home may be open twice, and the position is kept until both have closed. */
+let holders = 0;
 const listeners = new Set<() => void>();
 
 function publish(next: LatLng | undefined): void {
@@ -21,6 +23,13 @@ function publish(next: LatLng | undefined): void {
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
+}
+
+function hold(): () => void {
+  holders++;
+  return () => {
+    if (--holders === 0) publish(undefined);
+  };
 }
 
 /** Where distances are measured from. It follows the phone in steps of more than 200 m. */
@@ -48,7 +57,7 @@ export function useLocating(): Locating {
       stop();
     };
   }, [granted, inFront]);
-  useEffect(() => (granted ? () => publish(undefined) : undefined), [granted]);
+  useEffect(() => (granted ? hold() : undefined), [granted]);
 
   if (permission && !granted) return 'denied';
   if (found) return 'found';

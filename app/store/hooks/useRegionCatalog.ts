@@ -1,7 +1,8 @@
-import type { Center, Plan } from '@gym-finder/core/contract/catalog';
+import type { Center, Plan, Region } from '@gym-finder/core/contract/catalog';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Loadable } from '../../utils/loadable';
+import { type LatLng, regionsNear } from '../../utils/map/distance';
 import { catalogApi } from '../catalogApi';
 import type { AppDispatch } from '../store';
 import { useAppDispatch, useAppSelector } from './state';
@@ -12,6 +13,8 @@ export interface RegionCatalog {
 }
 
 const { centers, plans } = catalogApi.endpoints;
+
+const NONE: Center[] = [];
 
 const idsIn = (key: string): string[] => (key ? key.split(',') : []);
 
@@ -24,6 +27,19 @@ function request(
     dispatch(centers.initiate(id, { subscribe, forceRefetch: true })),
     dispatch(plans.initiate(id, { subscribe, forceRefetch: true })),
   ]);
+}
+
+/** The regions to load for "Near me". More follow if those prove to hold nothing as near. */
+export function useRegionsNear(position: LatLng | undefined, regions: Region[]): Region[] {
+  const loaded = useAppSelector(
+    (state) =>
+      regions.map(({ id }) => {
+        const { data, error } = centers.select(id)(state);
+        return data ?? (error && NONE);
+      }),
+    shallowEqual,
+  );
+  return position ? regionsNear(position, regions, (it) => loaded[regions.indexOf(it)]) : [];
 }
 
 /** Several regions as one query. If only some of them fail, it has both data and an error. */
@@ -53,7 +69,7 @@ export function useRegionCatalog(regionIds: string[]): Loadable<RegionCatalog> {
     };
   }, shallowEqual);
 
-  const allCenters = centerLists.flatMap((it) => it ?? []);
+  const allCenters = NONE.concat(...centerLists.map((it) => it ?? NONE));
   const allPlans = planLists.flatMap((it) => it ?? []);
   const ready = !isFetching && (!error || allCenters.length > 0);
   return {

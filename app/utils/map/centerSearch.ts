@@ -1,19 +1,23 @@
 import type { Center, Plan, Tier } from '@gym-finder/core/contract/catalog';
 import type { Day } from '@gym-finder/core/contract/common';
 import { weekdayOf } from '@gym-finder/core/rules/calendar';
-import { coverageGap } from '@gym-finder/core/rules/coverage';
+import type { PlanScope } from '@gym-finder/core/rules/coverage';
+import { admits, isSoldAt } from './admission';
 import { type LatLng, metresBetween } from './distance';
 
 export interface CenterFilters {
   tier?: Tier;
   program?: string;
   startDate?: Day;
+  admitting?: PlanScope;
+  /** Part of a name or address, for `textSearchOver`. */
+  text?: string;
 }
 
 // Operators write "Yoga" at one center and "yoga" at the next.
 const programKey = (program: string): string => program.toLowerCase();
 
-/** Without a position, centers keep the server's order, which is by name. */
+/** Without a position, centers keep the server's order, which is by name within each region. */
 export function nearestFirst(centers: Center[], position: LatLng | undefined): Center[] {
   if (!position) return centers;
   return centers
@@ -23,13 +27,13 @@ export function nearestFirst(centers: Center[], position: LatLng | undefined): C
 }
 
 export function matching(centers: Center[], filters: CenterFilters, plans: Plan[]): Center[] {
-  const { tier, program, startDate } = filters;
+  const { tier, program, startDate, admitting } = filters;
   const weekday = startDate && weekdayOf(startDate);
-  const sellsAt = (center: Center): boolean =>
-    plans.some((plan) => plan.regionId === center.regionId && !coverageGap(plan, center));
+  const sellsAt = (center: Center): boolean => plans.some((plan) => isSoldAt(plan, center));
   return centers.filter(
     (center) =>
       (!tier || center.tier === tier) &&
+      (!admitting || admits(admitting, center)) &&
       (!program || center.programs.some((it) => programKey(it) === programKey(program))) &&
       (!weekday || (center.hours[weekday].length > 0 && sellsAt(center))),
   );

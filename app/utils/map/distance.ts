@@ -31,19 +31,35 @@ export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
-function metresTo(position: LatLng, { bounds, centroidLat, centroidLng }: Region): number {
-  if (!bounds) return metresBetween(position, { lat: centroidLat, lng: centroidLng });
+function metresTo(position: LatLng, bounds: NonNullable<Region['bounds']>): number {
   return metresBetween(position, {
     lat: clamp(position.lat, bounds.south, bounds.north),
     lng: clamp(position.lng, bounds.west, bounds.east),
   });
 }
 
-/** The nearest region, and every other whose centers may lie within 10 km. */
-export function regionsNear(position: LatLng, regions: Region[]): Region[] {
-  return regions
-    .map((region) => ({ region, metres: metresTo(position, region) }))
-    .sort((one, other) => one.metres - other.metres)
-    .filter(({ region, metres }, rank) => rank === 0 || (region.bounds && metres <= NEAR_M))
-    .map(({ region }) => region);
+/**
+ * Every region that may hold a center within 10 km, or one nearer than the nearest found.
+ * `centersOf` gives nothing for a region that is still to load, and the farther ones wait for it.
+ */
+export function regionsNear(
+  position: LatLng,
+  regions: Region[],
+  centersOf: (region: Region) => LatLng[] | undefined,
+): Region[] {
+  const candidates = regions
+    .flatMap((region) =>
+      region.bounds ? { region, metres: metresTo(position, region.bounds) } : [],
+    )
+    .sort((one, other) => one.metres - other.metres);
+  const near: Region[] = [];
+  let nearest = Infinity;
+  for (const { region, metres } of candidates) {
+    if (metres > NEAR_M && metres >= nearest) break;
+    near.push(region);
+    const centers = centersOf(region);
+    nearest =
+      centers?.reduce((least, it) => Math.min(least, metresBetween(position, it)), nearest) ?? 0;
+  }
+  return near;
 }
