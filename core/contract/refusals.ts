@@ -23,6 +23,7 @@ export const REFUSALS = {
   no_pending_change: [409, 'This change is no longer pending. It has been applied or cleared'],
   resume_required: [409, 'This subscription is canceled. Keep it to change its plan'],
   payment_in_progress: [409, 'A payment is still being confirmed. Try again in a moment'],
+  request_in_progress: [409, 'This request is still being handled. Repeat it in a moment'],
   payment_lapsed: [409, 'The payment could not be completed in time. Nothing was charged'],
   membership_ended: [409, 'This membership has ended'],
   not_a_subscription: [409, 'Only a subscription has a card that can be changed'],

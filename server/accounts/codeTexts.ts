@@ -26,7 +26,7 @@ const TEXTS = {
   }),
   ko: (name: string, code: string) => ({
     sms: {
-      text: `[Gym Finder] ${name} 인증번호는 ${code}입니다. ${CODE_MINUTES}분 안에 입력해 주세요.`,
+      text: `[짐파인더] ${name} 인증번호는 ${code}입니다. ${CODE_MINUTES}분 안에 입력해 주세요.`,
     },
     email: {
       subject: `${name} 인증번호`,

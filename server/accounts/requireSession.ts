@@ -4,6 +4,7 @@ import { memberOfSession } from './sessions';
 import type { Services } from '../services';
 import type { Api } from '../http/api';
 import { describeGuard } from '../http/openapi';
+import { repeatKeyOf } from '../http/repeatedWrites';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -27,6 +28,10 @@ export function requireSession(api: Api, services: Services): void {
   });
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.profileId = await request.checkSession();
+    if (!repeatKeyOf(request)) request.profileId = await request.checkSession();
+  });
+  // A repeat is answered before this, since the first copy may have ended the session.
+  api.addHook('preValidation', async (request) => {
+    request.profileId ||= await request.checkSession();
   });
 }

@@ -1,7 +1,14 @@
 import { and, eq, gt, inArray, lt, not, notExists, type SQL, sql } from 'drizzle-orm';
 import { plusMonths, seoulDay, startOfSeoulDay } from '@gym-finder/core/rules/calendar';
 import type { Database } from '../db/open';
-import { attempts, IS_BEING_ERASED, oneTimeCodes, profiles, sessions } from '../db/schema/accounts';
+import {
+  attempts,
+  IS_BEING_ERASED,
+  oneTimeCodes,
+  profiles,
+  sessions,
+  writeReplies,
+} from '../db/schema/accounts';
 import { payments } from '../db/schema/billing';
 import { notices } from '../db/schema/notices';
 import type { Services } from '../services';
@@ -67,7 +74,7 @@ export async function tidyUp(services: Services): Promise<void> {
   const { db } = services;
   await finishErasures(db);
   await purgePaymentRecords(services);
-  for (const table of [sessions, oneTimeCodes, attempts]) {
+  for (const table of [sessions, oneTimeCodes, attempts, writeReplies]) {
     await db.delete(table).where(lt(table.expiresAt, sql`now()`));
   }
 }

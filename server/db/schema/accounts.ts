@@ -92,3 +92,16 @@ export const attempts = pgTable(
   },
   (table) => [index().on(table.expiresAt)],
 );
+
+/** The reply to each recent keyed write, which only the same request can open. */
+export const writeReplies = pgTable(
+  'write_replies',
+  {
+    keyHash: text().primaryKey(),
+    requestHash: text().notNull(),
+    /** Null while the write is under way. */
+    sealed: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
