@@ -22,7 +22,7 @@ export interface Reach {
 /** What the rules need of the operator's catalogue, inactive records included. */
 export interface CatalogFacts {
   regions: ReadonlyMap<string, RegionFacts>;
-  centers: ReadonlyMap<string, CenterFacts>;
+  centers: Pick<ReadonlyMap<string, CenterFacts>, 'get'>;
   plans: ReadonlyMap<string, PlanFacts>;
   addOns: ReadonlyMap<string, AddOnFacts>;
   reachOf(plan: PlanScope): Reach;

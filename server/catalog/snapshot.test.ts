@@ -114,8 +114,9 @@ test('after any edits, some at once, the kept catalogue equals one read afresh',
     run(sql`delete from centers where ${first}`),
     run(sql`truncate add_ons`),
   ];
-  const facts = ({ regions, centers, plans, addOns, reachOf }: CatalogSnapshot) => [
-    [regions, centers, plans, addOns],
+  const facts = ({ regions, centers, plans, addOns, activeByRegion, reachOf }: CatalogSnapshot) => [
+    [regions, plans, addOns],
+    [centers.values(), [...activeByRegion.values()].flat()].map((some) => new Set(some)),
     [gym.monthly, gym.pass, gym.premium].map(reachOf),
   ];
   const bursts = fc.array(fc.constantFrom(...edits), { minLength: 1, maxLength: 4 });

@@ -14,6 +14,7 @@ import {
   plans,
   regions,
 } from '../db/schema/catalog';
+import { RecordMap } from './RecordMap';
 
 export type PublishedCenter = Omit<typeof centers.$inferSelect, 'registerKey'>;
 
@@ -24,7 +25,7 @@ export type PublishedCenter = Omit<typeof centers.$inferSelect, 'registerKey'>;
 export interface CatalogSnapshot extends CatalogFacts {
   version: number;
   regions: ReadonlyMap<string, typeof regions.$inferSelect>;
-  centers: ReadonlyMap<string, PublishedCenter>;
+  centers: RecordMap<PublishedCenter>;
   activeByRegion: ReadonlyMap<string, readonly PublishedCenter[]>;
   closures: readonly (Closure & { seq: number })[];
 }
@@ -68,17 +69,36 @@ function readClosures(tx: Database, afterSeq: number): Promise<CatalogSnapshot['
     .orderBy(max(seq));
 }
 
-function regroup(
-  current: CatalogSnapshot['centers'],
+/** The ids that have been written or deleted, and the rows that they have now. */
+interface Edit<Row> {
+  ids: string[];
+  rows: Row[];
+}
+
+function applied<Row extends { id: string }>(
+  { ids, rows }: Edit<Row>,
+  earlier: ReadonlyMap<string, Row> = new Map(),
+): ReadonlyMap<string, Row> {
+  if (ids.length + rows.length === 0) return earlier;
+  const records = new Map(earlier);
+  for (const id of ids) records.delete(id);
+  for (const row of rows) records.set(row.id, row);
+  return records;
+}
+
+function regrouped(
+  { ids, rows }: Edit<PublishedCenter>,
   before?: CatalogSnapshot,
 ): CatalogSnapshot['activeByRegion'] {
-  if (current === before?.centers) return before.activeByRegion;
-  const groups: Map<string, readonly PublishedCenter[]> = groupActiveByRegion(current.values());
-  for (const [regionId, group] of groups) {
-    const earlier = before?.activeByRegion.get(regionId);
-    if (earlier?.length === group.length && earlier.every((center, at) => center === group[at])) {
-      groups.set(regionId, earlier);
-    }
+  if (!before) return groupActiveByRegion(rows);
+  const gone = new Set(ids.flatMap((id) => before.centers.get(id) ?? []));
+  const added = groupActiveByRegion(rows);
+  const groups = new Map(before.activeByRegion);
+  for (const regionId of new Set([...gone, ...rows].map((center) => center.regionId))) {
+    const kept = groups.get(regionId)?.filter((center) => !gone.has(center)) ?? [];
+    const group = [...kept, ...(added.get(regionId) ?? [])];
+    if (group.length > 0) groups.set(regionId, group);
+    else groups.delete(regionId);
   }
   return groups;
 }
@@ -91,33 +111,30 @@ async function readCatalog(tx: Database, held?: CatalogSnapshot): Promise<Catalo
     ? await tx.select().from(catalogEdits).where(gt(catalogEdits.version, before.version))
     : [];
 
-  async function refresh<Row extends { id: string }>(
+  async function read<Row>(
     table: PgTable & { id: PgColumn },
-    earlier: ReadonlyMap<string, Row> | undefined,
     query: { where(filter?: SQL): PromiseLike<Row[]> },
-  ): Promise<ReadonlyMap<string, Row>> {
+  ): Promise<Edit<Row>> {
     const ids = edits.filter((edit) => edit.tableName === getTableName(table)).map(({ id }) => id);
-    if (earlier && ids.length === 0) return earlier;
-    const rows = await query.where(earlier && isAmong(table.id, ids));
-    const records = new Map(earlier);
-    for (const id of ids) records.delete(id);
-    for (const row of rows) records.set(row.id, row);
-    return records;
+    if (before && ids.length === 0) return { ids, rows: [] };
+    return { ids, rows: await query.where(before && isAmong(table.id, ids)) };
   }
 
   const { registerKey, ...published } = getTableColumns(centers);
-  const centersQuery = tx.select({ ...published, hours: sharedHours() }).from(centers);
-  const records = {
-    regions: await refresh(regions, before?.regions, tx.select().from(regions)),
-    centers: await refresh(centers, before?.centers, centersQuery),
-    plans: await refresh(plans, before?.plans, tx.select().from(plans)),
-    addOns: await refresh(addOns, before?.addOns, tx.select().from(addOns)),
-  };
+  const edit = await read(centers, tx.select({ ...published, hours: sharedHours() }).from(centers));
+  const activeByRegion = regrouped(edit, before);
   const known = before?.closures ?? [];
   const closures = [...known, ...(await readClosures(tx, known.at(-1)?.seq ?? 0))];
-  const activeByRegion = regroup(records.centers, before);
-  const reachOf = reachAmong(activeByRegion, closures);
-  return { version, ...records, activeByRegion, closures, reachOf };
+  return {
+    version,
+    regions: applied(await read(regions, tx.select().from(regions)), before?.regions),
+    plans: applied(await read(plans, tx.select().from(plans)), before?.plans),
+    addOns: applied(await read(addOns, tx.select().from(addOns)), before?.addOns),
+    centers: (before?.centers ?? new RecordMap<PublishedCenter>()).edited(edit.ids, edit.rows),
+    activeByRegion,
+    closures,
+    reachOf: reachAmong(activeByRegion, closures),
+  };
 }
 
 /** Given an earlier snapshot, it reads only what has been edited since. */

@@ -4,6 +4,7 @@ import type { BadCell } from '../csv/cells';
 import type { CatalogRecord, Cells, Kind, References } from '../csv/kind';
 import { readRecords } from '../storedRecords';
 import { closureCounter } from './closures';
+import type { Twin } from './Lookalikes';
 import {
   addTo,
   badRowMaker,
@@ -75,18 +76,16 @@ export class Findings {
     return retired;
   }
 
-  /** `twinLine` is for a twin that an earlier row of the file gave. */
-  async duplicate(
-    line: number,
-    record: CatalogRecord,
-    twinId: string,
-    twinLine?: number,
-  ): Promise<void> {
+  async duplicate(line: number, record: CatalogRecord, twin: Twin): Promise<void> {
     const { duplicates } = this.report;
-    const asks = twinLine === undefined && duplicates.count < MAX_LISTED;
-    const twin = (await readRecords(this.tx, this.kind, asks ? [twinId] : [])).get(twinId);
-    const resembles = twin ? `${this.label(twin)} (id ${twinId})` : `line ${twinLine}`;
-    addTo(duplicates, () => ({ line, record: this.label(record), resembles }));
+    if (duplicates.count++ >= MAX_LISTED) return;
+    duplicates.items.push({ line, record: this.label(record), resembles: await this.nameOf(twin) });
+  }
+
+  private async nameOf(twin: Twin): Promise<string> {
+    if ('line' in twin) return `line ${twin.line}`;
+    const stored = (await readRecords(this.tx, this.kind, [twin.id])).values();
+    return [...stored].map((record) => `${this.label(record)} (id ${record.id})`).join();
   }
 
   private label(record: CatalogRecord): string {

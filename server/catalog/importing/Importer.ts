@@ -21,8 +21,8 @@ interface Match {
 }
 
 function withoutUndefined<Fields extends object>(fields: Fields): Fields {
-  for (const field in fields) if (fields[field] === undefined) delete fields[field];
-  return fields;
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(given) as Fields;
 }
 
 /** Holds a file's rows against the stored records, a batch at a time, and gives what to write. */
@@ -88,7 +88,7 @@ export class Importer {
     } catch (error) {
       if (!(error instanceof BadCell)) throw error;
       this.findings.badRow(row.line, error);
-      this.spared.add(cells);
+      this.spared.add(cells, row.line);
       return undefined;
     }
   }
@@ -120,8 +120,8 @@ export class Importer {
       if (after.active === false && given.active === undefined) this.findings.report.leftInactive++;
       if (!before) {
         this.findings.create(after);
-        const twinId = this.lookalikes.addNew(after);
-        if (twinId) await this.findings.duplicate(line, after, twinId, this.owners.lineOf(twinId));
+        const twin = this.lookalikes.addNew(after, line);
+        if (twin) await this.findings.duplicate(line, after, twin);
         changed.push(after);
       } else if (await this.findings.update(before, after)) {
         changed.push(after);

@@ -1,17 +1,14 @@
-import { createHash } from 'node:crypto';
 import { BadCell, fold } from '../csv/cells';
 import type { CatalogRecord, Kind } from '../csv/kind';
-
-/** Stands for text of any length, so that memory grows with the rows and not with the bytes. */
-export function digestOf(text: string): string {
-  return createHash('sha1').update(text).digest('binary');
-}
+import { CompactMap } from './CompactMap';
 
 /** Which record each identity and register key belongs to, and which line of the file gave it. */
 export class Owners {
-  private readonly stored = new Map<string, string>();
-  private readonly lineOfName = new Map<string, number>();
-  private readonly lineOfId = new Map<string, number>();
+  private readonly storedIds: string[] = [];
+  /** A place among `storedIds`, from 1. */
+  private readonly placeOfName = new CompactMap();
+  private readonly lineOfName = new CompactMap();
+  private readonly lineOfId = new CompactMap();
 
   constructor(
     private readonly kind: Kind,
@@ -19,17 +16,18 @@ export class Owners {
   ) {}
 
   addStored(record: CatalogRecord): void {
-    for (const name of [this.identityOf(record), keyOf(record), movedKeyOf(record)]) {
-      if (name) this.stored.set(name, record.id);
+    const place = this.storedIds.push(record.id);
+    for (const name of [this.kind.identity(record), keyOf(record), movedKeyOf(record)]) {
+      if (name) this.placeOfName.set(name, place);
     }
   }
 
   /** The stored record that a row without an id stands for. */
   find(record: CatalogRecord): string | undefined {
     return (
-      this.stored.get(keyOf(record)) ??
-      this.stored.get(movedKeyOf(record)) ??
-      this.stored.get(this.identityOf(record))
+      this.ownerOf(keyOf(record)) ??
+      this.ownerOf(movedKeyOf(record)) ??
+      this.ownerOf(this.kind.identity(record))
     );
   }
 
@@ -41,13 +39,13 @@ export class Owners {
   claim(record: CatalogRecord, line: number, named?: CatalogRecord): void {
     const names = [
       [keyOf(record), named && keyOf(named), this.keyColumns],
-      [this.identityOf(record), named && this.identityOf(named), this.kind.identityColumns],
+      [this.kind.identity(record), named && this.kind.identity(named), this.kind.identityColumns],
     ] as const;
     // What a record named by its id keeps is its own, even if SQL has given it a near twin.
     for (const [name, , columns] of names.filter(([name, kept]) => name && name !== kept)) {
       const earlier = this.lineOfName.get(name);
       if (earlier) throw new BadCell('repeats line %s', String(earlier), columns);
-      const owner = this.stored.get(name) ?? record.id;
+      const owner = this.ownerOf(name) ?? record.id;
       if (owner !== record.id) {
         throw new BadCell('already belongs to the record with id %s', owner, columns);
       }
@@ -58,17 +56,17 @@ export class Owners {
     for (const [name] of names) if (name) this.lineOfName.set(name, line);
   }
 
-  private identityOf(record: CatalogRecord): string {
-    return digestOf(this.kind.identity(record));
+  private ownerOf(name: string): string | undefined {
+    return this.storedIds[(this.placeOfName.get(name) ?? 0) - 1];
   }
 }
 
 /** Two regions' registers may use the same numbers, so a key counts within its region. */
 function keyOf({ registerKey, regionId }: CatalogRecord): string {
-  return registerKey ? digestOf(`\n${registerKey}\n${regionId}`) : '';
+  return registerKey ? `\n${registerKey}\n${regionId}` : '';
 }
 
 /** Finds a center that has gone to another region with its key and its name. */
 function movedKeyOf({ registerKey, name }: CatalogRecord): string {
-  return registerKey && name ? digestOf(`\n${registerKey}\n${fold(name)}`) : '';
+  return registerKey && name ? `\n${registerKey}\n${fold(name)}` : '';
 }
