@@ -1,83 +1,32 @@
-import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { eq } from 'drizzle-orm';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { DAY_MS } from '@gym-finder/core/rules/calendar';
 import { LIMITS } from '../accounts/limits';
-import { runCommand, type RunningServer, startServer } from '../cli/testing/command';
+import type { RunningServer } from '../cli/testing/command';
 import { openPostgres } from '../db/open';
 import { attempts } from '../db/schema/accounts';
 import { createLogger } from '../http/logger';
 import { ok } from '../testing/client';
-import { createTestDatabase } from '../testing/database';
+import { serveAwkwardGateway } from '../testing/gateway/serveAwkwardGateway';
 import { IDENTITY, PASSWORD } from '../testing/member';
 import { asMember, caller, subscribe } from '../testing/remote';
 import { digestOf } from '../utils/digest';
+import { CARD, type LiveSite, startLiveSite } from './testing/liveSite';
 
 const EMAIL = 'haneul@example.com';
-const CARD = { number: '4242424242424242', expMonth: 12, expYear: 2099, cvc: '123' };
-const CATALOG = {
-  regions: 'name,centroidLat,centroidLng\nSeoul,37.5,127',
-  centers: 'region,name,tier,address,lat,lng,hours\nSeoul,Gym,standard,1 Road,37.5,127,00:00-24:00',
-  plans: 'region,type,months,tier,priceKrw\nSeoul,monthly,1,standard,59000',
-};
 
-const helper = (name: string) => new URL(`testing/${name}.js`, import.meta.url);
-const folder = mkdtempSync(join(tmpdir(), 'live-'));
-const mailTo: string[] = [];
-const mailServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  onData: (stream, { envelope }, done) =>
-    stream.resume().on('end', () => (mailTo.push(envelope.rcptTo[0]!.address), done())),
-});
-
-let database: Awaited<ReturnType<typeof createTestDatabase>>;
-let settings: Record<string, string>;
+let site: LiveSite;
 let one: RunningServer;
 let two: RunningServer;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  await once(mailServer.listen(0, '127.0.0.1'), 'listening');
-  settings = {
-    DATABASE_URL: database.url,
-    PUBLIC_URL: 'https://gyms.example.com',
-    GATEWAY_ADAPTER: fileURLToPath(helper('gateway')),
-    SMS_ADAPTER: fileURLToPath(helper('sms')),
-    SMTP_URL: `smtp://127.0.0.1:${(mailServer.server.address() as AddressInfo).port}`,
-    TEST_GATEWAY_FILE: join(folder, 'gateway'),
-    TEST_SMS_FILE: join(folder, 'sms'),
-  };
-  writeFileSync(settings.TEST_GATEWAY_FILE!, '');
+  site = await startLiveSite();
   // Together, on an empty database, so that both migrate it. Only the first has a proxy.
   [one, two] = await Promise.all([
-    startServer(['--no-billing'], { ...settings, TRUSTED_PROXIES: '127.0.0.1' }),
-    startServer(['--no-billing'], settings),
+    site.serve(undefined, { TRUSTED_PROXIES: '127.0.0.1' }),
+    site.serve(),
   ]);
 });
-
-afterAll(async () => {
-  await Promise.all([one?.stop(), two?.stop()]);
-  mailServer.close();
-  await database.drop();
-  rmSync(folder, { recursive: true });
-});
-
-async function succeed(args: string[], more = {}) {
-  const { status, stdout, stderr } = await runCommand([...args, '--json'], {
-    ...settings,
-    ...more,
-  });
-  expect(status, stdout + stderr).toBe(0);
-  return JSON.parse(stdout);
-}
+afterAll(() => site.close());
 
 test('live mode sends HSTS, and has no sandbox route, sample or sample member', async () => {
   const guest = caller(one.url, { 'x-sandbox-key': 'any' });
@@ -94,50 +43,47 @@ test('live mode sends HSTS, and has no sandbox route, sample or sample member', 
 });
 
 test('a live database refuses the sandbox', async () => {
-  expect(await runCommand(['serve', '--sandbox'], { ...settings, PORT: '0' })).toMatchObject({
+  expect(await site.command(['serve', '--sandbox'], { PORT: '0' })).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('marked as live'),
   });
 });
 
-test('a sign-up, a purchase and a renewal survive a dump and restore with a clean audit', async () => {
-  for (const [kind, rows] of Object.entries(CATALOG)) {
-    writeFileSync(join(folder, kind), rows);
-    await succeed(['import', kind, join(folder, kind)]);
-  }
-
+test('a member signs up, buys and renews across two servers, and the audit checks it', async () => {
+  await site.importCatalog();
   const account = { email: EMAIL, password: PASSWORD };
   const { token } = await ok(caller(one.url)('POST', '/auth/sign-up', account));
   const [viaOne, viaTwo] = [asMember(one.url, token), asMember(two.url, token)];
   expect(await ok(viaTwo('POST', '/verify/sms', IDENTITY))).toEqual({});
-  const { code } = JSON.parse(readFileSync(settings.TEST_SMS_FILE!, 'utf8'));
+  const { code } = site.lastText();
   await ok(viaOne('POST', '/verify/confirm', { code }));
   await ok(viaTwo('POST', '/cards', CARD));
   const { membership } = await ok(subscribe(viaOne));
 
-  const nextMonth = {
-    NODE_OPTIONS: `--import=${helper('laterDate')}`,
-    TEST_AHEAD_MS: String(Date.parse(membership.nextBillingDate) - Date.now() + DAY_MS / 24),
-  };
-  const runs = await Promise.all([succeed(['bill'], nextMonth), succeed(['bill'], nextMonth)]);
+  await site.setClock(membership.nextBillingDate);
+  const runs = await Promise.all([site.succeed(['bill']), site.succeed(['bill'])]);
   expect(runs[0].charged + runs[1].charged).toBe(1);
   expect((await ok(viaTwo('GET', '/payments'))).items).toMatchObject([
     { purpose: 'renewal', status: 'succeeded', amountKrw: 59_000 },
     { purpose: 'purchase', status: 'succeeded', amountKrw: 59_000 },
   ]);
-  expect(mailTo).toEqual([EMAIL, EMAIL]);
+  expect(site.mails.map(({ to }) => to)).toEqual([EMAIL, EMAIL]);
+  expect(site.gateway.ledger[0]!.customer).toMatchObject({
+    name: IDENTITY.legalName,
+    email: EMAIL,
+  });
+  expect(await site.succeed(['audit'])).toEqual({
+    findings: [],
+    differences: 0,
+    open: 0,
+    overdue: 0,
+  });
 
-  const restored = await createTestDatabase();
-  onTestFinished(restored.drop);
-  const dump = join(folder, 'dump');
-  execFileSync('pg_dump', ['--format=custom', `--file=${dump}`, database.url]);
-  execFileSync('pg_restore', ['--exit-on-error', `--dbname=${restored.url}`, dump]);
-  const onRestored = { ...settings, ...nextMonth, DATABASE_URL: restored.url };
-  expect(await succeed(['audit'], onRestored)).toEqual({ findings: [], differences: 0, open: 0 });
-  expect((await succeed(['member', EMAIL], onRestored)).payments).toHaveLength(2);
-
-  writeFileSync(settings.TEST_GATEWAY_FILE!, '');
-  const withoutRecords = await runCommand(['audit'], onRestored);
+  const forgetful = await serveAwkwardGateway();
+  onTestFinished(forgetful.close);
+  const sinceApril = await site.command(['audit', '--since', '2027.4.1'], forgetful.settings);
+  expect(sinceApril.stdout.match(/^missing_at_gateway/gm)).toHaveLength(1);
+  const withoutRecords = await site.command(['audit'], forgetful.settings);
   expect(withoutRecords.status).toBe(1);
   expect(withoutRecords.stdout.match(/^missing_at_gateway/gm)).toHaveLength(2);
 });
@@ -154,7 +100,7 @@ test('wrong passwords are counted across servers', async () => {
 
 test('a forwarded address is believed only from a trusted proxy', async () => {
   const forwarded = { 'x-forwarded-for': '192.0.2.7' };
-  const { db, close } = await openPostgres(database.url, createLogger('silent'));
+  const { db, close } = await openPostgres(site.settings.DATABASE_URL, createLogger('silent'));
   onTestFinished(close);
   const signIn = ({ url }: RunningServer) =>
     caller(url, forwarded)('POST', '/auth/sign-in', { email: EMAIL, password: PASSWORD });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addresses, queueReminders } from '../testing/notices';
+import { addresses, queueNotices } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
 
@@ -7,7 +7,7 @@ const box = useSandbox({ engine: 'postgres' });
 
 test('six deliveries at once send each e-mail once', async () => {
   const all = addresses('member', 5000);
-  await queueReminders(box.db, all);
+  await queueNotices(box.db, all);
   const runs = await Promise.all(Array.from({ length: 6 }, () => deliverNotices(box.services)));
   expect(runs.filter(({ sent }) => sent > 0).length).toBeGreaterThan(1);
   expect((await box.outbox()).map(({ to }) => to).sort()).toEqual(all.sort());

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { notices } from '../db/schema/notices';
 import { signedMessenger } from '../service/signedMessenger';
-import { addresses, queueReminders } from '../testing/notices';
+import { addresses, queueNotices } from '../testing/notices';
 import { useSandbox } from '../testing/useSandbox';
 import { deliverNotices } from './deliver';
 import { PermanentFailure } from './permanentFailure';
@@ -51,7 +51,7 @@ async function mailServer(password = 'secret', fault?: { stage: Stage; answer: s
 
 test('a Korean e-mail arrives whole, as plain text, for its one recipient', async () => {
   const { received, deliver } = await mailServer();
-  await queueReminders(box.db, ["o'neil+gym@example.com"]);
+  await queueNotices(box.db, ["o'neil+gym@example.com"]);
   expect(await deliver()).toEqual({ sent: 1, failed: 0 });
   const { to, head, body } = received[0]!;
   expect(to).toEqual(["o'neil+gym@example.com"]);
@@ -59,13 +59,12 @@ test('a Korean e-mail arrives whole, as plain text, for its one recipient', asyn
   expect(head).toContain('Content-Type: text/plain; charset=utf-8');
   expect(head).toContain('Reply-To: sample-support@example.com');
   expect(head).not.toContain('Bcc');
-  expect(body).toContain('59,000원이 2027년 4월 10일에');
-  expect(body).toContain('결제에서 제외: 필라테스');
+  expect(body).toContain('59,000원을 Visa(끝자리 4242) 카드로 환불했습니다');
 });
 
 test('rejected addresses hold up nobody, and stay out of the log', async () => {
   const { received, deliver } = await mailServer();
-  await queueReminders(box.db, [...addresses('bad', 12), ...addresses('good', 8)]);
+  await queueNotices(box.db, [...addresses('bad', 12), ...addresses('good', 8)]);
   expect(await deliver()).toEqual({ sent: 8, failed: 12 });
   expect(received).toHaveLength(8);
   expect(box.logLines.join()).toContain('no such user');
@@ -97,7 +96,7 @@ test.each(['is down', 'refuses our password'])(
   async (fault) => {
     const { stop, deliver } = await mailServer('not-the-secret');
     if (fault === 'is down') await stop();
-    await queueReminders(box.db, addresses('member', 100));
+    await queueNotices(box.db, addresses('member', 100));
     const { sent, failed } = await deliver();
     expect(sent).toBe(0);
     expect(failed).toBeLessThan(10);

@@ -32,8 +32,14 @@ async function lifeOf(language: 'en' | 'ko'): Promise<OutboxMessage[]> {
 const STORY = [
   [
     'purchased',
-    ['₩165,000', '₩15,000', '10 Mar 2027 to 9 Jun 2027', 'does not renew'],
-    ['165,000원', '스탠다드 3개월권', '2027년 6월 9일', '갱신되지 않습니다'],
+    [
+      '₩165,000',
+      '₩15,000',
+      '10 Mar 2027 to 9 Jun 2027',
+      'does not renew',
+      'admits to 1 center in Region',
+    ],
+    ['165,000원', '스탠다드 3개월권', '2027년 6월 9일', '갱신되지 않습니다', '센터 1곳'],
   ],
   ['canceled', ['as you asked', 'refunding ₩146,885'], ['해지되었습니다', '146,885원']],
   ['refunded', ['₩146,885', '4242'], ['146,885원', '4242']],
@@ -49,6 +55,7 @@ const STORY = [
   ],
   ['change_withdrawn', ['₩59,000 on 10 Apr 2027'], ['2027년 4월 10일에 59,000원']],
   ['canceled', ['through 9 Apr 2027', 'Keep subscription'], ['2027년 4월 9일까지', '구독 유지']],
+  ['resumed', ['₩59,000 on 10 Apr 2027'], ['2027년 4월 10일에 59,000원']],
   [
     'renewal_reminder',
     ['10 Apr 2027', '₩59,000', 'Cancel'],
@@ -61,7 +68,7 @@ const STORY = [
     ['₩59,000', 'has expired', '11 May 2027 and 13 May 2027', 'Pay now', 'Cancel'],
     ['59,000원', '2027년 5월 11일과 2027년 5월 13일', '지금 결제', '해지할 수'],
   ],
-  ['declined', ['again on 13 May 2027.'], ['2027년 5월 13일에 다시']],
+  ['declined', ['again on 13 May 2027, from 10:00.'], ['2027년 5월 13일에 10:00부터 다시']],
   ['declined', ['declined three times', 'owe nothing'], ['세 번 거절', '내실 금액은 없으며']],
 ] as const;
 
@@ -86,7 +93,7 @@ describe.each(['en', 'ko'] as const)('e-mails in %s', (language) => {
   );
 
   test('only the reminder for an expiring card warns of it', () => {
-    expect(mails[7]!.text).not.toMatch(/expired|유효기간/);
+    expect(mails[8]!.text).not.toMatch(/expired|유효기간/);
   });
 });
 
@@ -104,4 +111,42 @@ test('a Korean e-mail names common add-ons in Korean, charged or dropped', () =>
   const { text } = writeNotice({ plan, centerName: 'Gym', happening: renewed }, 'ko');
   expect(text).toContain('수건: 3,000원');
   expect(text).toContain('제외: 요가, Aerial hoop');
+});
+
+test.each([
+  [{ kind: 'pass_ending', lastDay: '2027-05-31' }, 'through 31 May 2027', '2027년 5월 31일까지'],
+  [
+    { kind: 'home_center_closed', centerName: 'Gym', centerCount: 1200, endsOn: null },
+    'still admits to 1,200 centers',
+    '1,200곳',
+  ],
+  [
+    { kind: 'home_center_closed', centerName: 'Gym', centerCount: 0, endsOn: '2027-04-10' },
+    'ends on 10 Apr 2027',
+    '2027년 4월 10일에 종료',
+  ],
+  [
+    { kind: 'refunded', amountKrw: 1, card: {}, reason: 'Bank transfer', outside: true },
+    'Reason: Bank transfer',
+    '사유: Bank transfer',
+  ],
+  [
+    { kind: 'canceled', cause: 'operator', reason: 'By phone', lastDay: null },
+    'Reason: By phone',
+    '사유: By phone',
+  ],
+])('the e-mail for %j says what matters', (happening, english, korean) => {
+  const facts = {
+    plan: { type: 'monthly', tier: 'standard', months: 1 },
+    centerName: 'Gym',
+    happening,
+  };
+  for (const [language, phrase] of [
+    ['en', english],
+    ['ko', korean],
+  ]) {
+    const { text } = writeNotice(facts, language);
+    expect(text).toContain(phrase);
+    expect(text).not.toMatch(/undefined|null|false|NaN/);
+  }
 });

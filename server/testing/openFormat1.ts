@@ -44,6 +44,21 @@ export function describeFormat1(open: () => Promise<Omit<OpenDatabase, 'engine'>
       }
     });
 
+    it('fills in what the first release did not record', async () => {
+      const first = async (name) => (await ok(members[name]!.get('/memberships'))).items[0];
+      expect((await first('pastdue')).pastDue).toMatchObject({
+        card: { last4: '0002' },
+        reason: 'declined',
+      });
+      expect([(await first('leaving')).endedBy, (await first('ended')).endedBy]).toEqual([
+        'member',
+        null,
+      ]);
+      expect((await ok(members.owedrefund!.get('/owed-refunds'))).items).toMatchObject([
+        { amountKrw: 82_320, owedSince: expect.stringMatching(/^2027-04-10T01:00/) },
+      ]);
+    });
+
     it('answers a repeat of a purchase whose reply was lost', async () => {
       const again = await members.unknownpurchase!.pay(
         '/memberships',
@@ -90,7 +105,7 @@ export function describeFormat1(open: () => Promise<Omit<OpenDatabase, 'engine'>
     it("does not repeat an operator's refund", async () => {
       const member = members.refundedbyhand!;
       const { items } = await ok(member.get('/payments'));
-      const asked = { amountKrw: 20_000, reason: 'Sample goodwill', key: 'sample' };
+      const asked = { amountKrw: 20_000, reason: 'Sample goodwill' };
       expect(await refundByOperator(services, items.at(-1).id, asked)).toMatchObject({
         orderId: items[0].orderId,
         state: 'refunded',

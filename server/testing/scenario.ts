@@ -115,7 +115,7 @@ export function useScenario(setup: SandboxSetup & { auditAfterEach?: boolean } =
         return {
           charge: (order) => (scene.script.charge ?? standIn.charge)(order),
           refund: (order) => (scene.script.refund ?? standIn.refund)(order),
-          lookUp: (orderId) => (scene.script.lookUp ?? standIn.lookUp)(orderId),
+          lookUp: (...asked) => (scene.script.lookUp ?? standIn.lookUp)(...asked),
         };
       },
     });

@@ -78,3 +78,122 @@ it('a subscription that changes to a pass pays for it on its billing date, and s
   expect(story.payments().slice(1)).toEqual(['04-10 succeeded 150000']);
   expect(story.view(id)).toMatchObject({ status: 'ended', endDate: '2027-07-09' });
 });
+
+describe("a subscription's change", () => {
+  const reprice = (story: Story, id: string, priceKrw: number) =>
+    Object.assign(
+      story.catalog.plans.find((plan) => plan.id === id)!,
+      { priceKrw },
+    );
+  const names = (items: { name: string }[]) => items.map(({ name }) => name);
+
+  it.each([
+    [
+      'drops the locker',
+      'monthly',
+      [],
+      59_000,
+      { added: [], dropped: ['Locker'], kept: ['Standard monthly'] },
+    ],
+    [
+      'adds a towel',
+      'monthly',
+      ['locker', 'towel'],
+      74_000,
+      { added: ['Towel'], dropped: [], kept: ['Standard monthly', 'Locker'] },
+    ],
+    [
+      'goes premium',
+      'premium',
+      ['locker'],
+      109_000,
+      { added: ['Premium monthly'], dropped: ['Standard monthly'], kept: ['Locker'] },
+    ],
+  ])(
+    'that %s after a price rise keeps the agreed price of the rest',
+    (_, planId, addOnIds, totalKrw, lines) => {
+      const story = startStory();
+      const id = story.buy('monthly', { addOnIds: ['locker'] });
+      Object.assign(reprice(story, 'monthly', 79_000), { active: false });
+      story.catalog.addOns[1]!.monthlyPriceKrw = 20_000;
+      const { added, dropped, kept, ...quote } = change(story, id, { planId, addOnIds });
+      expect({ added: names(added), dropped: names(dropped), kept: names(kept) }).toEqual(lines);
+      expect(quote).toMatchObject({ totalKrw, previousTotalKrw: 69_000 });
+      story.billThrough('04-10');
+      expect(story.payments().at(-1)).toBe(`04-10 succeeded ${totalKrw}`);
+    },
+  );
+
+  it.each([
+    ['monthly', 'home', { planId: 'monthly', homeCenterId: 'work' }, 'move', 'work', 59_000],
+    [
+      'premium',
+      'club',
+      { planId: 'busanPremium', homeCenterId: 'harbour' },
+      'move',
+      'harbour',
+      99_000,
+    ],
+    ['premium', 'club', { planId: 'monthly', homeCenterId: 'work' }, 'next_cycle', 'club', 59_000],
+    [
+      'monthly',
+      'home',
+      { planId: 'busanMonthly', homeCenterId: 'harbour' },
+      'next_cycle',
+      'home',
+      49_000,
+    ],
+  ])(
+    'from %s at %s to %j is a %s, with the home center %s for now',
+    (planId, homeCenterId, choice, applies, meanwhile, totalKrw) => {
+      const story = startStory();
+      const id = story.buy(planId, { homeCenterId });
+      expect(change(story, id, choice)).toMatchObject({ applies, totalKrw });
+      expect(story.view(id).homeCenterId).toBe(meanwhile);
+      story.billThrough('04-10');
+      expect(story.view(id)).toMatchObject({ homeCenterId: choice.homeCenterId, totalKrw });
+    },
+  );
+
+  it('cannot move to a center that the plan does not admit to', () => {
+    const story = startStory();
+    const id = story.buy('monthly');
+    expect(refusalOf(() => change(story, id, { planId: 'monthly', homeCenterId: 'harbour' }))).toBe(
+      'plan_unavailable',
+    );
+  });
+
+  it('that only moves drops what the new center lacks from the next renewal, and revives no cancel', () => {
+    const story = startStory();
+    const id = story.buy('monthly', { addOnIds: ['locker', 'towel'] });
+    const move = (homeCenterId) =>
+      change(story, id, {
+        planId: 'monthly',
+        homeCenterId,
+        addOnIds: ['locker', 'towel'],
+        resume: true,
+      });
+    expect(move('work')).toMatchObject({
+      applies: 'move',
+      totalKrw: 64_000,
+      dropped: [{ name: 'Locker' }],
+    });
+    expect(story.view(id).nextCharge).toMatchObject({
+      amountKrw: 64_000,
+      droppedAddOns: ['Locker'],
+    });
+    story.act((books) => cancel(books, id, {}));
+    move('home');
+    expect(story.view(id)).toMatchObject({ status: 'cancel_pending', homeCenterId: 'home' });
+  });
+});
+
+it('premium is one plan in every region, so a second subscription to it is a duplicate', () => {
+  const story = startStory();
+  story.buy('premium');
+  expect(
+    refusalOf(() =>
+      story.buy('busanPremium', { homeCenterId: 'harbour', startDate: '2027-03-12' }),
+    ),
+  ).toBe('duplicate_purchase');
+});

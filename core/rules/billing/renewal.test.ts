@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { APPROVED, refusalOf, SITUATIONS, startStory } from '../../testing/story';
+import { quoteCancel } from './cancellation';
 import { payNow } from './payNow';
 import { isRenewing, NEXT_STATUSES } from './statuses';
 
@@ -71,4 +72,19 @@ describe('Pay now', () => {
     const id = SITUATIONS[situation](story);
     expect(refusalOf(() => story.act((books) => payNow(books, id, {})))).toBe(code);
   });
+});
+
+it('after an outage and then a lock-out, the timeline dates each from when it began', () => {
+  const story = startStory();
+  const id = SITUATIONS['subscription whose renewal an outage delays'](story);
+  expect(quoteCancel(story.books(), id).lastDay).toBe('2027-04-12');
+  story.gateway = { result: 'declined' };
+  story.billThrough('04-14');
+  expect(quoteCancel(story.books(), id).lastDay).toBe('2027-04-13');
+  story.gateway = APPROVED;
+  story.billThrough('04-16');
+  expect(story.eventsOf('billing_day_moved')).toMatchObject([
+    { cause: 'outage', from: '2027-04-10', to: '2027-04-13' },
+    { cause: 'locked_out', from: '2027-04-13', to: '2027-04-16' },
+  ]);
 });

@@ -18,7 +18,7 @@ it('makes the first card the default, and another when that is removed', async (
 
 it('moves only the subscriptions on the old default to a new one', async () => {
   const onDefault = await scene.buy(scene.sub());
-  const own = await scene.member.addCard();
+  const own = await scene.member.addCard('4000056655665556');
   const onItsOwn = await scene.buy(scene.sub({ planId: scene.gym.premium.id, cardId: own.id }));
   const next = await scene.member.addCard(OTHER_CARD);
   for (const id of [next.id, scene.member.cardId, next.id])

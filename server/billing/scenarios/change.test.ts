@@ -102,7 +102,11 @@ describe("changing a subscription's plan", () => {
       await ok(scene.change(path, scene.pass()));
       await scene.sandbox.setGateway('approve');
       await scene.sandbox.runBilling();
-      expect(await scene.read(path)).toMatchObject({ startDate, endDate });
+      expect(await scene.read(path)).toMatchObject({
+        startDate: '2027-03-10',
+        period: { start: startDate },
+        endDate,
+      });
     },
   );
 

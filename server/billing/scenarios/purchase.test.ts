@@ -144,7 +144,9 @@ describe('a purchase', () => {
     await scene.sandbox.db.update(centers).set({ active: false });
     await scene.sandbox.db.delete(plans);
     expect(await scene.payments()).toEqual([payment]);
-    expect(await scene.memberships()).toEqual([membership]);
+    expect(await scene.memberships()).toEqual([
+      { ...membership, admits: { centerCount: 0, regionIds: [] }, closure: { endsOn: null } },
+    ]);
   });
 
   it('is listed newest first, page by page', async () => {
@@ -253,6 +255,9 @@ describe('an interrupted purchase', () => {
     scene.script.charge = async () => ({ result: 'unknown' });
     expect((await confirm(body)).status).toBe(202);
     scene.script.charge = async () => ({ result: 'not_attempted' });
+    await scene.sandbox.runBilling();
+    expect((await confirm(body)).status, 'the first sending may yet arrive').toBe(202);
+    await scene.sandbox.setClock('2027-03-10T10:11:00+09:00');
     await scene.sandbox.runBilling();
     scene.script = {};
     expect(await confirm(body)).toMatchObject(refusal(503, 'gateway_unavailable'));

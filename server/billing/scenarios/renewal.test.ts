@@ -63,7 +63,13 @@ describe('a renewal', () => {
       'is withdrawn',
       () => scene.sandbox.db.update(addOns).set({ centerIds: [scene.gym.premiumCenter.id] }),
     ],
-    ['went with a closed center', () => scene.sandbox.db.update(centers).set({ active: false })],
+    [
+      'went with a closed center',
+      async () => {
+        await scene.sandbox.db.update(centers).set({ active: false });
+        await scene.sandbox.addCenter(scene.gym.region.id);
+      },
+    ],
   ])('drops an add-on that %s, as its reminder said', async (_, edit) => {
     const path = await scene.buy(scene.sub({ addOnIds: [scene.gym.towel.id] }));
     await edit();
@@ -102,6 +108,9 @@ describe('a declined renewal', () => {
       amountKrw: 59_000,
       retryDates: ['2027-04-11', '2027-04-13'],
       cancelsOn: '2027-04-13',
+      payBy: '2027-04-13T01:00:00.000Z',
+      card: { brand: 'Visa', last4: '0002' },
+      reason: 'declined',
     });
     for (let hours = 0; hours < 240; hours += 5) {
       await scene.sandbox.moveClock(
