@@ -73,9 +73,9 @@ export const membership = agreement.extend({
   admits,
   /**
    * Set while the home center does not admit the plan. If no center does, a subscription has no
-   * `nextCharge`, and ends on `endsOn`.
+   * `nextCharge`, and ends on `endsOn`. With `ofChange`, this is about the pending change.
    */
-  closure: z.object({ endsOn: day.nullable() }).nullable(),
+  closure: z.object({ endsOn: day.nullable(), ofChange: z.boolean().optional() }).nullable(),
   /** Why it is or will be `canceled`. */
   endedBy: cancelCause.nullable(),
   refundOwedKrw: krw,

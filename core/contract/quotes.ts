@@ -151,7 +151,14 @@ export const payRequest = resumeRequest.extend({ repeatOnly });
 /** What "Delete my data" would do to each live membership. */
 export const deletionQuote = quoted.extend({
   memberships: z.array(
-    z.object({ membershipId: id, plan: planTerms, homeCenterName: z.string(), refundKrw: krw }),
+    z.object({
+      membershipId: id,
+      plan: planTerms,
+      homeCenterName: z.string(),
+      refundKrw: krw,
+      paidKrw: krw,
+      paidPeriod: period,
+    }),
   ),
   refundKrw: krw,
   /** Charges that are under way, and are refunded in full if they go through. */

@@ -93,6 +93,8 @@ export const membershipEvent = z.discriminatedUnion('kind', [
     centerCount: z.number().int(),
     /** With none left, the billing date on which a subscription ends. */
     endsOn: day.nullable(),
+    /** It is the center of a pending change; the present plan still admits to its own. */
+    ofChange: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('home_center_moved'), centerName: z.string() }),
   z.object({

@@ -7,6 +7,7 @@ import { leave } from '@gym-finder/core/rules/billing/cancellation';
 import { membershipView } from '@gym-finder/core/rules/billing/views';
 import { memberships } from '../db/schema/billing';
 import type { Services } from '../services';
+import { takeOverRenewals } from './audit/reconcile';
 import { applyRule } from './engine/applyRule';
 
 export interface OperatorCancel {
@@ -28,7 +29,8 @@ export async function cancelByOperator(
     : [];
   if (!row) throw new Refusal('not_found', { message: `No membership has the id ${membershipId}` });
 
-  const { id, profileId } = row;
+  const { id, profileId, nextBillingDate } = row;
+  if (nextBillingDate !== null) await takeOverRenewals(services, id, nextBillingDate);
   const { books, result: changed } = await applyRule(
     services,
     { profileId, membershipIds: [id] },

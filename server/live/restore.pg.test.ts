@@ -50,6 +50,7 @@ test("the guide's steps lead from last night's dump to a clean audit, and each h
   delete site.gateway.habits.declines[lateToken];
   await site.setClock('2027-04-11');
   await site.succeed(['bill']);
+  await ok(late.call('POST', `${late.path}/cancel`));
   const members = [leaver, renewer, passHolder, late];
   const paid = await Promise.all(members.map(({ history }) => history()));
   expect(paid).toEqual([
@@ -76,7 +77,7 @@ test("the guide's steps lead from last night's dump to a clean audit, and each h
     .split('\n')
     .filter((line) => line.includes('"choice":"canceled"'))
     .flatMap((line) => JSON.parse(line).membershipIds);
-  expect(canceled).toHaveLength(2);
+  expect(canceled).toHaveLength(3);
   for (const id of canceled)
     await site.succeed(['cancel', id, '--reason', 'Repeated after a restore']);
   expect((await passHolder.read()).refundOwedKrw).toBeGreaterThan(0);
@@ -84,11 +85,11 @@ test("the guide's steps lead from last night's dump to a clean audit, and each h
   const outcomesOf = ({ orders }) => orders.map(({ outcome }) => outcome).sort();
   expect(outcomesOf(await site.succeed(['reconcile']))).toEqual([
     'stray',
-    ...Array(4).fill('to_take_over'),
+    ...Array(2).fill('to_take_over'),
   ]);
   expect([sent(), site.mails.length]).toEqual([sentBefore, mailsBefore]);
   const applied = await site.succeed(['reconcile', '--apply']);
-  expect(outcomesOf(applied)).toEqual([...Array(4).fill('recorded'), 'stray']);
+  expect(outcomesOf(applied)).toEqual([...Array(2).fill('recorded'), 'stray']);
 
   await site.succeed(['bill']);
   expect(sent()).toBe(sentBefore);
@@ -98,7 +99,7 @@ test("the guide's steps lead from last night's dump to a clean audit, and each h
     { status: 'canceled' },
     { status: 'active', nextBillingDate: '2027-05-10' },
     { status: 'canceled', refundOwedKrw: 0 },
-    { status: 'active', nextBillingDate: '2027-05-11' },
+    { status: 'cancel_pending', endDate: '2027-05-10' },
   ]);
 
   const stray = applied.orders.find(({ outcome }) => outcome === 'stray');
@@ -115,7 +116,7 @@ test("the guide's steps lead from last night's dump to a clean audit, and each h
     'Lost in a restore',
   ]);
   await site.setClock('2027-05-11');
-  expect(await site.succeed(['bill'])).toMatchObject({ charged: 2 });
+  expect(await site.succeed(['bill'])).toMatchObject({ charged: 1 });
   expect((await site.succeed(['audit'])).findings).toEqual([]);
 });
 

@@ -172,22 +172,30 @@ export const ENGLISH: Letters = {
     ],
   }),
 
-  home_center_closed: ({ centerName, centerCount, endsOn }, { plan }) => ({
+  home_center_closed: ({ centerName, centerCount, endsOn, ofChange }, { plan }) => ({
     subject: `${centerName} no longer takes your plan`,
-    lines: [
-      `Your home center, ${centerName}, no longer admits your ${planName(plan)} membership.`,
-      ...(centerCount > 0
-        ? [
-            `It still admits to ${centers(centerCount)}. To choose another home center, free of charge, ${WHERE}.`,
-            plan.type === 'period' && 'Until you do, cancelling the pass costs no fee.',
-          ]
-        : [
-            'No other center admits it either.',
-            endsOn &&
-              `Unless one does by then, it ends on ${fullDay(endsOn)} and is not charged again.`,
-            `Cancel it before it ends, and we return every day since it stopped admitting, with no fee: ${WHERE} and tap Cancel.`,
-          ]),
-    ],
+    lines: ofChange
+      ? [
+          `${centerName} no longer admits ${planName(plan)}, the plan that you are changing to.`,
+          endsOn
+            ? `No other center does, so as things stand your subscription ends on ${fullDay(endsOn)}.`
+            : `It still admits to ${centers(centerCount)}.`,
+          `To choose again or withdraw the change, ${WHERE}.`,
+        ]
+      : [
+          `Your home center, ${centerName}, no longer admits your ${planName(plan)} membership.`,
+          ...(centerCount > 0
+            ? [
+                `It still admits to ${centers(centerCount)}. To choose another home center, free of charge, ${WHERE}.`,
+                plan.type === 'period' && 'Until you do, cancelling the pass costs no fee.',
+              ]
+            : [
+                'No other center admits it either.',
+                endsOn &&
+                  `Unless one does by then, it ends on ${fullDay(endsOn)} and is not charged again.`,
+                `Cancel it before it ends, and we return every day since it stopped admitting, with no fee: ${WHERE} and tap Cancel.`,
+              ]),
+        ],
   }),
 
   refunded: ({ amountKrw, card, reason, outside }, { plan, centerName }) => ({

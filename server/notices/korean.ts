@@ -172,22 +172,31 @@ export const KOREAN: Letters = {
     ],
   }),
 
-  home_center_closed: ({ centerName, centerCount, endsOn }, { plan }) => ({
+  home_center_closed: ({ centerName, centerCount, endsOn, ofChange }, { plan }) => ({
     subject: `${centerName}에서 더 이상 이용할 수 없습니다`,
-    lines: [
-      `홈 센터인 ${centerName}에서 ${planName(plan)}을 더 이상 이용할 수 없습니다.`,
-      ...(centerCount > 0
-        ? [
-            `다른 센터 ${grouped(centerCount)}곳에서는 계속 이용할 수 있습니다. ${WHERE} 홈 센터를 무료로 바꿀 수 있습니다.`,
-            plan.type === 'period' && '홈 센터를 바꾸기 전까지는 수수료 없이 해지할 수 있습니다.',
-          ]
-        : [
-            '이용할 수 있는 다른 센터도 없습니다.',
-            endsOn &&
-              `그때까지 이용할 수 있는 센터가 없으면 ${fullDay(endsOn)}에 종료되며, 더 이상 결제되지 않습니다.`,
-            `종료되기 전에 ${WHERE} 해지하시면 이용할 수 없게 된 뒤의 모든 날을 수수료 없이 환불해 드립니다.`,
-          ]),
-    ],
+    lines: ofChange
+      ? [
+          `변경 예정인 ${planName(plan)}은 ${centerName}에서 더 이상 이용할 수 없습니다.`,
+          endsOn
+            ? `이용할 수 있는 다른 센터도 없어, 이대로 두면 구독이 ${fullDay(endsOn)}에 종료됩니다.`
+            : `다른 센터 ${grouped(centerCount)}곳에서는 이용할 수 있습니다.`,
+          `${WHERE} 다시 선택하거나 변경을 취소할 수 있습니다.`,
+        ]
+      : [
+          `홈 센터인 ${centerName}에서 ${planName(plan)}을 더 이상 이용할 수 없습니다.`,
+          ...(centerCount > 0
+            ? [
+                `다른 센터 ${grouped(centerCount)}곳에서는 계속 이용할 수 있습니다. ${WHERE} 홈 센터를 무료로 바꿀 수 있습니다.`,
+                plan.type === 'period' &&
+                  '홈 센터를 바꾸기 전까지는 수수료 없이 해지할 수 있습니다.',
+              ]
+            : [
+                '이용할 수 있는 다른 센터도 없습니다.',
+                endsOn &&
+                  `그때까지 이용할 수 있는 센터가 없으면 ${fullDay(endsOn)}에 종료되며, 더 이상 결제되지 않습니다.`,
+                `종료되기 전에 ${WHERE} 해지하시면 이용할 수 없게 된 뒤의 모든 날을 수수료 없이 환불해 드립니다.`,
+              ]),
+        ],
   }),
 
   refunded: ({ amountKrw, card, reason, outside }, about) => ({

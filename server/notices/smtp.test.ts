@@ -13,6 +13,9 @@ import { smtpMessenger } from './smtp';
 
 const box = useSandbox();
 
+const fromQuoted = (body: string) =>
+  decodeURIComponent(body.replaceAll('=\r\n', '').replaceAll('%', '%25').replaceAll('=', '%'));
+
 type Stage = 'MAIL' | 'RCPT' | 'DATA';
 
 async function mailServer(password = 'secret', fault?: { stage: Stage; answer: string }) {
@@ -34,7 +37,11 @@ async function mailServer(password = 'secret', fault?: { stage: Stage; answer: s
     async onData(stream, { envelope }, done) {
       const [head = '', body = ''] = (await text(stream)).split('\r\n\r\n');
       const to = envelope.rcptTo.map(({ address }) => address);
-      received.push({ to, head, body: Buffer.from(body, 'base64').toString() });
+      received.push({
+        to,
+        head,
+        body: head.includes('base64') ? Buffer.from(body, 'base64').toString() : fromQuoted(body),
+      });
       done(faultAt('DATA'));
     },
   });

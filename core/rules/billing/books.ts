@@ -146,6 +146,7 @@ export function addOrder(
     declineReason: null,
     createdAt: books.now,
     sentAt: null,
+    firstSentAt: null,
     settledAt: null,
   };
   books.orders = [...books.orders, order];

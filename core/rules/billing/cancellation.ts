@@ -147,12 +147,11 @@ export function cancel(books: Books, membershipId: string, request: CancelReques
 }
 
 export function quoteDeletion(books: Books): DeletionQuote {
-  const memberships = books.memberships.filter(isLive).map((membership) => ({
-    membershipId: membership.id,
-    plan: membership.agreement.plan,
-    homeCenterName: membership.agreement.homeCenterName,
-    refundKrw: sumOf(refundItemsOf(books, membership)),
-  }));
+  const memberships = books.memberships.filter(isLive).map((membership) => {
+    const { plan, homeCenterName } = membership.agreement;
+    const { refundKrw, paidKrw, paidPeriod } = cancelFacts(books, membership);
+    return { membershipId: membership.id, plan, homeCenterName, refundKrw, paidKrw, paidPeriod };
+  });
   return withFingerprint(books, {
     memberships,
     refundKrw: memberships.reduce((sum, each) => sum + each.refundKrw, 0),

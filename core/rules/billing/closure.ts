@@ -28,18 +28,36 @@ export function closureEndsOn(books: Books, membership: MembershipRecord): Day |
   return due !== null && admitsNowhere(books, plan) ? due : null;
 }
 
+/** The agreement whose home center is closed: the present one, or else a pending change's. */
+export function closedAgreement(books: Books, membership: MembershipRecord): Agreement | undefined {
+  const { agreement, pendingChange } = membership;
+  const held = isLive(membership) ? [agreement, pendingChange ?? agreement] : [];
+  return held.find((each) => isHomeClosed(books, each));
+}
+
+/** The member has yet to be told of a closure, or was told of one that has since been undone. */
+export function hasClosureNews(books: Books, membership: MembershipRecord): boolean {
+  return (closedAgreement(books, membership) !== undefined) !== membership.closureTold;
+}
+
 /** Tells of each closed home center once, and again if it reopens and closes anew. */
 export function tellOfClosures(books: Books): void {
   for (const membership of books.memberships.filter(isLive)) {
-    const { id, agreement, closureTold } = membership;
-    if (isHomeClosed(books, agreement) === closureTold) continue;
-    updateMembership(books, id, { closureTold: !closureTold });
-    if (closureTold) continue;
-    notify(books, membership, {
-      kind: 'home_center_closed',
-      centerName: agreement.homeCenterName,
-      centerCount: admitsOf(books, agreement.plan).centerCount,
-      endsOn: closureEndsOn(books, membership),
-    });
+    if (!hasClosureNews(books, membership)) continue;
+    const { id } = membership;
+    const agreement = closedAgreement(books, membership);
+    updateMembership(books, id, { closureTold: agreement !== undefined });
+    if (!agreement) continue;
+    notify(
+      books,
+      { id, agreement },
+      {
+        kind: 'home_center_closed',
+        centerName: agreement.homeCenterName,
+        centerCount: admitsOf(books, agreement.plan).centerCount,
+        endsOn: closureEndsOn(books, membership),
+        ofChange: agreement !== membership.agreement,
+      },
+    );
   }
 }

@@ -5,7 +5,7 @@ import { isBillingTime } from './billingHours';
 import { type Books, notify, openChargeFor, updateMembership } from './books';
 import { endNow } from './cancellation';
 import { cardsToRevoke, labelOf } from './cards';
-import { closureEndsOn, isHomeClosed, tellOfClosures } from './closure';
+import { closureEndsOn, hasClosureNews, tellOfClosures } from './closure';
 import type { MembershipRecord, OrderRecord } from './records';
 import { nextAgreement, nextChargeOf, orderCycle, REMINDER_DAYS_AHEAD } from './renewal';
 import { isLive, isOpen, nextChargeDay } from './statuses';
@@ -58,8 +58,8 @@ export function startDueWork(books: Books): void {
 }
 
 function membershipDueOn(books: Books, membership: MembershipRecord): Day | null {
-  const { status, startDate, endDate, agreement, closureTold } = membership;
-  if (isHomeClosed(books, agreement) !== closureTold) return AT_ONCE;
+  const { status, startDate, endDate } = membership;
+  if (hasClosureNews(books, membership)) return AT_ONCE;
   if (status === 'scheduled') return startDate;
   const reminder = reminderDay(membership);
   // With no center left there is nothing to remind of, but one may reopen on any day.

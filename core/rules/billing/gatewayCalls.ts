@@ -159,8 +159,9 @@ function maySend(books: Books, job: Job, order: OrderRecord): boolean {
 /** Null if the order was settled here, with no need of the gateway. */
 function send(books: Books, order: OrderRecord): GatewayCall | null {
   const lastSentAt = order.state === 'unknown' ? order.sentAt : null;
+  const firstSentAt = lastSentAt ? (order.firstSentAt ?? lastSentAt) : books.now;
   // From here until an answer is recorded, the gateway may have the order.
-  const sent = updateOrder(books, order.id, { state: 'unknown', sentAt: books.now });
+  const sent = updateOrder(books, order.id, { state: 'unknown', sentAt: books.now, firstSentAt });
   if (isRefund(sent)) {
     const balanceKrw = gatewayBalanceOf(books, sent.refundOf.chargeId);
     return { kind: 'refund', order: sent, balanceKrw, lastSentAt };

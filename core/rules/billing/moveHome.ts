@@ -5,6 +5,7 @@ import { coverageGap, isOfferedAt } from '../coverage';
 import { heldPlan, homeCenterFor } from './agreement';
 import { type Books, byId, note, updateMembership } from './books';
 import type { MembershipRecord } from './records';
+import { remindedAsQuoted } from './renewal';
 
 /** Whether a request is for this very choice at another center, less only what that center lacks. */
 function onlyMoves(
@@ -45,13 +46,13 @@ export function movedAlone(
     homeCenterId: center.id,
     homeCenterName: homeCenterFor(books.catalog, held.plan, center.id).name,
   });
-  return {
+  const moved = {
     ...membership,
     agreement: at(agreement),
     pendingChange: keepsPending ? at(pendingChange) : null,
-    reminder: membership.reminder && { droppedAddOnIds: [] },
     closureTold: false,
   };
+  return { ...moved, reminder: remindedAsQuoted(books, moved) };
 }
 
 export function moveHome(books: Books, moved: MembershipRecord): void {

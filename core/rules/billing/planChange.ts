@@ -30,7 +30,13 @@ import { movedAlone, moveHome } from './moveHome';
 import { itemsOf, sumOf, totalOf } from './price';
 import { checkStart, offerOf, orderPurchase } from './purchase';
 import type { MembershipRecord, OrderRecord } from './records';
-import { clearWayFor, nextAgreement, quoteCycle } from './renewal';
+import {
+  clearWayFor,
+  nextAgreement,
+  quoteCycle,
+  refuseIfClosed,
+  remindedAsQuoted,
+} from './renewal';
 import { resume } from './resume';
 import { nextChargeDay } from './statuses';
 import { type Term, termOf } from './term';
@@ -169,8 +175,7 @@ function setPendingChange(
   refuseDuplicate(books, (next ?? membership.agreement).plan, from, membership.id);
   updateMembership(books, membership.id, {
     pendingChange: next,
-    // The member has just seen the add-ons priced afresh.
-    reminder: membership.reminder && { droppedAddOnIds: [] },
+    reminder: remindedAsQuoted(books, { ...membership, pendingChange: next }),
   });
 }
 
@@ -255,6 +260,7 @@ export function quoteWithdrawal(books: Books, membershipId: string): CycleQuote 
   const membership = liveMembership(books, membershipId);
   const quote = membership.pendingChange && unchangedCycle(books, membership);
   if (!quote) throw new Refusal('no_pending_change');
+  refuseIfClosed(books, { ...membership, pendingChange: null });
   return quote;
 }
 

@@ -12,6 +12,7 @@ import { isDuplicate, overlapsOf } from './duplicates';
 import { itemsOf, totalOf, vatIn } from './price';
 import type { OrderRecord } from './records';
 import { clearWayFor } from './renewal';
+import { isRenewing } from './statuses';
 import { isValidStart, type Term, termOf } from './term';
 
 export function checkStart({ today }: Books, startDate: Day): Day {
@@ -51,12 +52,11 @@ function weighPurchase(
 ): { agreement: Agreement; quote: Quote } {
   const agreement = agreementFor(books.catalog, request);
   const term = termOf(agreement.plan, checkStart(books, request.startDate));
-  if (request.stopsRenewalOf === undefined) {
+  const old = request.stopsRenewalOf && liveMembership(books, request.stopsRenewalOf);
+  if (old && old.nextBillingDate === null) throw new Refusal('not_a_subscription');
+  if (!old || !isRenewing(old))
     return { agreement, quote: offerOf(books, agreement, { term }, { stops: null }) };
-  }
 
-  const old = liveMembership(books, request.stopsRenewalOf);
-  if (old.nextBillingDate === null) throw new Refusal('not_a_subscription');
   const stops = { ...cancelFacts(books, old), membershipId: old.id, plan: old.agreement.plan };
   // Rules replace records, so cancelling in a shallow copy leaves the books as they are.
   const stopped: Books = { ...books, events: [], notices: [] };

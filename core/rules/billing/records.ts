@@ -109,7 +109,9 @@ export interface OrderRecord {
   /** The gateway was down or silent for this order at least once. */
   delayed: boolean;
   createdAt: Instant;
+  /** The latest sending, and the first of those whose fate was not known by then. */
   sentAt: Instant | null;
+  firstSentAt: Instant | null;
   settledAt: Instant | null;
 }
 

@@ -42,6 +42,15 @@ export function nextAgreement(
   return { agreement: { ...agreed, addOns }, dropped };
 }
 
+/** A quote has just shown the next charge afresh, so it takes the place of a reminder that has gone. */
+export function remindedAsQuoted(
+  books: Books,
+  membership: MembershipRecord,
+): MembershipRecord['reminder'] {
+  const { dropped } = nextAgreement(books, { ...membership, reminder: null });
+  return membership.reminder && { droppedAddOnIds: dropped.map(({ id }) => id) };
+}
+
 export function dueDateOf({ anchor, cycle }: Schedule): Day {
   return plusMonths(anchor, cycle);
 }

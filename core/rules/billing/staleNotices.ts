@@ -1,5 +1,5 @@
 import { type Books, byId } from './books';
-import { isHomeClosed } from './closure';
+import { closedAgreement } from './closure';
 import { fingerprintOf } from './consent';
 import { reminderOf } from './dueWork';
 import type { NoticeFacts } from './records';
@@ -22,7 +22,7 @@ export function isStillTrue(
     case 'declined':
       return membership.dunning?.retryOn === event.retryDates[0];
     case 'home_center_closed':
-      return isHomeClosed(books, membership.agreement);
+      return closedAgreement(books, membership) !== undefined;
     default:
       return fingerprintOf(books, reminderOf(books, membership)) === fingerprintOf(books, event);
   }

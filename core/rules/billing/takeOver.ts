@@ -28,7 +28,7 @@ const recovered = (amountKrw: number): LineItem[] => [
   { kind: 'recovered', name: "From the gateway's records", amountKrw },
 ];
 
-/** The member had that day's e-mails on that day. */
+/** The member had that day's e-mails on that day, so those are not queued again. */
 function onTheDay<Result>(books: Books, day: Day, rule: () => Result): Result {
   const { now, today, notices } = books;
   const then = billingOpensAt(day, books.billingHours);

@@ -2,16 +2,17 @@ import type { Card } from '../../contract/cards';
 import type { Membership } from '../../contract/memberships';
 import type { OwedRefund, Payment } from '../../contract/payments';
 import type { TimelineEntry } from '../../contract/timeline';
+import { laterOf } from '../calendar';
 import { billingOpensAt } from './billingHours';
 import { type Books, membershipIn, openChargeFor } from './books';
 import { cardIn, isExpired, labelOf } from './cards';
-import { admitsNowhere, admitsOf, closureEndsOn, isHomeClosed } from './closure';
+import { admitsNowhere, admitsOf, closedAgreement, closureEndsOn } from './closure';
 import { gatewayOrderId } from './orderIds';
 import { owedRefunds, type RefundOrder } from './owedRefunds';
 import { sumOf, totalOf, vatIn } from './price';
 import type { CardRecord, EventRecord, MembershipRecord, PaymentRecord } from './records';
 import { billingDatesFrom, nextAgreement, nextChargeOf, retryDatesOf } from './renewal';
-import { isLive } from './statuses';
+import { nextChargeDay } from './statuses';
 
 export function cardView({ profileId, today }: Books, card: CardRecord): Card {
   const { id, brand, last4, expMonth, expYear, isDefault, unusable } = card;
@@ -34,27 +35,30 @@ function whatComesNext(
 ): Pick<Membership, 'nextCharge' | 'chargeIfKept' | 'billingDates' | 'pastDue' | 'pendingChange'> {
   const { status, dunning, pendingChange: pending } = membership;
   const nextCharge = nextChargeOf(books, membership);
-  if (!nextCharge) {
+  const due = nextChargeDay(membership);
+  const amountKrw = totalOf(nextAgreement(books, membership).agreement);
+  if (due === null) {
     const canKeep = status === 'cancel_pending' && !admitsNowhere(books, membership.agreement.plan);
-    const chargeIfKept = canKeep ? totalOf(nextAgreement(books, membership).agreement) : null;
+    const chargeIfKept = canKeep ? amountKrw : null;
     return { nextCharge, chargeIfKept, billingDates: [], pastDue: null, pendingChange: null };
   }
-  const { amountKrw, date } = nextCharge;
+  const date = laterOf(due, books.today);
   const retryDates = dunning ? retryDatesOf({ ...dunning, retryOn: date }) : [];
   const cancelsOn = retryDates.at(-1) ?? date;
   const payBy = billingOpensAt(cancelsOn, books.billingHours);
   return {
     nextCharge,
     chargeIfKept: null,
-    billingDates: billingDatesFrom(membership, date),
-    pastDue: dunning && {
-      amountKrw,
-      card: dunning.card,
-      reason: dunning.reason,
-      retryDates,
-      cancelsOn,
-      payBy,
-    },
+    billingDates: nextCharge ? billingDatesFrom(membership, date) : [],
+    pastDue: nextCharge &&
+      dunning && {
+        amountKrw,
+        card: dunning.card,
+        reason: dunning.reason,
+        retryDates,
+        cancelsOn,
+        payBy,
+      },
     pendingChange: pending && { ...pending, planId: pending.plan.id, totalKrw: amountKrw, date },
   };
 }
@@ -81,7 +85,7 @@ export function membershipView(books: Books, id: string): Membership {
   const { brand, last4, expMonth, expYear, removed, unusable } = cardIn(books, cardId);
   const owed = owedRefunds(books).filter(({ membershipId }) => membershipId === id);
   const endsOn = closureEndsOn(books, membership);
-  const isClosed = isLive(membership) && (endsOn !== null || isHomeClosed(books, agreement));
+  const closed = closedAgreement(books, membership);
   const openCharge = openChargeFor(books, id);
   return {
     id,
@@ -100,7 +104,7 @@ export function membershipView(books: Books, id: string): Membership {
     card: { brand, last4, expMonth, expYear, removed, unusable },
     ...whatComesNext(books, membership),
     admits: admitsOf(books, agreement.plan),
-    closure: isClosed ? { endsOn } : null,
+    closure: closed ? { endsOn, ofChange: closed !== agreement } : null,
     endedBy: membership.endedBy,
     refundOwedKrw: sumOf(owed),
     paymentInProgress: openCharge?.state === 'unknown',

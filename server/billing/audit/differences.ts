@@ -8,7 +8,10 @@ import type { Database } from '../../db/open';
 import { orders, payments } from '../../db/schema/billing';
 import type { GatewayOrder } from '../../ports';
 import type { Services } from '../../services';
-import { anyIdOf, gatewayPages, unrecordedIn } from '../engine/gatewayRecords';
+import { anyIdOf, gatewayPages, lookUp, unrecordedIn } from '../engine/gatewayRecords';
+import { findPayment } from '../findPayment';
+import { GatewayPace } from '../run/gatewayPace';
+import { paceFor } from '../run/jobPool';
 import { type Finding, finding } from './finding';
 
 /** Payment records are kept for five years. */
@@ -72,18 +75,16 @@ async function* unrecorded(db: Database, unmatched: GatewayOrder[]): AsyncGenera
 
 /** The list may lag, or end just short of an order. A gateway need keep no record of a decline. */
 async function missingThere(
-  { db, gateway }: Services,
+  services: Services,
+  pace: GatewayPace,
   payment: Ours & { refundOf: string | null },
 ): Promise<Finding | null> {
-  const { amountKrw, status, refundOf } = payment;
+  const { status, refundOf } = payment;
   const orderId = gatewayOrderId(payment.id);
-  const [charge] = refundOf
-    ? await db.select().from(payments).where(eq(payments.id, refundOf))
-    : [];
-  const refund = charge?.gatewayRef ? { chargeReference: charge.gatewayRef, amountKrw } : undefined;
-  const { result } = await gateway.lookUp(orderId, refund);
-  if (status === 'failed' ? ['declined', 'not_found'].includes(result) : result === 'done')
-    return null;
+  const charge = refundOf ? await findPayment(services.db, refundOf) : undefined;
+  const { result } = await lookUp(services, pace, { ...payment, orderId }, charge?.gatewayRef);
+  const agreeing = status === 'failed' ? ['declined', 'not_found'] : ['approved'];
+  if (agreeing.includes(result)) return null;
   return finding('missing_at_gateway', { ...payment, orderId }, `${status} here, ${result} there`);
 }
 
@@ -149,6 +150,7 @@ export async function* differences(
     sql`coalesce(${payments.declineReason}, '') not in ('card_expired', 'card_unusable')`,
     sql`${payments.items} -> 0 ->> 'kind' is distinct from 'outside_refund'`,
   );
+  const pace = paceFor(services, {});
   for (let lastId: string | undefined = FIRST_ID; lastId;) {
     const page: (Ours & { refundOf: string | null })[] = await db
       .select({ ...PAYMENT, refundOf: payments.refundOf })
@@ -157,7 +159,7 @@ export async function* differences(
       .orderBy(id)
       .limit(PAGE);
     for (const payment of page.filter((each) => !seen[each.seq])) {
-      const missing = await missingThere(services, payment);
+      const missing = await missingThere(services, pace, payment);
       if (missing) yield missing;
     }
     lastId = page.at(-1)?.id;

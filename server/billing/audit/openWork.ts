@@ -31,11 +31,13 @@ function* openWorkIn(books: Books): Generator<Finding> {
       lateMs > ALARM_AFTER_MS.renewal,
     );
   }
-  for (const { id, amountKrw, purpose, state, sentAt, refundOf } of books.orders.filter(isOpen)) {
+  for (const open of books.orders.filter(isOpen)) {
+    const { id, amountKrw, purpose, state, refundOf } = open;
     const order = { orderId: gatewayOrderId(id), profileId, amountKrw };
     if (state === 'unknown') {
-      const alarm = msSince(sentAt ?? books.now) >= ALARM_AFTER_MS.unknown;
-      yield finding('unknown_outcome', order, `${purpose} sent at ${sentAt}`, alarm);
+      const since = open.firstSentAt ?? open.sentAt ?? open.createdAt;
+      const alarm = msSince(since) >= ALARM_AFTER_MS.unknown;
+      yield finding('unknown_outcome', order, `${purpose} sent at ${since}`, alarm);
     }
     if (refundOf) {
       const { chargeId, refusals, sendFrom, owedSince } = refundOf;

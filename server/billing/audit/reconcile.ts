@@ -21,6 +21,7 @@ import { strayOrders } from '../../db/schema/safeguards';
 import type { GatewayOrder } from '../../ports';
 import type { Services } from '../../services';
 import { applyRule } from '../engine/applyRule';
+import { CALL_LIMIT_MS } from '../engine/callGateway';
 import { gatewayPages, referenceOf, type Unrecorded, unrecordedIn } from '../engine/gatewayRecords';
 import { endHold, holdReason } from '../engine/hold';
 import { comparedUpTo } from '../run/compareWithGateway';
@@ -91,7 +92,6 @@ async function takeOver(
   sources: Source[],
 ): Promise<void> {
   const chargeIds = sources.filter(({ isCharge }) => isCharge).map(({ id }) => id);
-  const send: GatewayPace['send'] = (call) => pace.send(call);
   for (const order of lost) {
     const { kind, result, profileId, membershipId, amountKrw, day } = order;
     const id = idOfGatewayOrder(order.orderId);
@@ -106,9 +106,7 @@ async function takeOver(
         ? await services.db.select().from(orders).where(eq(orders.id, chargeId))
         : [];
     const reference =
-      result === 'approved'
-        ? await referenceOf(services, send, order, charge?.gatewayRef ?? undefined)
-        : null;
+      result === 'approved' ? await referenceOf(services, pace, order, charge?.gatewayRef) : null;
     const facts = { id, amountKrw, day, reference };
     const query = {
       profileId,
@@ -131,9 +129,14 @@ async function reconcileDay(
   services: Services,
   day: Day,
   pace: GatewayPace | null,
+  isWanted: (id: string, order: GatewayOrder) => boolean = () => true,
 ): Promise<Reconciled[]> {
   const { db } = services;
   const lost: (Unrecorded & { id: string })[] = [];
+  const now = (await services.clock.now()).getTime();
+  // Members go on buying meanwhile, and their own requests settle that, with a receipt.
+  const isUnderWay = ({ ours }: Unrecorded): boolean =>
+    ours?.state === 'unknown' && now - Date.parse(ours.sentAt ?? '') < CALL_LIMIT_MS;
   for await (const page of gatewayPages(
     services,
     startOfSeoulDay(day),
@@ -141,7 +144,9 @@ async function reconcileDay(
   )) {
     for (const each of await unrecordedIn(db, page)) {
       const id = idOfGatewayOrder(each.theirs.orderId);
-      if (id && (each.ours || isOfOurMaking(each.theirs.orderId))) lost.push({ ...each, id });
+      const isOurs = each.ours !== undefined || isOfOurMaking(each.theirs.orderId);
+      if (id && isOurs && !isUnderWay(each) && isWanted(id, each.theirs))
+        lost.push({ ...each, id });
     }
   }
   if (lost.length === 0) return [];
@@ -204,4 +209,22 @@ export async function reconcile(
   }
   if (apply) await endHold(services, now.toISOString());
   return { held, orders: found };
+}
+
+/**
+ * While billing is held, a subscription that looks unpaid may have been renewed. That is taken over
+ * before a cancel is repeated, or the cancel would end a paid month at once.
+ */
+export async function takeOverRenewals(
+  services: Services,
+  membershipId: string,
+  dueDate: Day,
+): Promise<void> {
+  if (!(await holdReason(services))) return;
+  const today = seoulDay(await services.clock.now());
+  const pace = paceFor(services, {});
+  const isItsCharge = (id: string, { kind }: GatewayOrder): boolean =>
+    kind === 'charge' && tailOf(id) === tailOf(membershipId);
+  for (let day = dueDate; day <= today; day = plusDays(day, 1))
+    await reconcileDay(services, day, pace, isItsCharge);
 }

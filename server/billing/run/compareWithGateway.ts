@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { orderIn, updateOrder } from '@gym-finder/core/rules/billing/books';
 import { isOfOurMaking } from '@gym-finder/core/rules/billing/orderIds';
 import { settleLateCharge } from '@gym-finder/core/rules/billing/settlement';
@@ -13,8 +12,6 @@ import { GatewayPace } from './gatewayPace';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const LOOK_BACK_MS = 2 * DAY_MS;
-/** The gateway's allowance may be spent for the moment. */
-const PAUSES_BEFORE_LISTING_MS = [1_000, 2_000];
 
 export type Comparison = 'may_bill' | 'nothing_due' | 'unanswered' | 'held';
 
@@ -32,22 +29,11 @@ export async function comparedUpTo(
   return { checkedAt, wholeUntil: new Date(Math.min(checkedAt, now.getTime()) - LOOK_BACK_MS) };
 }
 
-async function listUnrecorded(
-  services: Services,
-  from: Date,
-  to: Date,
-  pauses: number[],
-): Promise<Unrecorded[]> {
-  try {
-    const unrecorded: Unrecorded[] = [];
-    for await (const page of gatewayPages(services, from, to))
-      unrecorded.push(...(await unrecordedIn(services.db, page)));
-    return unrecorded;
-  } catch (error) {
-    const [pauseMs, ...later] = pauses;
-    if (pauseMs === undefined) throw error;
-    return sleep(pauseMs).then(() => listUnrecorded(services, from, to, later));
-  }
+async function listUnrecorded(services: Services, from: Date, to: Date): Promise<Unrecorded[]> {
+  const unrecorded: Unrecorded[] = [];
+  for await (const page of gatewayPages(services, from, to))
+    unrecorded.push(...(await unrecordedIn(services.db, page)));
+  return unrecorded;
 }
 
 /** The gateway has an order that we took for unsent, or have closed. */
@@ -58,10 +44,7 @@ async function takeIn(
 ): Promise<void> {
   if (!ours || ours.state === 'unknown' || (ours.state !== 'waiting' && theirs.kind === 'refund'))
     return;
-  const reference =
-    ours.state === 'waiting'
-      ? null
-      : await referenceOf(services, (call) => pace.send(call), theirs);
+  const reference = ours.state === 'waiting' ? null : await referenceOf(services, pace, theirs);
   await applyRule(services, { profileId: ours.profileId, orderId: ours.id }, (books) => {
     const { id, state } = orderIn(books, ours.id);
     if (state === 'waiting') updateOrder(books, id, { state: 'unknown' });
@@ -78,7 +61,7 @@ export async function compareWithGateway(
   services: Services,
   pace: GatewayPace,
 ): Promise<Comparison> {
-  const { db, log, canBeHeld, sandbox } = services;
+  const { db, log, canBeHeld } = services;
   const now = await services.clock.now();
   const { checkedAt, wholeUntil } = await comparedUpTo(services, now);
   const isHourly = Math.abs(now.getTime() - checkedAt) >= HOUR_MS;
@@ -89,12 +72,9 @@ export async function compareWithGateway(
   // What a database lacks happened after its last check, so a timer's `bill` need not list two days.
   const from = isHourly ? wholeUntil : new Date(checkedAt - HOUR_MS);
   const to = new Date(now.getTime() + HOUR_MS);
-  const unrecorded = await listUnrecorded(
-    services,
-    from,
-    to,
-    sandbox ? [] : PAUSES_BEFORE_LISTING_MS,
-  ).catch((err: unknown) => log.warn({ err }, "could not list the gateway's orders"));
+  const unrecorded = await listUnrecorded(services, from, to).catch((err: unknown) =>
+    log.warn({ err }, "could not list the gateway's orders"),
+  );
   if (!unrecorded) return isVouched ? 'may_bill' : 'unanswered';
 
   const missing =

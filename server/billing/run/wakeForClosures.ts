@@ -15,7 +15,12 @@ export async function wakeMembersOfClosedCenters(db: Database): Promise<void> {
   const atHome = await db
     .selectDistinct({ id: memberships.profileId })
     .from(memberships)
-    .where(and(IS_LIVE, sql`agreement ->> 'homeCenterId' = any(${centerIds}::text[])`));
+    .where(
+      and(
+        IS_LIVE,
+        sql`array[agreement ->> 'homeCenterId', pending_change ->> 'homeCenterId'] && ${centerIds}::text[]`,
+      ),
+    );
   const { profileId, version } = billingAccounts;
   const unlocked = db
     .select({ profileId })

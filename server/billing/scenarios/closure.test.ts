@@ -150,3 +150,28 @@ describe('a pass', () => {
     expect(await mailKinds()).toEqual(['purchased', 'pass_ending']);
   });
 });
+
+describe('a pending change', () => {
+  it('that comes to admit nowhere is told of, and can be withdrawn', async () => {
+    const path = await scene.buy(scene.sub({ planId: scene.gym.premium.id }));
+    await ok(scene.change(path, scene.sub()));
+    await closeOn20March({ tier: 'premium' });
+    expect((await scene.mails()).at(-1)!.text).toContain('withdraw the change');
+    expect(await scene.read(path)).toMatchObject({
+      closure: { ofChange: true, endsOn: '2027-04-10' },
+      pendingChange: { date: '2027-04-10' },
+    });
+    await ok(scene.member.delete(`${path}/change`));
+    await scene.sandbox.moveClock('2027-04-10');
+    expect((await scene.history()).at(-1)).toBe('04-10 succeeded 99000');
+  });
+
+  it('cannot be withdrawn in favour of a plan that admits nowhere', async () => {
+    const path = await scene.buy(scene.sub());
+    await ok(scene.change(path, { planId: scene.gym.premium.id }));
+    await closeOn20March({ tier: 'premium' });
+    expect(await scene.member.get(`${path}/withdraw-quote`)).toMatchObject(
+      refusal(422, 'plan_unavailable'),
+    );
+  });
+});

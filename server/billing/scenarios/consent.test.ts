@@ -59,6 +59,13 @@ describe('a confirmation whose quote has changed does nothing', () => {
     expect(await scene.memberships()).toMatchObject([{ status: 'active' }]);
   });
 
+  it('a deletion opened before a renewal and confirmed after', async () => {
+    await scene.buy(scene.sub());
+    const { fingerprint } = await scene.read('/account/delete-quote');
+    await scene.sandbox.moveClock('2027-04-10');
+    expect(await scene.member.post('/account/delete', { fingerprint })).toMatchObject(CHANGED);
+  });
+
   it('a purchase for tomorrow, confirmed once that is today', async () => {
     const { quote, confirm } = await quotedPurchase(scene.sub({ startDate: '2027-03-11' }));
     expect(quote.startsLater).toBe(true);
@@ -236,4 +243,15 @@ describe('a purchase that stops a subscription from renewing', () => {
     expect(await quote(pass)).toMatchObject(refusal(409, 'not_a_subscription'));
     expect(await quote(membership.id)).toMatchObject(refusal(404, 'not_found'));
   });
+});
+
+it('an add-on that a quote left out after the reminder stays out, even if it returns', async () => {
+  const path = await scene.buy(scene.sub({ addOnIds: [scene.gym.towel.id] }));
+  await ok(scene.change(path, { planId: scene.gym.premium.id }));
+  await dropTowel();
+  await scene.sandbox.moveClock('2027-04-08');
+  await ok(scene.member.delete(`${path}/change`));
+  await scene.sandbox.db.update(addOns).set({ centerIds: null });
+  await scene.sandbox.moveClock('2027-04-10');
+  expect((await scene.history()).at(-1)).toBe('04-10 succeeded 59000');
 });

@@ -145,7 +145,11 @@ describe('a purchase', () => {
     await scene.sandbox.db.delete(plans);
     expect(await scene.payments()).toEqual([payment]);
     expect(await scene.memberships()).toEqual([
-      { ...membership, admits: { centerCount: 0, regionIds: [] }, closure: { endsOn: null } },
+      {
+        ...membership,
+        admits: { centerCount: 0, regionIds: [] },
+        closure: { endsOn: null, ofChange: false },
+      },
     ]);
   });
 

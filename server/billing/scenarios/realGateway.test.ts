@@ -181,6 +181,28 @@ describe('a billing run', () => {
   });
 });
 
+describe('the audit', () => {
+  it("reads a list that has more pages than the gateway's limit allows in a second", async () => {
+    await subscribeMany(25);
+    Object.assign(world.habits, { ordersPerPage: 1, callsPerSecond: 15 });
+    const services = { ...scene.sandbox.services, sandbox: false };
+    expect((await auditFindings({ services })).filter(({ difference }) => difference)).toEqual([]);
+    expect(world.calls).toMatchObject({ turnedAway: 1, lookUp: 0 });
+    world.habits.callsPerSecond = Infinity;
+  });
+
+  it('raises the alarm for an order that has been sent in vain for an hour', async () => {
+    await scene.buy(scene.sub());
+    world.habits.lateArrival = { answer: 'unknown' };
+    const alarms = [];
+    for (const time of ['10:00', '10:09', '10:18', '10:27', '10:36', '10:45', '10:54', '11:03']) {
+      await billAt(at(time));
+      alarms.push((await auditFindings(scene.sandbox)).some(({ alarm }) => alarm));
+    }
+    expect(alarms).toEqual([...Array(7).fill(false), true]);
+  });
+});
+
 describe('a decline', () => {
   it('of a billing key that is gone sets past due, asks for another card, and is not sent again', async () => {
     const path = await scene.buy(scene.sub());

@@ -146,6 +146,7 @@ export const orders = pgTable(
     delayed: boolean().notNull(),
     createdAt: instant().notNull(),
     sentAt: instant(),
+    firstSentAt: instant(),
     settledAt: instant(),
   },
   (table) => [
