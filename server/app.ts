@@ -15,6 +15,7 @@ import { addHeaders } from './http/headers';
 import { healthRoute } from './http/health';
 import { BODY_LIMIT_BYTES, readInput } from './http/input';
 import { describeRoutes } from './http/openapi';
+import { answerRepeatedWrites } from './http/repeatedWrites';
 import { type SandboxOptions, sandboxRoutes } from './sandbox/routes';
 import { serviceRoutes } from './service/routes';
 import type { Services } from './services';
@@ -49,6 +50,7 @@ export async function buildApp(
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   await addHeaders(app, !services.sandbox);
   await describeRoutes(app, publicUrl);
+  answerRepeatedWrites(app, services);
   if (!services.sandbox) {
     // The clock refuses while it is wrong, and not every write would otherwise ask it.
     app.addHook(

@@ -126,13 +126,24 @@ describe('money returned outside the product', () => {
     },
   );
 
+  it('is refused unless the gateway has that very refund', async () => {
+    const { payment, byHand, inConsole } = await runningPass();
+    const outside = await inConsole(10_000);
+    await expect(byHand({ outside: { orderId: 'typo' } })).rejects.toThrow(
+      "not in the gateway's list",
+    );
+    await expect(byHand({ outside: { orderId: payment.orderId } })).rejects.toThrow(
+      'a payment of our own',
+    );
+    await expect(byHand({ outside, amountKrw: 1_000 })).rejects.toThrow('is for ₩10,000');
+    expect(await byHand({ outside })).toMatchObject({ amountKrw: 10_000 });
+  });
+
   it('cannot pass the charge, nor be recorded twice under two reasons', async () => {
     const { byHand, inConsole } = await runningPass();
     const outside = await inConsole(100_000);
     await byHand({ outside, amountKrw: 100_000 });
-    await expect(byHand({ outside, amountKrw: 50_000, reason: 'Again' })).rejects.toThrow(
-      'recorded already',
-    );
+    await expect(byHand({ outside, reason: 'Again' })).rejects.toThrow('recorded already');
     await expect(byHand({ outside: {}, amountKrw: 65_001 })).rejects.toMatchObject({
       body: { code: 'refund_too_large', refundKrw: 65_000 },
     });

@@ -19,6 +19,6 @@ export async function cancel(
       [id, status, endDate, won(made.refundKrw)],
     ]),
     !made.changed && 'It was cancelled or over already, so nothing was changed.',
-    refundOwedKrw > 0 && `${won(refundOwedKrw)} is still owed. Billing runs keep trying.`,
+    refundOwedKrw > 0 && `${won(refundOwedKrw)} is still owed. "gym-finder audit" says why.`,
   ]);
 }

@@ -33,7 +33,7 @@ export async function refund(
       ['Order', 'Member', 'Amount', 'State'],
       [made.orderId, made.profileId, won(made.amountKrw), made.state],
     ]),
-    made.state === 'owed' && 'The gateway has not confirmed it yet. Billing runs keep trying.',
+    made.state === 'owed' && 'It is recorded as owed. "gym-finder audit" says why.',
     'The same command again reports this refund. To make another, give another reason.',
   ]);
 }
