@@ -41,7 +41,7 @@ const SERVER = [
   [...filesIn('server', 'billing'), 'billing/run', 'billing/audit'],
   ['billing/routes'],
   ['accounts', 'checkin', 'notices'],
-  ['door'],
+  ['door', 'support'],
   ['runBilling.ts'],
   ['sandbox', 'live'],
   ['app.ts'],

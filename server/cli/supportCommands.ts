@@ -3,11 +3,18 @@ import { command } from './program';
 export function addSupportCommands(): void {
   command(
     'member',
-    "show one member's memberships, timeline and payments",
-    'Example:\n  gym-finder member sample@example.com',
+    'find a caller, and show their memberships, timeline, payments and check-ins',
+    'Lists every account that matches, and shows up to five in full.',
+    '\nExample:\n  gym-finder member 010-1234-5678',
   )
-    .argument('<member>', 'an e-mail address or profile id')
-    .action(async (who, options) => (await import('./commands/member')).member(who, options));
+    .argument(
+      '<clue...>',
+      'an e-mail address, mobile number or legal name, or the id of a profile, membership, payment or order',
+    )
+    // Names and phone numbers are typed with spaces, and seldom with quotes.
+    .action(async (words: string[], options) =>
+      (await import('./commands/member')).member(words.join(' '), options),
+    );
 
   command(
     'cancel',
@@ -34,5 +41,16 @@ export function addSupportCommands(): void {
     .option('--order <id>', "with --outside: the refund's id at the gateway, if it was made there")
     .action(async (payment, options) =>
       (await import('./commands/refund')).refund(payment, options),
+    );
+
+  command(
+    'delete-member',
+    'delete a member\'s data for good, as their own "Delete my data" would',
+    'Ends every membership at once, with the refunds of a cancel. Running it again changes nothing.',
+    '\nExample:\n  gym-finder delete-member PROFILE_ID',
+  )
+    .argument('<profile>', "the profile's id, as the member command and the log show it")
+    .action(async (id, options) =>
+      (await import('./commands/deleteMember')).runDeleteMember(id, options),
     );
 }
