@@ -77,6 +77,10 @@ const offer = quoted.extend({
   termsVersion: z.string(),
   // The rest is advice, and outside the fingerprint.
   admits,
+  /** The last day that the first payment covers. */
+  lastPaidDay: day,
+  /** What a pass would return if it were cancelled on these days. */
+  passRefunds: z.array(z.object({ when: z.enum(['first_day', 'halfway']), day, refundKrw: krw })),
   /** The day after the overlaps end, when that is a valid start date. */
   startAfterOverlaps: day.nullable(),
   today: day,
@@ -113,6 +117,8 @@ export const changeQuote = offer.extend({
   previousHomeCenterName: z.string(),
   refundKrw: krw,
   refundItems: z.array(lineItem),
+  /** The total less the refund. */
+  netKrw: z.number().int(),
   needsResume: z.boolean(),
 });
 export const changeRequest = changeQuoteRequest.extend({

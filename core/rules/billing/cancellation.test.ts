@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { refusalOf, SITUATIONS, startStory } from '../../testing/story';
 import { updateMembership } from './books';
 import { cancel, quoteCancel } from './cancellation';
+import { quotePurchase } from './purchase';
 import { resume } from './resume';
 
 describe('cancelling', () => {
@@ -63,3 +64,15 @@ describe('keeping a cancelled subscription', () => {
     expect(story.payments()).toHaveLength(code ? 1 : 2);
   });
 });
+
+it.each([0, 1])(
+  "a pass's quote names the refund that a cancel then gives (example %d)",
+  (example) => {
+    const story = startStory();
+    const choice = { planId: 'pass', homeCenterId: 'home', addOnIds: [], startDate: '2027-03-10' };
+    const { day, refundKrw } = quotePurchase(story.books(), choice).passRefunds[example]!;
+    const id = story.buy('pass');
+    story.jumpTo(day.slice(5));
+    expect(story.act((books) => cancel(books, id, {}))).toBe(refundKrw);
+  },
+);

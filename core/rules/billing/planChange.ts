@@ -109,7 +109,7 @@ function quoteMove(
     due === null
       ? { startDate, endDate: periodEnd, billingDates: [] }
       : nextTerm(books, moved, agreement.plan, due);
-  const nothingCharged = due === null && { items: [], kept: [], totalKrw: 0, vatKrw: 0 };
+  const nothingCharged = due === null && { items: [], kept: [], totalKrw: 0, vatKrw: 0, netKrw: 0 };
   return offerOf(
     books,
     agreement,
@@ -119,6 +119,7 @@ function quoteMove(
       ...compare(membership.agreement, agreement),
       refundKrw: 0,
       refundItems: [],
+      netKrw: totalOf(agreement),
       needsResume: false,
       // The member holds no more than before.
       overlaps: [],
@@ -152,6 +153,7 @@ function weighChange(
       ...compare(before, agreement),
       refundKrw: sumOf(refundItems),
       refundItems,
+      netKrw: totalOf(agreement) - sumOf(refundItems),
       needsResume: status === 'cancel_pending',
     },
   );

@@ -1,7 +1,9 @@
 import type { Day } from '../../contract/common';
 import type { Agreement } from '../../contract/memberships';
+import type { Period } from '../../contract/payments';
 import type { Offer, PurchaseRequest, Quote, QuoteRequest } from '../../contract/quotes';
 import { Refusal } from '../../contract/refusals';
+import { daysFrom, plusDays } from '../calendar';
 import { agreementFor } from './agreement';
 import { addOrder, type Books, liveMembership } from './books';
 import { cancelFacts, leave } from './cancellation';
@@ -9,8 +11,9 @@ import { chargeableCard, passGate } from './cards';
 import { admitsOf } from './closure';
 import { confirm, confirmTerms, withFingerprint } from './consent';
 import { isDuplicate, overlapsOf } from './duplicates';
-import { itemsOf, totalOf, vatIn } from './price';
+import { itemsOf, sumOf, totalOf, vatIn } from './price';
 import type { OrderRecord } from './records';
+import { passRefundItems } from './refund';
 import { clearWayFor } from './renewal';
 import { isRenewing } from './statuses';
 import { isValidStart, type Term, termOf } from './term';
@@ -18,6 +21,18 @@ import { isValidStart, type Term, termOf } from './term';
 export function checkStart({ today }: Books, startDate: Day): Day {
   if (!isValidStart(startDate, today)) throw new Refusal('start_date_out_of_range', { today });
   return startDate;
+}
+
+function refundsAlong(paidKrw: number, pass: Period): Offer['passRefunds'] {
+  const halfway = plusDays(pass.start, Math.floor(daysFrom(pass.start, pass.end) / 2));
+  const on = (day: Day): { day: Day; refundKrw: number } => ({
+    day,
+    refundKrw: sumOf(passRefundItems(paidKrw, pass, day)),
+  });
+  return [
+    { when: 'first_day', ...on(pass.start) },
+    { when: 'halfway', ...on(halfway) },
+  ];
 }
 
 /** The quote for an agreement over a term, with `more` facts beside it. */
@@ -43,7 +58,15 @@ export function offerOf<More extends object>(
     termsVersion,
     ...more,
   });
-  return { ...quote, admits: admitsOf(books, plan), startAfterOverlaps, today: books.today };
+  const { startDate, endDate, billingDates } = term;
+  return {
+    ...quote,
+    admits: admitsOf(books, plan),
+    lastPaidDay: endDate ?? plusDays(billingDates[0] ?? startDate, -1),
+    passRefunds: endDate ? refundsAlong(quote.totalKrw, { start: startDate, end: endDate }) : [],
+    startAfterOverlaps,
+    today: books.today,
+  };
 }
 
 function weighPurchase(
