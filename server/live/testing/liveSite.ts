@@ -54,6 +54,8 @@ export async function startLiveSite() {
       done();
     },
   });
+  // A process that is killed resets its connections.
+  mailServer.on('error', () => undefined);
   await once(mailServer.listen(0, '127.0.0.1'), 'listening');
 
   const settings = {
