@@ -94,6 +94,11 @@ test('a key follows a center through a new name and address, and needs all its c
   expect(await stored()).toEqual([{ ...first, name: '가 짐', address: '종로구 견본동 1' }, second]);
 });
 
+test.each(['3000000.0', '"3,000,000"', '03000000'])('the key %s is still 3000000', async (code) => {
+  await edition([JONGNO]);
+  expect(await edition([JONGNO.replace('3000000', code)])).toMatchObject({ unchanged: 1 });
+});
+
 test('centers published without a key take it by name and address, and an export keeps it', async () => {
   await edition([JONGNO], { key: undefined });
   expect(await edition([JONGNO])).toMatchObject({ created: 0, updated: 1 });

@@ -40,8 +40,9 @@ const LISTS = new Set([
 /** The `#` keeps a spreadsheet from taking an exported key for a number. */
 const keyPart: CellReader<string> = (cell) => {
   refuseRounded(cell);
-  // A spreadsheet drops a number's leading zeros.
-  return `#${fold(text(cell)).replace(/^0+(?=\d+$)/, '')}`;
+  // A spreadsheet drops a number's leading zeros, and may add thousands separators or `.0`.
+  const [, digits] = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.0+)?$/.exec(text(cell)) ?? [];
+  return `#${digits ? BigInt(digits.replaceAll(',', '')) : fold(cell)}`;
 };
 
 function readCell<Value>(column: string, cell: string, reader: CellReader<Value>): Value {
