@@ -3,6 +3,8 @@ import { DefaultTheme, type InitialState, NavigationContainer } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Farewell } from './components/account/Farewell';
+import { ErrorBoundary } from './components/frame/ErrorBoundary';
 import { MemberSync } from './components/frame/MemberSync';
 import { PaymentOutcomeDialog } from './components/frame/PaymentOutcomeDialog';
 import { TabBar } from './components/frame/TabBar';
@@ -33,10 +35,16 @@ import type { Routes, TabRoutes } from './utils/routes';
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 const NO_HEADER = { headerShown: false };
+const STACK = {
+  screenOptions: NO_HEADER,
+  screenLayout: ({ children }: { children: ReactNode }) => (
+    <ErrorBoundary screen>{children}</ErrorBoundary>
+  ),
+};
 
 function TabStack({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator {...STACK}>
       {children}
       <Stack.Screen name="CenterDetail" component={CenterDetail} />
       <Stack.Screen name="MembershipDetail" component={MembershipDetail} />
@@ -94,7 +102,7 @@ export function Navigator({ initialState }: { initialState?: InitialState }): Re
       {member ? (
         <>
           <Stack.Navigator
-            screenOptions={NO_HEADER}
+            {...STACK}
             initialRouteName={fresh && !member.profile.verifiedAt ? 'VerifyIdentity' : 'Tabs'}
           >
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -113,12 +121,13 @@ export function Navigator({ initialState }: { initialState?: InitialState }): Re
           <PaymentOutcomeDialog />
         </>
       ) : (
-        <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Navigator {...STACK}>
           <Stack.Screen name="SignIn" component={SignIn} />
           <Stack.Screen name="SignUp" component={SignUp} />
           <Stack.Screen name="ResetPassword" component={ResetPassword} />
         </Stack.Navigator>
       )}
+      <Farewell />
       <RenewalReminders />
     </NavigationContainer>
   );

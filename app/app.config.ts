@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import system from './locales/en/system.json';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.gymfinder';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
@@ -34,13 +35,24 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: system.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     [
       'expo-location',
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        locationWhenInUsePermission: system.ios.NSLocationWhenInUseUsageDescription,
+        // It links CoreMotion, so App Store Connect refuses an upload without this.
+        motionUsagePermission: system.ios.NSMotionUsageDescription,
       },
     ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

@@ -120,7 +120,8 @@ export function Cards({ navigation }: ScreenProps<'Cards'>): ReactNode {
                 onAsk={(dialog) => setAsking({ dialog, card })}
               />
             ))}
-            {Question && (
+            {/* Closes by itself if a removal whose reply was lost turns out to be done. */}
+            {Question && cards.some(({ id }) => id === asking.card.id) && (
               <Question card={asking.card} cards={cards} onClose={() => setAsking(undefined)} />
             )}
           </>

@@ -1,4 +1,5 @@
 import type { CheckInRequest, CheckInResult } from '@gym-finder/core/contract/checkins';
+import { MINUTE_MS } from '@gym-finder/core/rules/calendar';
 import {
   cleanEntryCode,
   ENTRY_CODE_LENGTH,
@@ -12,7 +13,7 @@ import { Scanner } from '../components/checkin/Scanner';
 import { Screen } from '../components/frame/Screen';
 import { AppText, Hint } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
-import { Notice } from '../components/ui/Notice';
+import { FailureNotice, Notice } from '../components/ui/Notice';
 import { OnlineButton } from '../components/ui/OnlineButton';
 import { Panel } from '../components/ui/Panel';
 import { SettingsLink } from '../components/ui/SettingsLink';
@@ -20,9 +21,11 @@ import { Loading } from '../components/ui/States';
 import { TextField } from '../components/ui/TextField';
 import { useCheckInMutation } from '../store/accountApi';
 import { useOnline, useSandbox } from '../store/hooks/state';
+import { useMemberships } from '../store/hooks/useMemberships';
 import { usePermission } from '../store/hooks/usePermission';
+import { useServerNow } from '../store/hooks/useServerNow';
 import { useWording } from '../store/hooks/useWording';
-import { failureOf } from '../utils/failure';
+import { failureOf, isUnconfirmed } from '../utils/failure';
 import type { ScreenProps } from '../utils/routes';
 
 type Attempt =
@@ -31,8 +34,20 @@ type Attempt =
   | { state: 'failed'; request: CheckInRequest; error: unknown }
   | { state: 'foreign' };
 
+/** A success stays for the desk to see, but the next visit starts at the scanner. */
+const VISIT_MS = 120 * MINUTE_MS;
+
+const entryOf = (attempt?: Attempt): CheckInResult | undefined =>
+  attempt?.state === 'answered' ? attempt.entry : undefined;
+
+/** What is, or may yet be, a success. */
+const outlastsLeaving = (attempt?: Attempt): boolean =>
+  attempt?.state === 'failed'
+    ? isUnconfirmed(attempt.error)
+    : attempt?.state === 'sending' || entryOf(attempt)?.result === 'ok';
+
 export function CheckIn({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
-  const { t, failure } = useWording();
+  const { t } = useWording();
   const online = useOnline();
   const sandbox = useSandbox();
   const inFront = useIsFocused();
@@ -42,8 +57,23 @@ export function CheckIn({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
   const [typed, setTyped] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const sending = useRef(false);
-  // The next visit starts at the scanner, not at the last visit's result.
-  useEffect(() => navigation.addListener('blur', () => setAttempt(undefined)), [navigation]);
+  const now = Date.parse(useServerNow());
+  const owing = useMemberships().data?.filter(({ status }) => status === 'past_due').length ?? 0;
+  const [wasOwing, setWasOwing] = useState(owing);
+
+  const shown = entryOf(attempt);
+  if (shown && now - Date.parse(shown.at) > VISIT_MS) setAttempt(undefined);
+  if (owing !== wasOwing) {
+    setWasOwing(owing);
+    if (owing < wasOwing && shown?.reasonCode === 'past_due') setAttempt(undefined);
+  }
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        setAttempt((last) => (outlastsLeaving(last) ? last : undefined)),
+      ),
+    [navigation],
+  );
 
   async function send(request: CheckInRequest): Promise<void> {
     if (sending.current) return;
@@ -84,14 +114,14 @@ export function CheckIn({ navigation }: ScreenProps<'CheckIn'>): ReactNode {
           <Hint>{t('checkIn.checking')}</Hint>
         </View>
       )}
-      {attempt?.state === 'answered' && <EntryResult entry={attempt.entry} />}
+      {shown && <EntryResult entry={shown} />}
       {attempt?.state === 'foreign' && (
         <Notice danger title={t('checkIn.foreign')} text={t('checkIn.foreignHelp')} />
       )}
       {attempt?.state === 'failed' && (
-        <Notice danger title={failure(attempt.error)}>
+        <FailureNotice error={attempt.error}>
           <OnlineButton small label={t('common.retry')} onPress={() => send(attempt.request)} />
-        </Notice>
+        </FailureNotice>
       )}
       {canScan && attempt && !busy && (
         <Button

@@ -25,6 +25,11 @@ const post =
   ({ http }: Services) =>
     http('POST', path, { body });
 
+export interface Deletion {
+  member: SignedIn;
+  quote: DeletionQuote;
+}
+
 /** Where the code for each purpose is entered. */
 const CONFIRMS_AT = {
   identity: '/verify/confirm',
@@ -77,12 +82,22 @@ export const accountApi = api.injectEndpoints({
     deletionQuote: build.query<DeletionQuote, void>({
       query: () => get('/account/delete-quote'),
       keepUnusedDataFor: 0,
+      providesTags: ['Billing'],
     }),
-    deleteAccount: build.mutation<null, void>({ query: () => post('/account/delete') }),
+    deleteAccount: build.mutation<null, Deletion>({
+      query:
+        ({ member, quote }) =>
+        ({ http }) =>
+          http('POST', '/account/delete', {
+            token: member.token,
+            body: { fingerprint: quote.fingerprint },
+          }),
+    }),
 
     checkIn: build.mutation<CheckInResult, CheckInRequest>({
       query: (body) => post('/checkin', body),
-      invalidatesTags: ['CheckIns'],
+      // A refusal may be the first news that a payment has failed.
+      invalidatesTags: (entry) => (entry?.reasonCode ? ['CheckIns', 'Billing'] : ['CheckIns']),
     }),
     checkIns: build.infiniteQuery<List<CheckIn>, { membershipId?: string }, string>({
       infiniteQueryOptions: BY_CURSOR,

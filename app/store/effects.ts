@@ -1,44 +1,32 @@
-import type { SignedIn } from '@gym-finder/core/contract/accounts';
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { setReportedMember } from '../utils/crashReports';
-import { secrets } from '../utils/device/secrets';
+import type { Http } from '../utils/http';
 import { accountApi } from './accountApi';
 import { api } from './api';
 import { catalogApi } from './catalogApi';
+import { endLeftSessions, keepSession } from './keptSession';
 import { forgetPayment, resumePayment } from './payment';
+import { sessionExpired } from './session';
 import type { AppDispatch, AppState } from './store';
 
-const SESSION_KEY = 'session';
+const { deleteAccount } = accountApi.endpoints;
 
 const memberId = (state: AppState): string | undefined => state.session.member?.profile.id;
 const selectHealth = catalogApi.endpoints.health.select();
 const serverDay = (state: AppState): string | undefined => selectHealth(state).data?.today;
 
-/** An unreadable keychain counts as signed out. */
-export function keptSession(): Promise<SignedIn | null> {
-  return secrets
-    .read(SESSION_KEY)
-    .then((kept) => (kept ? (JSON.parse(kept) as SignedIn) : null))
-    .catch(() => null);
-}
-
-/** What follows from a change of member or of day. */
-export function createEffects(): Middleware {
+/** What follows from a change of member, connection or day. */
+export function createEffects(http: Http): Middleware {
   const effects = createListenerMiddleware<AppState, AppDispatch>();
 
   effects.startListening({
     predicate: (_, now, before) => now.session.member !== before.session.member,
-    effect(_, { getState }) {
-      const { member } = getState().session;
-      return member
-        ? secrets.write(SESSION_KEY, JSON.stringify(member))
-        : secrets.erase(SESSION_KEY);
-    },
+    effect: (_, { getState }) => keepSession(getState().session.member),
   });
 
   effects.startListening({
     predicate: (_, now, before) => memberId(now) !== memberId(before),
-    async effect(action, { dispatch, getState, getOriginalState }) {
+    async effect(_, { dispatch, getState, getOriginalState }) {
       const left = memberId(getOriginalState());
       const arrived = memberId(getState());
       setReportedMember(arrived);
@@ -48,10 +36,27 @@ export function createEffects(): Middleware {
         // The reset forgets the connection too.
         if (!online) dispatch(api.internalActions.onOffline());
       }
-      if (left && accountApi.endpoints.deleteAccount.matchFulfilled(action))
-        await forgetPayment(left);
       if (arrived) await dispatch(resumePayment(arrived));
     },
+  });
+
+  effects.startListening({
+    matcher: deleteAccount.matchFulfilled,
+    effect: ({ meta }) => forgetPayment(meta.arg.originalArgs.member.profile.id),
+  });
+
+  // Perhaps the unanswered deletion ended it. Without a session, a repeat can only tell.
+  effects.startListening({
+    actionCreator: sessionExpired,
+    effect(_, { dispatch, getOriginalState }) {
+      const { deleting } = getOriginalState().session;
+      if (deleting) void dispatch(deleteAccount.initiate(deleting));
+    },
+  });
+
+  effects.startListening({
+    actionCreator: api.internalActions.onOnline,
+    effect: () => endLeftSessions(http),
   });
 
   // Statuses, quotes and refunds all turn over at midnight.

@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
-import { keptSession } from './effects';
+import { watchNetwork } from '../utils/device/network';
+import { keptSession } from './keptSession';
 import { startOfflineCache } from './offlineCache';
 import { sessionRestored } from './session';
 import type { AppStore } from './store';
@@ -15,18 +15,17 @@ export async function restore(store: AppStore): Promise<void> {
 
 /** Tells the cache when the app comes to the front and when the connection comes and goes. */
 export function watchDevice(store: AppStore): () => void {
-  // NetInfo would otherwise probe a third party's address.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   return setupListeners(
     store.dispatch,
     (dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
       const front = AppState.addEventListener('change', (state) =>
         dispatch(state === 'active' ? onFocus() : onFocusLost()),
       );
-      const stopWatching = NetInfo.addEventListener(({ isConnected }) => {
-        const online = isConnected !== false;
-        if (online !== store.getState().api.config.online)
-          dispatch(online ? onOnline() : onOffline());
+      let wasConnected = true;
+      const stopWatching = watchNetwork((connected) => {
+        // NetInfo also reports each change of signal, which says nothing of the server.
+        if (connected !== wasConnected) dispatch(connected ? onOnline() : onOffline());
+        wasConnected = connected;
       });
       return () => {
         front.remove();

@@ -1,6 +1,9 @@
 import type { SignedIn } from '@gym-finder/core/contract/accounts';
+import type { DeletionQuote } from '@gym-finder/core/contract/quotes';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { accountApi } from './accountApi';
+import { isUnconfirmed } from '../utils/failure';
+import { accountApi, type Deletion } from './accountApi';
+import { endLeftSessions } from './keptSession';
 import type { AppThunk } from './store';
 
 interface Session {
@@ -9,6 +12,10 @@ interface Session {
   fresh: boolean;
   /** The server ended the last session, which the sign-in screen then explains. */
   expired: boolean;
+  /** A deletion that was sent and never answered. */
+  deleting?: Deletion;
+  /** What the member confirmed in deleting their account, until they have read that it is done. */
+  deleted?: DeletionQuote;
 }
 
 const SIGNED_OUT: Session = { member: null, fresh: false, expired: false };
@@ -35,15 +42,21 @@ export const session = createSlice({
       .addMatcher(isAnyOf(me.matchFulfilled, confirmCode.matchFulfilled), (state, { payload }) => {
         if (state.member?.profile.id === payload.profile.id) state.member.profile = payload.profile;
       })
-      .addMatcher(deleteAccount.matchFulfilled, () => SIGNED_OUT),
+      .addMatcher(deleteAccount.matchRejected, (state, { payload, meta }) => {
+        state.deleting = isUnconfirmed(payload) ? meta.arg.originalArgs : undefined;
+      })
+      .addMatcher(deleteAccount.matchFulfilled, (_, { meta }) => ({
+        ...SIGNED_OUT,
+        deleted: meta.arg.originalArgs.quote,
+      })),
 });
 
 export const { sessionRestored, sessionExpired, signedOut } = session.actions;
 
-/** Signs out on this device at once, whether or not the server can be told. */
+/** Signs out on this device at once. The server is told now, or once it can be reached. */
 export const signOut =
   (): AppThunk =>
-  (dispatch, _, { http }) => {
-    http('POST', '/auth/sign-out').catch(() => {});
+  (dispatch, getState, { http }) => {
+    void endLeftSessions(http, getState().session.member?.token);
     dispatch(signedOut());
   };

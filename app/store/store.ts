@@ -10,9 +10,11 @@ import {
 import type { BillingService } from '../billing/BillingService';
 import { createServerBilling } from '../billing/serverBilling';
 import { createHttp } from '../utils/http';
+import { withSafeRepeats } from '../utils/safeRepeats';
 import { API_URL } from '../utils/settings';
 import { api, type Services } from './api';
 import { cart } from './cart';
+import { watchConnection } from './connection';
 import { createEffects } from './effects';
 import { withOfflineCache } from './offlineCache';
 import { payment } from './payment';
@@ -39,7 +41,12 @@ export function createStore(billing?: BillingService): AppStore {
     token: () => store.getState().session.member?.token,
     onSessionOver: () => store.dispatch(sessionExpired()),
   });
-  const http = withOfflineCache(server, () => store.getState().session.member?.profile.id);
+  const connection = watchConnection(server, () => store);
+  const http = withOfflineCache(
+    withSafeRepeats(connection.http),
+    connection,
+    () => store.getState().session.member?.profile.id,
+  );
   const services: Services = { http, billing: billing ?? createServerBilling(http) };
   const store: AppStore = configureStore({
     reducer,
@@ -52,7 +59,7 @@ export function createStore(billing?: BillingService): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createEffects())
+        .prepend(createEffects(http))
         .concat(api.middleware),
   });
   return store;

@@ -3,6 +3,7 @@ export const sensors = {
   permissions: { location: 'denied', camera: 'denied' },
   /** What the member taps when the system asks. */
   answer: 'denied',
+  canAskAgain: false,
   asked: [] as string[],
   position: undefined as { lat: number; lng: number } | undefined,
   moveTo(position) {
@@ -16,7 +17,10 @@ const report = (watcher) =>
   sensors.position &&
   watcher({ coords: { latitude: sensors.position.lat, longitude: sensors.position.lng } });
 
-const read = (kind) => async () => ({ status: sensors.permissions[kind] });
+const read = (kind) => async () => ({
+  status: sensors.permissions[kind],
+  canAskAgain: sensors.canAskAgain,
+});
 const ask = (kind) => () => {
   sensors.asked.push(kind);
   sensors.permissions[kind] = sensors.answer;
@@ -44,5 +48,5 @@ export const camera = {
 
 beforeEach(() => {
   sensors.permissions = { location: 'denied', camera: 'denied' };
-  Object.assign(sensors, { answer: 'denied', asked: [], position: undefined });
+  Object.assign(sensors, { answer: 'denied', canAskAgain: false, asked: [], position: undefined });
 });

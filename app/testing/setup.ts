@@ -16,7 +16,10 @@ jest.mock(
 );
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => crypto.randomUUID(),
+  getRandomValues: (array) => crypto.getRandomValues(array),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

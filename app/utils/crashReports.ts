@@ -1,5 +1,5 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
-import NetInfo from '@react-native-community/netinfo';
+import { hasNetwork } from './device/network';
 import type { Failure } from './failure';
 import { BUGSNAG_API_KEY } from './settings';
 
@@ -38,15 +38,19 @@ export function setReportedMember(profileId: string | undefined): void {
   if (Bugsnag.isStarted()) Bugsnag.setUser(profileId);
 }
 
+export function reportError(error: Error): void {
+  if (Bugsnag.isStarted()) Bugsnag.notify(error, (event) => void (event.severity = 'error'));
+}
+
 /** Sends the route and the failure's code: no ids, query, body or message. */
 export function reportFailedCall(method: string, path: string, { code, status }: Failure): void {
   if (!Bugsnag.isStarted()) return;
   const route = `${method} ${path.replace(/[\da-f-]{36}/gi, ':id')}`;
   const error = new Error(`${route}: ${code}`);
   error.name = 'FailedCall';
-  void NetInfo.fetch().then(({ isConnected }) => {
+  void hasNetwork().then((connected) => {
     // Offline, every call fails and Bugsnag is out of reach too.
-    if (isConnected === false) return;
+    if (!connected) return;
     Bugsnag.notify(error, (event) => {
       event.context = route;
       event.groupingHash = error.message;

@@ -10,6 +10,8 @@ interface Call {
   query?: Record<string, string | number | undefined>;
   body?: object;
   idempotencyKey?: string;
+  /** In place of the present session's. */
+  token?: string;
 }
 
 /** Gives the reply's JSON, or throws `RequestFailed`. */
@@ -53,7 +55,7 @@ export function createHttp({ address, token, onSessionOver }: Connection): Http 
     if (!__DEV__ && Platform.OS !== 'web' && !address.startsWith('https://')) {
       throw new RequestFailed({ code: 'insecure_address', message: 'The API must use https' });
     }
-    const bearer = token();
+    const bearer = call.token ?? token();
     const answer = await exchange(address + withQuery(path, call.query), {
       method,
       headers: {
@@ -66,7 +68,8 @@ export function createHttp({ address, token, onSessionOver }: Connection): Http 
     if ('reply' in answer) return answer.reply as Reply;
     // A late 401 for an earlier session must not end the one that followed it.
     if (answer.failure.status === 401 && bearer && bearer === token()) onSessionOver();
-    reportFailedCall(method, path, answer.failure);
+    // While the server is out of reach, that one is asked every few seconds.
+    if (path !== '/health') reportFailedCall(method, path, answer.failure);
     throw new RequestFailed(answer.failure);
   };
 }

@@ -2,18 +2,17 @@ import type { DeletionQuote } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeleteAccountMutation, useDeletionQuoteQuery } from '../../store/accountApi';
+import { useAppSelector } from '../../store/hooks/state';
+import { useConfirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
+import { ConfirmDialog } from '../confirm/ConfirmDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { Divider } from '../ui/Divider';
 import { Fact } from '../ui/Fact';
-import { FailureNotice } from '../ui/Notice';
-import { OnlineButton } from '../ui/OnlineButton';
 import { Panel } from '../ui/Panel';
-import { Loaded } from '../ui/States';
 
-function Consequences({ memberships, refundKrw }: DeletionQuote): ReactNode {
+function Consequences({ memberships, refundKrw, chargeInProgressKrw }: DeletionQuote): ReactNode {
   const { t, plan, won } = useWording();
   return (
     <>
@@ -47,6 +46,9 @@ function Consequences({ memberships, refundKrw }: DeletionQuote): ReactNode {
           </Panel>
         </>
       )}
+      {chargeInProgressKrw > 0 && (
+        <AppText>{t('account.deletion.inProgress', { amount: won(chargeInProgressKrw) })}</AppText>
+      )}
       <AppText>{t('account.deletion.erased')}</AppText>
       <AppText>{t('account.deletion.kept')}</AppText>
     </>
@@ -56,27 +58,31 @@ function Consequences({ memberships, refundKrw }: DeletionQuote): ReactNode {
 /** Says what will happen before it can be confirmed. Deleting signs out, which closes it. */
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useWording();
-  const quote = useDeletionQuoteQuery();
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  const { member, deleting } = useAppSelector((state) => state.session);
+  const confirmation = useConfirmation(useDeletionQuoteQuery());
+  const [deleteAccount] = useDeleteAccountMutation();
+  if (!member) return null;
+  const { sending, confirm } = confirmation;
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('account.deletion.title')}
-      onClose={() => isLoading || onClose()}
-      actions={
-        <>
-          <FailureNotice error={error} />
-          <OnlineButton
-            kind="danger"
-            label={t('account.deletion.confirm')}
-            disabled={!quote.data || quote.isFetching}
-            busy={isLoading}
-            onPress={deleteAccount}
-          />
-          <Button label={t('account.deletion.keep')} disabled={isLoading} onPress={onClose} />
-        </>
+      confirmation={confirmation}
+      onClose={() => sending || onClose()}
+      action={{
+        kind: 'danger',
+        label: t('account.deletion.confirm'),
+        onPress: () => void confirm((quote) => deleteAccount({ member, quote })),
+      }}
+      dismiss={
+        <Button
+          // After a deletion that went unanswered, the account may be gone.
+          label={t(deleting ? 'common.close' : 'account.deletion.keep')}
+          disabled={sending}
+          onPress={onClose}
+        />
       }
     >
-      <Loaded query={quote}>{(data) => <Consequences {...data} />}</Loaded>
-    </Dialog>
+      {(quote) => <Consequences {...quote} />}
+    </ConfirmDialog>
   );
 }

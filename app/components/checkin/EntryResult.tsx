@@ -7,25 +7,53 @@ import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { Tile } from '../ui/Tile';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const ABOUT_THE_PLAN: CheckInResult['reasonCode'][] = [
   'not_started',
   'past_due',
+  'ended_by_declines',
   'premium_not_covered',
   'region_not_covered',
   'plan_type_not_accepted',
 ];
 
+/** Who came in and on what, for the desk. */
+function Holder({ memberName, plan, addOns }: NonNullable<CheckInResult['admitted']>): ReactNode {
+  const words = useWording();
+  const names = addOns.map(({ name }) => words.name(name)).join(', ');
+  return (
+    <View>
+      <Divider />
+      <View style={styles.words}>
+        <AppText variant="heading" centered>
+          {memberName}
+        </AppText>
+        <AppText variant="strong" centered>
+          {words.plan(plan)}
+        </AppText>
+        <AppText centered>
+          {names ? words.t('checkIn.addOns', { names }) : words.t('checkIn.noAddOns')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 /** Large enough to be read by the front desk, with the member's next step if entry was refused. */
 export function EntryResult({ entry }: { entry: CheckInResult }): ReactNode {
   const { t, instant } = useWording();
   const { findCenter, showMemberships } = useJourneys();
-  const { result, reason, reasonCode, centerName, at } = entry;
+  const { result, reason = '', reasonCode, centerName, at } = entry;
   const { text } = usePalette();
   const admitted = result === 'ok';
   const aboutPlan = ABOUT_THE_PLAN.includes(reasonCode);
+  const verdict = t(admitted ? 'checkIn.admitted' : 'checkIn.rejected');
+  const why = reasonCode ? t(`entryRejection.${reasonCode}`, { defaultValue: reason }) : reason;
+  useAnnouncement(verdict, why, centerName);
   return (
     <Tile testID="entry-result" shade="card" style={admitted && { backgroundColor: text }}>
       <Inverted when={admitted}>
@@ -36,11 +64,11 @@ export function EntryResult({ entry }: { entry: CheckInResult }): ReactNode {
             tone={admitted ? 'text' : 'danger'}
           />
           <AppText variant="figure" tone={admitted ? 'text' : 'danger'} centered>
-            {t(admitted ? 'checkIn.admitted' : 'checkIn.rejected')}
+            {verdict}
           </AppText>
           {!admitted && (
             <AppText variant="label" centered>
-              {reasonCode ? t(`entryRejection.${reasonCode}`, { defaultValue: reason }) : reason}
+              {why}
             </AppText>
           )}
           {centerName && (
@@ -52,6 +80,7 @@ export function EntryResult({ entry }: { entry: CheckInResult }): ReactNode {
             {instant(at)}
           </AppText>
         </View>
+        {entry.admitted && <Holder {...entry.admitted} />}
       </Inverted>
       {reasonCode === 'no_membership' && (
         <Button small label={t('common.findCenter')} onPress={findCenter} />

@@ -6,13 +6,18 @@ import { Provider } from 'react-redux';
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { LanguageProvider } from '../../context/LanguageContext';
 import { useHealthQuery } from '../../store/catalogApi';
+import { useOnline } from '../../store/hooks/state';
 import type { AppStore } from '../../store/store';
+import { DialogQueue } from '../ui/DialogQueue';
+import { ErrorBoundary } from './ErrorBoundary';
 
 const DATE_CHECK_MS = 60_000;
+const OFFLINE_CHECK_MS = 3_000;
 
-/** Follows the server's date, so that an open app turns over at Seoul's midnight. */
+/** Follows the server's date, so that an open app turns over at midnight, and notices its return. */
 function ServerDate(): null {
-  useHealthQuery(undefined, { pollingInterval: DATE_CHECK_MS, skipPollingIfUnfocused: true });
+  const pollingInterval = useOnline() ? DATE_CHECK_MS : OFFLINE_CHECK_MS;
+  useHealthQuery(undefined, { pollingInterval, skipPollingIfUnfocused: true });
   return null;
 }
 
@@ -30,7 +35,11 @@ export function Providers({
           <Provider store={store}>
             <ServerDate />
             <AppearanceProvider>
-              <LanguageProvider>{children}</LanguageProvider>
+              <LanguageProvider>
+                <DialogQueue>
+                  <ErrorBoundary>{children}</ErrorBoundary>
+                </DialogQueue>
+              </LanguageProvider>
             </AppearanceProvider>
           </Provider>
         </KeyboardProvider>

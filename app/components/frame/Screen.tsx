@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useInsideTabs } from './useInsideTabs';
 
 interface Props {
@@ -32,6 +33,7 @@ interface Props {
 }
 
 function Strip({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  useAnnouncement(text);
   return (
     <View
       role="status"

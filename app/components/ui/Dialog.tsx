@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteContext, usePagePalette } from '../../context/AppearanceContext';
 import { RADIUS, SCRIM, SPACE } from '../../utils/look';
 import { AppText } from './AppText';
+import { DialogQueue, useDialogTurn } from './DialogQueue';
 
 interface Props {
   title: string;
@@ -15,10 +16,11 @@ interface Props {
   scrollRef?: Ref<ScrollView>;
 }
 
-/** Open for as long as it is mounted. iOS shows only one at a time. */
+/** Open for as long as it is mounted, once those before it have closed: iOS shows one at a time. */
 export function Dialog({ title, children, actions, onClose, scrollRef }: Props): ReactNode {
   const palette = usePagePalette();
   const { top, bottom } = useSafeAreaInsets();
+  if (!useDialogTurn()) return null;
   return (
     <Modal
       transparent
@@ -28,29 +30,35 @@ export function Dialog({ title, children, actions, onClose, scrollRef }: Props):
       aria-label={title}
       onRequestClose={onClose}
     >
-      <PaletteContext value={palette}>
-        <View
-          style={[styles.scrim, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}
-        >
+      {/* A dialog inside this one opens over it, which iOS allows. */}
+      <DialogQueue>
+        <PaletteContext value={palette}>
           <View
-            style={[styles.dialog, { backgroundColor: palette.page, borderColor: palette.border }]}
+            style={[styles.scrim, { paddingTop: top + SPACE.lg, paddingBottom: bottom + SPACE.lg }]}
           >
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
+            <View
+              style={[
+                styles.dialog,
+                { backgroundColor: palette.page, borderColor: palette.border },
+              ]}
             >
-              <AppText role="heading" variant="heading" centered>
-                {title}
-              </AppText>
-              {children}
-            </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={styles.content}
+              >
+                <AppText role="heading" variant="heading" centered>
+                  {title}
+                </AppText>
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>{actions}</View>
+            </View>
           </View>
-        </View>
-      </PaletteContext>
+        </PaletteContext>
+      </DialogQueue>
     </Modal>
   );
 }
