@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withGradleProperties, withXcodeProject } from 'expo/config-plugins';
 import system from './locales/en/system.json';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.gymfinder';
@@ -70,6 +70,16 @@ const config: ExpoConfig = {
     ],
   ],
 };
+
+// With a source map, Hermes leaves its debug tables out of the release bundle.
+withXcodeProject(config, (mod) => {
+  mod.modResults.addBuildProperty(
+    'SOURCEMAP_FILE',
+    '"$(PROJECT_DIR)/main.jsbundle.map"',
+    'Release',
+  );
+  return mod;
+});
 
 // Android's default of 6 MB is less than the offline cache can take when its text is Korean.
 export default withGradleProperties(config, (mod) => {

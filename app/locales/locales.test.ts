@@ -23,3 +23,8 @@ test("every refusal is translated, and the English is the server's own", () => {
     expect([code, en[`failure.${code}`]]).toEqual([code, message]);
   }
 });
+
+test('Korean has one name for the app and one word for a plan', () => {
+  const others = /Gym Finder|짐 파인더|플랜|멤버십|회원권|요금제/;
+  expect(Object.entries(ko).filter(([, text]) => others.test(text))).toEqual([]);
+});

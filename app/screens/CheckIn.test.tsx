@@ -1,8 +1,10 @@
 import { ENTRY_REJECTIONS } from '@gym-finder/core/contract/refusals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { expectText, tap } from '../testing/memberships';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { api } from '../store/api';
+import { expectText, holding, tap } from '../testing/memberships';
 import { refusal, renderScreen, settle } from '../testing/render';
-import { PROFILE } from '../testing/samples';
+import { MONTHLY, PROFILE, TOWEL } from '../testing/samples';
 import { sensors } from '../testing/sensors';
 import { TEXTS } from '../utils/text/i18n';
 
@@ -30,7 +32,7 @@ async function type(code) {
   await tap('Check in');
 }
 
-test('a code that the camera repeats is sent once, and the camera rests on other tabs', async () => {
+test('a code that the camera repeats is sent once, and its success outlasts a visit to another tab', async () => {
   Object.assign(sensors, { permissions: { camera: 'undetermined' }, answer: 'granted' });
   const { sent } = await open(ADMITTED);
   const { onBarcodeScanned } = screen.getByTestId('camera', { includeHiddenElements: true }).props;
@@ -46,6 +48,8 @@ test('a code that the camera repeats is sent once, and the camera rests on other
   await tap('My Memberships', 'tab');
   expect(cameras()).toHaveLength(0);
   await tap('Check-In', 'tab');
+  expectText('Checked in');
+  await tap('Scan again');
   expect(cameras()).toHaveLength(1);
 });
 
@@ -90,4 +94,40 @@ test('offline, neither the camera nor the keyboard’s Go sends anything', async
   expectText('Needs connection');
   expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
   expect(sent()).toEqual([]);
+});
+
+test('a success names the member, plan and add-ons for the desk, and is gone by the next visit', async () => {
+  jest.setSystemTime(new Date(ADMITTED.at));
+  await open({ ...ADMITTED, admitted: { memberName: '김하늘', plan: MONTHLY, addOns: [TOWEL] } });
+  await type('ACDE3467');
+  expect(screen.getByTestId('entry-result')).toHaveTextContent(
+    /김하늘Standard monthlyAdd-ons: Towel/,
+  );
+  jest.setSystemTime(Date.parse(ADMITTED.at) + 3 * 3_600_000);
+  await settle(20_000);
+  expect(screen.queryByTestId('entry-result')).toBeNull();
+});
+
+test('an ending by declines says so, and VoiceOver is told what TalkBack reads by itself', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  await open(rejected('ended_by_declines'));
+  await type('ACDE3467');
+  expectText(ENTRY_REJECTIONS.ended_by_declines);
+  expect(screen.getByRole('button', { name: 'View memberships' })).toBeOnTheScreen();
+  const heard = `Entry refused. ${ENTRY_REJECTIONS.ended_by_declines}. Sample Gym`;
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(Platform.OS === 'ios' ? [heard] : []);
+});
+
+test('a past-due refusal goes once the subscription is paid', async () => {
+  const held = await holding(MONTHLY);
+  await held.decline();
+  const replies = { 'POST /checkin': rejected('past_due') };
+  const { store } = await held.show('CheckIn', undefined, { replies });
+  await type('ACDE3467');
+  expectText('Entry refused');
+  held.billing.answerCharges('approve');
+  await held.billing.payNow(held.id, {}, 'key');
+  act(() => void store.dispatch(api.util.invalidateTags(['Billing'])));
+  await settle();
+  expect(screen.queryByText('Entry refused')).toBeNull();
 });

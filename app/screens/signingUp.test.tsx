@@ -126,3 +126,17 @@ test.each(['', '931', '00/31', '13/31', '31/09', '2031/09'])(
     expect(readExpiry(typed)).toBeNull();
   },
 );
+
+test('personal details are sent only with consent', async () => {
+  const { calls } = await renderScreen('VerifyIdentity', undefined, { profile: NEWCOMER });
+  const sent = () => calls.filter(({ route }) => route === 'POST /verify/sms');
+  type('Legal name', 'Sample Member');
+  type('Date of birth', '19900517');
+  type('Mobile number', '01012345678');
+  await tap('Send code');
+  expect(screen.getByText(/Tick the box to agree/)).toBeOnTheScreen();
+  expect(sent()).toEqual([]);
+  fireEvent.press(screen.getByRole('checkbox'));
+  await tap('Send code');
+  expect(sent()).toMatchObject([{ body: { legalName: 'Sample Member', consent: true } }]);
+});

@@ -28,7 +28,13 @@ const mockDeviceId = 'cjld2cjxh0000qzrmn831i7rn';
 const API_KEY = '0123456789abcdef0123456789abcdef';
 const MEMBERSHIP_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const API = 'https://api.example';
-const SECRETS = ['4242424242424242', 'session-token', 'member@example.com', mockDeviceId];
+const SECRETS = [
+  'passwordDigits',
+  '4242424242424242',
+  'session-token',
+  'member@example.com',
+  mockDeviceId,
+];
 const pause = (ms) => new Promise((resume) => setTimeout(resume, ms));
 
 let received, bugsnag, crash, NetInfo;
@@ -61,7 +67,7 @@ async function launch(apiKey = API_KEY) {
   const failACall = () =>
     http('POST', `/memberships/${MEMBERSHIP_ID}/pay`, {
       query: { email: 'member@example.com' },
-      body: { number: '4242424242424242' },
+      body: { number: '4242424242424242', passwordDigits: '97' },
     }).catch((error) => error.failure.code);
   return { ...reports, failACall };
 }
@@ -123,6 +129,20 @@ test('a thrown value that is not an Error is not copied into the report', async 
   await launch();
   crash({ body: { number: '4242424242424242' } }, false);
   expect((await onlyEvent()).exceptions[0].errorClass).toBe('InvalidError');
+});
+
+test('an error that a screen recovered from is reported as handled', async () => {
+  (await launch()).reportError(new TypeError('A screen broke'));
+  expect(await onlyEvent()).toMatchObject({ unhandled: false, severity: 'error' });
+});
+
+test("NetInfo's own probe is turned off before Bugsnag first uses it", async () => {
+  await launch();
+  const [[{ reachabilityShouldRun }]] = NetInfo.configure.mock.calls;
+  expect(reachabilityShouldRun()).toBe(false);
+  expect(NetInfo.configure.mock.invocationCallOrder[0]).toBeLessThan(
+    NetInfo.fetch.mock.invocationCallOrder[0],
+  );
 });
 
 test('nothing is sent without a key, or for a call made offline', async () => {

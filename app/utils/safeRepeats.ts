@@ -1,15 +1,12 @@
-import { getRandomValues } from 'expo-crypto';
 import { failureOf, RequestFailed } from './failure';
 import type { Http } from './http';
+import { newKey } from './newKey';
 
 const PAUSES_MS = [250, 750, 2_000];
 /** No repeat starts later than this, so that a call that has timed out is left to the member. */
 const REPEATS_WITHIN_MS = 8_000;
 /** A quote is asked for with POST, but changes nothing. */
 const QUOTE = /quotes?$/;
-
-// A browser on plain http has no randomUUID.
-const newKey = (): string => getRandomValues(new Uint32Array(4)).join('-').padEnd(16, '-');
 
 function isUnanswered(error: unknown): boolean {
   const { code, status } = failureOf(error);
@@ -36,6 +33,8 @@ export function withSafeRepeats(http: Http): Http {
       try {
         return await http<Reply>(method, path, { ...call, idempotencyKey });
       } catch (error) {
+        // A server in trouble may not have looked the key up.
+        if ((failureOf(error).status ?? 0) >= 500) unansweredKey = idempotencyKey;
         if (!isUnanswered(error)) throw error;
       }
       const pause = PAUSES_MS[round];

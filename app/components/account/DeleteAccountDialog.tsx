@@ -6,14 +6,14 @@ import { useAppSelector } from '../../store/hooks/state';
 import { useConfirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
 import { ConfirmDialog } from '../confirm/ConfirmDialog';
-import { AppText } from '../ui/AppText';
+import { AppText, Subtitle } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { Fact } from '../ui/Fact';
 import { Panel } from '../ui/Panel';
 
 function Consequences({ memberships, refundKrw, chargeInProgressKrw }: DeletionQuote): ReactNode {
-  const { t, plan, won } = useWording();
+  const { t, plan, won, period } = useWording();
   return (
     <>
       <AppText variant="strong" centered>
@@ -34,6 +34,12 @@ function Consequences({ memberships, refundKrw, chargeInProgressKrw }: DeletionQ
                       ? t('account.deletion.refund', { amount: won(it.refundKrw) })
                       : t('account.deletion.noRefund')
                   }
+                />
+                <Subtitle
+                  text={t('account.deletion.paid', {
+                    amount: won(it.paidKrw),
+                    period: period(it.paidPeriod),
+                  })}
                 />
               </View>
             ))}
