@@ -16,6 +16,7 @@ const UNTRANSPILED = [
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     // As Metro calls Babel, so that the tests run the compiled components that ship.
     transform: {
