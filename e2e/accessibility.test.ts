@@ -112,6 +112,7 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
     await fill('legalName', '김하늘');
     await fill('birthDate', '19940517');
     await fill('phone', '01023456789');
+    await page.getByRole('checkbox').click();
     await press('auth.sendCode');
     await press('auth.useCode');
     await inspect('the SMS code');
@@ -126,6 +127,17 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
     await screen('titles.checkIn');
     await press('titles.memberships', 'tab');
     await screen('titles.memberships');
+
+    await press('titles.account');
+    await screen('titles.account');
+    for (const title of ['titles.changeEmail', 'titles.changePhone', 'titles.confirmEmail']) {
+      await press(title);
+      await screen(title);
+      await press('common.back');
+    }
+    await press('account.delete');
+    await press('account.deletion.confirm');
+    await screen('account.deletion.done');
   });
 
   test('finding a center, buying and checking in', async () => {

@@ -9,6 +9,7 @@ const WAIT = { timeout: 20_000 };
 let gym, member, membership;
 
 beforeEach(async () => {
+  await product.sandbox.setClock('2027-03-10');
   gym = await product.sandbox.addGym();
   member = await product.sandbox.newMember();
   ({ membership } = await member.buy({ planId: gym.pass.id, homeCenterId: gym.center.id }));
@@ -112,12 +113,60 @@ test('Delete my data lists what will happen, then refunds, erases and signs out'
 
   await tap(page, 'Delete my data');
   await tap(dialog, 'Delete for good');
+  await see(dialog, '₩133,532 is coming back to your card');
+  await tap(dialog, 'Done');
   await signInShows(page);
   expect((await member.get('/me')).status).toBe(401);
   await expect.poll(() => saved(page), WAIT).not.toContain(member.profileId);
   await product.sandbox.runBilling();
   const ledger = await product.sandbox.ledger(member.profileId);
   expect(ledger.filter(({ kind }) => kind === 'refund')).toMatchObject([{ amountKrw: 133_532 }]);
+});
+
+test('a deletion confirmed after midnight does nothing until its smaller refund is confirmed too', async () => {
+  await product.sandbox.setClock('2027-03-10T23:59:00+09:00');
+  const page = await product.open({ member });
+  await tap(page, 'Account');
+  await tap(page, 'Delete my data');
+  const dialog = page.getByRole('dialog');
+  await see(dialog, '₩133,532 refund');
+  await product.sandbox.setClock('2027-03-11T00:01:00+09:00');
+  await tap(dialog, 'Delete for good');
+  // 90 of 92 days are unused now.
+  await see(dialog, /₩133,532.*₩132,065/);
+  await ok(member.get('/me'));
+  await tap(dialog, 'Delete for good');
+  await see(dialog, '₩132,065 is coming back');
+  await product.sandbox.runBilling();
+  expect(await product.sandbox.ledger(member.profileId)).toMatchObject([
+    {},
+    { amountKrw: 132_065 },
+  ]);
+});
+
+test('a mistyped address is changed from Account, with a new code after too many wrong ones', async () => {
+  const mistyped = await product.sandbox.signUp();
+  await mistyped.verify();
+  const email = `right-${mistyped.email}`;
+  const page = await product.open({ member: mistyped });
+  await tap(page, 'Account');
+  await see(page, 'Not confirmed');
+  await tap(page, 'Confirm e-mail');
+  await tap(page, 'Wrong address? Change it');
+  await page.getByLabel('New e-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(mistyped.password);
+  await tap(page, 'Send code');
+  for (let guess = 0; guess < 6; guess++) {
+    await page.getByLabel('6-digit code').fill(`99999${guess}`);
+    await tap(page, 'Confirm');
+    await see(page, guess < 5 ? 'The code is wrong' : 'Too many wrong codes');
+  }
+  await tap(page, 'Send a new code');
+  await see(page, 'A new code is on its way');
+  await tap(page, 'Fill in the code');
+  await tap(page, 'Confirm');
+  await onScreen(page, 'Account');
+  await see(page.getByTestId('receipt-address'), new RegExp(`${email}.*Confirmed`));
 });
 
 test('the theme and the language change at once, and outlast a restart', async () => {

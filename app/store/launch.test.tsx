@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 import RELEASED from '../testing/format1/phone.json';
@@ -69,6 +69,9 @@ describe('what the first release saved', () => {
   test('shows its centers, with their plans and add-ons', async () => {
     await openOffline('Home');
     await tap(/Seoul/, 'radio');
+    const layout = { width: 390, height: 640 };
+    fireEvent(screen.getByTestId('center-results'), 'layout', { nativeEvent: { layout } });
+    await settle();
     await tap(/^Sample Gym/);
     await tap('Buy');
     for (const text of [/59,000/, 'Towel']) expectText(text);

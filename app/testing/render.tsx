@@ -45,7 +45,8 @@ export function answerRequests(replies) {
       signal,
       body: body && JSON.parse(body),
     };
-    calls.push(call);
+    // The app asks for this by itself, whenever a call is slow or fails.
+    if (path !== '/health') calls.push(call);
     const entry = call.route in replies ? replies[call.route] : refusal('not_found');
     const answer = typeof entry === 'function' ? await entry(call) : entry;
     return answer instanceof Response ? answer.clone() : Response.json(answer);
