@@ -4,7 +4,7 @@ import { liveServices } from '../live/services';
 import { loadLiveSetup } from '../live/setup';
 import { sandboxServices } from '../sandbox/services';
 import type { Services } from '../services';
-import { withExistingDatabase } from './database';
+import { withDatabase } from './database';
 import type { Settings } from './settings';
 
 /** Runs `work` on the sandbox's stand-ins or on the live adapters, as the database is marked. */
@@ -12,7 +12,7 @@ export function withServices<Result>(
   work: (services: Services, settings: Settings) => Promise<Result>,
   options?: OpenOptions,
 ): Promise<Result> {
-  return withExistingDatabase(async ({ db, settings, log }) => {
+  return withDatabase(async ({ db, settings, log }) => {
     const mode = await readMode(db);
     if (!mode)
       throw new Error('This database has never been served. Run "gym-finder serve" first.');

@@ -27,8 +27,9 @@ export async function importFile(
   const file = await openTextFile(path, options.encoding);
   const show = progress();
   const onProgress = (rows: number): void => show(`Read ${count(rows)} rows`);
-  const report = await withDatabase(({ db }) =>
-    importCatalog(db, kind, file, { ...options, onProgress }),
+  const report = await withDatabase(
+    ({ db }) => importCatalog(db, kind, file, { ...options, onProgress }),
+    { startsEmpty: true },
   );
   if (report.outcome === 'refused') process.exitCode = 1;
   await (options.json ? printJson(report) : print({}, report, () => describeImport(kind, report)));
