@@ -1,6 +1,8 @@
 import { Argument, InvalidArgumentError } from 'commander';
 import { KIND_NAMES } from '../catalog/csv/kindNames';
 import type { Pair } from '../catalog/csv/layout';
+import { RECORD_KINDS } from '../support/exports/recordKinds';
+import { dayOption } from './dayOption';
 import { command } from './program';
 
 function pairs(text: string, earlier: Pair[] = []): Pair[] {
@@ -11,8 +13,6 @@ function pairs(text: string, earlier: Pair[] = []): Pair[] {
 }
 
 const several = (text: string, earlier: string[] = []): string[] => [...earlier, text];
-
-const kind = (): Argument => new Argument('<kind>').choices(KIND_NAMES);
 
 export function addCatalogCommands(): void {
   command(
@@ -28,7 +28,7 @@ export function addCatalogCommands(): void {
     '\nExample:\n  gym-finder import centers gyms.csv --encoding euc-kr --only 영업상태명=영업중 \\',
     '    --column name=사업장명 --set region=Seoul --set tier=standard --dry-run',
   )
-    .addArgument(kind())
+    .addArgument(new Argument('<kind>').choices(KIND_NAMES))
     .argument('<file>')
     .option('--encoding <name>', 'euc-kr for a file from Korean Excel', 'utf-8')
     .option('--column <field=Header>', 'read a field from another header (repeatable)', pairs)
@@ -52,11 +52,15 @@ export function addCatalogCommands(): void {
 
   command(
     'export',
-    'write catalogue rows as CSV that opens in Excel and imports back',
-    'Example:\n  gym-finder export centers centers.csv',
+    'write the catalogue, payments, memberships or check-ins as CSV that opens in Excel',
+    'Catalogue rows import back. Payments have their VAT, and refunds are negative.',
+    '\nExample:\n  gym-finder export centers centers.csv',
+    '  gym-finder export payments april.csv --from 2027-04-01 --to 2027-04-30',
   )
-    .addArgument(kind())
+    .addArgument(new Argument('<kind>').choices([...KIND_NAMES, ...RECORD_KINDS]))
     .argument('[file]', 'where to write; standard output if left out')
+    .option('--from <date>', 'the first day in Seoul; not for the catalogue', dayOption)
+    .option('--to <date>', 'the last day, which is included', dayOption)
     .option('--force', 'replace the file if it exists')
     .action(async (name, file, options) =>
       (await import('./commands/export')).exportFile(name, file, options),
