@@ -49,9 +49,9 @@ export async function startLiveSite() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      mails.push({ to: envelope.rcptTo[0]!.address, source: await text(stream) });
-      done();
+    onData(stream, { envelope }, done) {
+      const to = envelope.rcptTo[0]!.address;
+      text(stream).then((source) => (mails.push({ to, source }), done()), done);
     },
   });
   // A process that is killed resets its connections.
