@@ -39,14 +39,20 @@ afterAll(async () => {
   rmSync(cwd, { recursive: true });
 });
 
-test.each(['serve', 'bill', 'audit', 'import', 'export', 'qr', 'member', 'refund'])(
-  '%s has help with an example',
-  async (name) => {
-    expect((await run(name, '--help')).stdout).toMatch(
-      new RegExp(`Example:\n.*gym-finder ${name}`),
-    );
-  },
-);
+test.each([
+  'serve',
+  'bill',
+  'audit',
+  'import',
+  'export',
+  'qr',
+  'member',
+  'refund',
+  'cancel',
+  'delete-member',
+])('%s has help with an example', async (name) => {
+  expect((await run(name, '--help')).stdout).toMatch(new RegExp(`Example:\n.*gym-finder ${name}`));
+});
 
 test('the embedded database refuses a second process, and frees itself after a crash', async () => {
   const refused = { status: 1, stderr: expect.stringContaining('Stop it first') };
@@ -117,6 +123,28 @@ test('an import shows old and new prices, and groups its bad rows by cause', asy
     column: 'id',
     cause: expect.stringContaining('"plan-3999"'),
   });
+});
+
+test.each([
+  [['payments', '--from', '2027-05-01', '--to', '2027-04-30'], 'is after --to'],
+  [['plans', '--from', '2027-05-01'], 'go with payments'],
+  [['checkins', 'missing/visits.csv'], 'no folder named missing'],
+])('export %j is refused with its cause', async (args, cause) => {
+  expect(await run('export', ...args)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining(cause),
+  });
+});
+
+test('member lists every account of a common name, and shows none in full', async () => {
+  server = await serve();
+  await ok(sandboxControl(server)('POST', '/sandbox/members', { count: 6 }));
+  await server.stop();
+  const { profile } = await json('member', email);
+  const { accounts, ...rest } = await json('member', ...profile.legalName.split(' '));
+  expect(accounts.length).toBeGreaterThan(6);
+  expect(accounts).toContainEqual({ profile });
+  expect(rest).toEqual({});
 });
 
 test("qr --all writes each center's sheets to a file of its own", async () => {
