@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import type { Payment } from '@gym-finder/core/contract/payments';
-import type { LedgerEntry } from '@gym-finder/core/contract/sandbox';
 import { sumOf } from '@gym-finder/core/rules/billing/price';
+import type { Entry } from './gateway/serviceBooks';
 
 /** What one member agreed to, noted from their own requests and never from the server's records. */
 export class Consent {
@@ -20,6 +20,12 @@ export class Consent {
     this.prices.get(id)!.pending = pending;
   }
 
+  /** A move may keep a pending change or withdraw it. */
+  moved(id: string) {
+    const { current, pending = 0 } = this.prices.get(id)!;
+    this.changed(id, Math.max(current, pending));
+  }
+
   cancel(id: string) {
     this.canceled.add(id);
     this.changed(id, undefined);
@@ -30,6 +36,7 @@ export class Consent {
   }
 
   sending(orderId: string) {
+    if (this.atSending.has(orderId)) return;
     const renewals = new Map(
       [...this.prices].map(([id, price]) => [id, price.pending ?? price.current]),
     );
@@ -39,7 +46,7 @@ export class Consent {
   /** Takes in the payments, oldest first, that have appeared since the last look. */
   observe(payments: Payment[]) {
     for (const payment of payments) {
-      const { id, orderId, membershipId, amountKrw, purpose, status } = payment;
+      const { id, orderId, membershipId, amountKrw, purpose, status, period } = payment;
       if (this.seen.has(id) || status !== 'succeeded') continue;
       this.seen.add(id);
       const agreed = this.atSending.get(orderId)!;
@@ -48,15 +55,15 @@ export class Consent {
           ? Math.max(...agreed.purchases)
           : agreed.renewals.get(membershipId!)!;
       expect(amountKrw, 'no charge is more than the member agreed to').toBeLessThanOrEqual(limit);
-      if (membershipId === null || this.canceled.has(membershipId)) this.mustRefund.add(id);
-      if (membershipId !== null) this.prices.set(membershipId, { current: amountKrw });
+      if (period === null || this.canceled.has(membershipId!)) this.mustRefund.add(id);
+      if (period !== null) this.prices.set(membershipId!, { current: amountKrw });
     }
   }
 
   /** Only holds once the gateway has had time to pay what is owed. */
   checkRefundedAfterCancel(payments: Payment[]) {
     for (const charge of payments.filter(({ id }) => this.mustRefund.has(id))) {
-      expect(refundedOf(charge, payments), 'a charge after a cancel is refunded').toBe(
+      expect(refundedOf(charge, payments), 'a charge that came too late is refunded').toBe(
         charge.amountKrw,
       );
     }
@@ -81,19 +88,26 @@ export function checkCyclesAndRefunds(payments: Payment[]) {
   }
 }
 
-/** `unknown` are the orders whose replies we are still waiting for. */
-export function checkAgainstLedger(payments: Payment[], ledger: LedgerEntry[], unknown: string[]) {
-  const ours = payments
-    .filter(({ declineReason }) => declineReason !== 'card_expired')
-    .map(({ orderId, status, amountKrw }) => `${orderId} ${status} ${amountKrw}`);
-  const theirs = ledger
-    .filter(
-      ({ kind, result, orderId }) =>
-        !unknown.includes(orderId) && (kind === 'charge' || result === 'approved'),
-    )
-    .map(({ orderId, kind, result, amountKrw }) => {
-      const approved = kind === 'charge' ? 'succeeded' : 'refunded';
-      return `${orderId} ${result === 'approved' ? approved : 'failed'} ${amountKrw}`;
-    });
-  expect(ours.sort(), "our payments equal the gateway's ledger").toEqual(theirs.sort());
+const NEVER_LISTED = ['card_expired', 'card_unusable'];
+
+/** `awaited` says which of the gateway's entries we may not have heard of yet. */
+export function checkAgainstLedger(
+  payments: Payment[],
+  ledger: Entry[],
+  awaited: (entry: Entry) => boolean,
+) {
+  const ours = new Set<string>();
+  for (const { orderId, gatewayRef, status, amountKrw, declineReason, items } of payments) {
+    const listedAs = items[0]?.kind === 'outside_refund' ? gatewayRef : orderId;
+    if (listedAs === null || NEVER_LISTED.includes(declineReason!)) continue;
+    ours.add(`${listedAs} ${status} ${amountKrw}`);
+  }
+  const theirs = ledger.flatMap((entry) => {
+    const { orderId, kind, result, amountKrw } = entry;
+    if (kind === 'refund' && result === 'declined') return [];
+    const approved = kind === 'charge' ? 'succeeded' : 'refunded';
+    const line = `${orderId} ${result === 'approved' ? approved : 'failed'} ${amountKrw}`;
+    return ours.has(line) || !awaited(entry) ? [line] : [];
+  });
+  expect([...ours].sort(), "our payments equal the gateway's ledger").toEqual(theirs.sort());
 }

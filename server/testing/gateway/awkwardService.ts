@@ -6,6 +6,8 @@ import { failed, type Reply, serviceBooks } from './serviceBooks';
 export interface AwkwardSetup {
   /** Its calendar, for the ledger, the nightly window and forgetting keys. Real time by default. */
   now?: () => Date | Promise<Date>;
+  /** The milliseconds by which it counts `callsPerSecond`. Real time by default. */
+  stopwatch?: () => number;
   habits?: Partial<Habits>;
 }
 
@@ -18,8 +20,9 @@ export interface ServiceRequest {
 
 const KEY_MEMORY_MS = 3 * 3_600_000;
 
-export function awkwardService({ now = () => new Date(), habits: given }: AwkwardSetup = {}) {
-  const habits: Habits = { ...usualHabits(), ...given };
+export function awkwardService(setup: AwkwardSetup = {}) {
+  const { now = () => new Date(), stopwatch = () => performance.now() } = setup;
+  const habits: Habits = { ...usualHabits(), ...setup.habits };
   const books = serviceBooks(habits);
   /** Every call that was made. `turnedAway` counts again those that met the limit or an outage. */
   const calls = {
@@ -66,7 +69,7 @@ export function awkwardService({ now = () => new Date(), habits: given }: Awkwar
 
   function isOverLimit(): boolean {
     if (habits.callsPerSecond === Infinity) return false;
-    const moment = performance.now();
+    const moment = stopwatch();
     while (admittedAt[0]! <= moment - 1000) admittedAt.shift();
     if (admittedAt.length >= habits.callsPerSecond) return true;
     admittedAt.push(moment);
