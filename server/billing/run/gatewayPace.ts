@@ -126,11 +126,13 @@ export class GatewayPace {
     if (result !== 'unavailable' && result !== 'unknown') {
       answers.add();
       this.failures = 0;
+      this.failingSince = now;
       this.limit.perSecond = Math.max(this.limit.perSecond, answers.count());
       return this.allowInFlight(this.slots.concurrency * 2);
     }
 
-    if (this.failures++ === 0) this.failingSince = sentAt;
+    // A call that hung tells nothing of the time in which others were answered.
+    if (this.failures++ === 0) this.failingSince = Math.max(this.failingSince, sentAt);
     this.isDown ||= this.failures >= OUTAGE_STREAK && now - this.failingSince >= options.patienceMs;
     if (result === 'unknown') this.allowInFlight(this.slots.concurrency / 2);
     // A gateway that fails at once would otherwise leave thousands unknown before patience ran out.
