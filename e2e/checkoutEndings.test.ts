@@ -51,7 +51,7 @@ test('the app is closed before the reply, and finishes the same purchase', async
   await agreeAndPay(page);
   await expect.poll(charges).toHaveLength(1);
   await page.reload();
-  await see(page, 'Payment confirmed');
+  await see(page.getByRole('dialog'), /Payment confirmed\s*Standard monthly\s*₩59,000 · .*4242/);
   await tap(page, 'View membership');
   await expectBoughtOnce(page);
 });
@@ -85,7 +85,7 @@ test('a price that changes before Confirm needs consent again', async () => {
   const page = await inCheckout();
   await edit(plans, gym.monthly.id, { priceKrw: 69_000 });
   await agreeAndPay(page);
-  await see(page, 'The total was ₩59,000 and is now ₩69,000');
+  await find(page, 'group', 'Total: was ₩59,000, now ₩69,000').waitFor();
   expect(await find(page, 'checkbox', /I agree.*₩69,000/).isChecked()).toBe(false);
   expect(await charges()).toEqual([]);
   await agreeAndPay(page);
@@ -158,6 +158,7 @@ test('the plan is withdrawn', async () => {
   await see(page, 'This plan is no longer on sale here');
   await tap(page, 'Choose another plan');
   await see(page.getByTestId('running-total'), '₩150,000');
+  await see(page, 'Standard monthly is not on offer here, so Standard 3-month pass is selected.');
   expect(await find(page, 'radio', /^Monthly/).count()).toBe(0);
   expect(await charges()).toEqual([]);
 });

@@ -152,7 +152,8 @@ test('a change confirmed after midnight waits for the new refund', async () => {
   await see(dialog, '₩105,652 back');
   await product.sandbox.moveClock('2027-03-21T00:01:00+09:00');
   await confirm(page, 'Pay ₩59,000 and change');
-  await expectInView(dialog, 'The refund is now ₩104,184');
+  await expectInView(dialog, 'This has changed since you saw it');
+  await find(dialog, 'group', 'Refund: was ₩105,652, now ₩104,184').waitFor();
   expect(await world.ledger()).toEqual(['charge approved 150000']);
 
   await confirm(page, 'Pay ₩59,000 and change');

@@ -1,35 +1,40 @@
+import type { Quote } from '@gym-finder/core/contract/quotes';
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { ReceiptAddress } from '../components/account/ReceiptAddress';
+import { SellerDetails } from '../components/account/SellerDetails';
 import { CardPicker } from '../components/cards/CardPicker';
 import { CancelPreview } from '../components/checkout/CancelPreview';
 import { ChargeSchedule } from '../components/checkout/ChargeSchedule';
 import { ConfirmingPayment } from '../components/checkout/ConfirmingPayment';
 import { OrderTile } from '../components/checkout/OrderTile';
-import { isOutdated, OutdatedNotice } from '../components/checkout/OutdatedNotice';
+import { OutdatedNotice } from '../components/checkout/OutdatedNotice';
 import { QuoteNotices } from '../components/checkout/QuoteNotices';
 import { RefusedNotice } from '../components/checkout/RefusedNotice';
 import { Terms } from '../components/checkout/Terms';
-import { useConsent } from '../components/checkout/useConsent';
+import { ConfirmationNotice } from '../components/confirm/ConfirmationNotice';
 import { Screen } from '../components/frame/Screen';
 import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
 import { OnlineButton } from '../components/ui/OnlineButton';
 import { Section } from '../components/ui/Section';
-import { ErrorState, Loading } from '../components/ui/States';
-import { useCenter } from '../store/hooks/useCenter';
+import { Loaded } from '../components/ui/States';
+import { SHOWN_TERMS_VERSION } from '../locales/termsVersion';
 import { useCheckout } from '../store/hooks/useCheckout';
 import { useWording } from '../store/hooks/useWording';
-import { termsKey } from '../utils/quoteFacts';
 import type { ScreenProps } from '../utils/routes';
 
 export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactNode {
-  const { centerId } = route.params;
   const { t, won } = useWording();
-  const checkout = useCheckout(route.params);
-  const { request, quote, quoteFailure, paying, refused, choose, cardChoice } = checkout;
-  const center = useCenter(centerId);
+  const { picks, confirmation, cardChoice, paying, refused, choose, pay } = useCheckout(
+    route.params,
+  );
+  const { obstacle, consent, ready, quote: query } = confirmation;
   const { cards, card, add: addCard } = cardChoice;
-  const consent = useConsent(quote);
+  const quote = query.data;
+  const needsUpdate = quote && quote.termsVersion !== SHOWN_TERMS_VERSION;
   const scroller = useRef<ScrollView>(null);
+  const stop = (stopsRenewalOf?: string): void => navigation.setParams({ stopsRenewalOf });
 
   // Asked once: a member who answers "Later" can still read the quote.
   const askedForCard = useRef(false);
@@ -41,61 +46,62 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
   }, [hasNoCard, addCard]);
 
   // New terms are read from the top, where their notice is.
-  const shownTerms = quote && termsKey(quote);
+  const fingerprint = quote?.fingerprint;
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [shownTerms]);
+  }, [fingerprint]);
 
   function confirm(): void {
-    if (quote && card && consent.agreed) return void checkout.confirm(quote, card);
+    if (card && consent.agreed) return void pay(card);
     consent.miss();
     requestAnimationFrame(() => scroller.current?.scrollToEnd());
   }
 
   function footer(): ReactNode {
-    if (paying || !quote || !cards.data) return null;
+    if (paying || !quote || !cards.data || needsUpdate) return null;
     if (quote.duplicate)
       return <Button kind="outline" label={t('checkout.otherPlan')} onPress={navigation.goBack} />;
     if (!card) return <Button icon="add" label={t('card.add')} onPress={addCard} />;
     const label = t('checkout.confirm', { amount: won(quote.totalKrw) });
-    return <OnlineButton label={label} onPress={confirm} />;
+    return <OnlineButton label={label} disabled={!ready} onPress={confirm} />;
   }
 
-  function content(): ReactNode {
-    if (paying) return <ConfirmingPayment {...paying} />;
-    if (quoteFailure && request && isOutdated(quoteFailure)) {
-      return <OutdatedNotice failure={quoteFailure} request={request} choose={choose} />;
-    }
-    if (quoteFailure) return <ErrorState error={quoteFailure} onRetry={checkout.requote} />;
-    if (!quote) return <Loading />;
-    const notices = <QuoteNotices quote={quote} seenKrw={checkout.seenKrw} choose={choose} />;
-    if (quote.duplicate) return notices;
+  function order(shown: Quote): ReactNode {
+    const notices = <QuoteNotices quote={shown} choose={choose} onStop={stop} />;
+    if (shown.duplicate) return notices;
     return (
       <>
+        {refused && <RefusedNotice {...refused} choice={cardChoice} />}
+        <ConfirmationNotice confirmation={confirmation} />
         {notices}
-        <OrderTile quote={quote} centerName={center.data?.name} />
+        <OrderTile quote={shown} />
         <Section title={t('card.choose')}>
-          <CardPicker choice={cardChoice} renewsOn={quote.billingDates[0]} addsElsewhere />
+          <CardPicker choice={cardChoice} renewsOn={shown.billingDates[0]} addsElsewhere />
+          <ReceiptAddress />
         </Section>
         <Section title={t('checkout.schedule')}>
-          <ChargeSchedule quote={quote} />
+          <ChargeSchedule quote={shown} />
         </Section>
-        <CancelPreview quote={quote} />
-        <Terms quote={quote} consent={consent} />
+        <CancelPreview quote={shown} />
+        <SellerDetails />
+        <Terms quote={shown} consent={consent} />
       </>
     );
   }
 
+  function content(): ReactNode {
+    if (paying) return <ConfirmingPayment />;
+    if (obstacle)
+      return (
+        <OutdatedNotice failure={obstacle} picks={picks} choose={choose} onStopNothing={stop} />
+      );
+    if (needsUpdate)
+      return <Notice title={t('failure.update_required')} text={t('checkout.updateText')} />;
+    return <Loaded query={query}>{order}</Loaded>;
+  }
+
   return (
     <Screen title={t('titles.checkout')} icon="bag-check" scrollRef={scroller} footer={footer()}>
-      {refused && (
-        <RefusedNotice
-          {...refused}
-          cards={cards.data ?? []}
-          onUseCard={cardChoice.choose}
-          onAddCard={addCard}
-        />
-      )}
       {content()}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { isLive } from '@gym-finder/core/rules/billing/statuses';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../components/frame/Screen';
 import { CancelDialog } from '../components/membership/CancelDialog';
+import { ClosureNotice } from '../components/membership/ClosureNotice';
 import { KeepDialog } from '../components/membership/KeepDialog';
 import { MembershipNotices } from '../components/membership/MembershipNotices';
 import { MembershipTile } from '../components/membership/MembershipSummary';
@@ -27,6 +27,7 @@ import { useWatchSettling } from '../store/hooks/useWatchSettling';
 import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
 import type { ScreenProps } from '../utils/routes';
+import { canCancel, isOver } from '../utils/statuses';
 
 const DIALOGS = {
   cancel: CancelDialog,
@@ -36,25 +37,13 @@ const DIALOGS = {
 };
 type DialogName = keyof typeof DIALOGS;
 
-/** A dialog closes by itself if midnight or another phone has made its question moot. */
-function canAsk(dialog: DialogName, membership: Membership): boolean {
-  const leaving = membership.status === 'cancel_pending';
-  return {
-    cancel: isLive(membership) && !leaving,
-    keep: leaving,
-    card: membership.nextCharge !== null,
-    withdraw: membership.pendingChange !== null,
-  }[dialog];
-}
-
 function Actions(props: { membership: Membership; onAsk(dialog: DialogName): void }): ReactNode {
   const { membership, onAsk } = props;
   const { t } = useWording();
-  const { buy } = useJourneys();
+  const { buyAgain, changePlan } = useJourneys();
   const offline = !useOnline();
-  const centerId = membership.homeCenterId;
-  if (!isLive(membership)) {
-    return <Button label={t('detail.buyAgain')} onPress={() => buy({ centerId })} />;
+  if (isOver(membership)) {
+    return <Button label={t('detail.buyAgain')} onPress={() => buyAgain(membership)} />;
   }
   const pill = { small: true, disabled: offline, style: styles.action };
   return (
@@ -64,9 +53,9 @@ function Actions(props: { membership: Membership; onAsk(dialog: DialogName): voi
           {...pill}
           kind="outline"
           label={t('titles.changePlan')}
-          onPress={() => buy({ centerId, changeMembershipId: membership.id })}
+          onPress={() => changePlan(membership)}
         />
-        {membership.status === 'cancel_pending' ? (
+        {!canCancel(membership) ? (
           <Button {...pill} label={t('keep.action')} onPress={() => onAsk('keep')} />
         ) : (
           <Button
@@ -97,7 +86,6 @@ export function MembershipDetail(props: ScreenProps<'MembershipDetail'>): ReactN
   useRefetchOnReturn(query.refetch);
   useWatchSettling(membership ? [membership] : [], query.refetch);
   useEffect(() => navigation.addListener('blur', () => setDone(undefined)), [navigation]);
-  if (dialog && membership && !canAsk(dialog, membership)) setDialog(undefined);
 
   function ask(name: DialogName): void {
     void query.refetch();
@@ -122,6 +110,7 @@ export function MembershipDetail(props: ScreenProps<'MembershipDetail'>): ReactN
       {membership && (
         <>
           <PastDueNotice memberships={[membership]} />
+          <ClosureNotice membership={membership} />
           <MembershipTile membership={membership} />
           <MembershipNotices membership={membership} onAsk={ask} />
           <NextCharge membership={membership} onAsk={ask} />

@@ -1,10 +1,9 @@
 import type { Membership, MembershipStatus } from '@gym-finder/core/contract/memberships';
-import { isLive, isUsable } from '@gym-finder/core/rules/billing/statuses';
+import { isUsable } from '@gym-finder/core/rules/billing/statuses';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
-import type { MembershipFilter } from '../billing/BillingService';
 import { Screen } from '../components/frame/Screen';
-import { MembershipFilters } from '../components/membership/MembershipFilters';
+import { MembershipFilters, type ShownFilter } from '../components/membership/MembershipFilters';
 import { MembershipRow, MembershipTile } from '../components/membership/MembershipSummary';
 import { AppText } from '../components/ui/AppText';
 import { Button } from '../components/ui/Button';
@@ -15,9 +14,10 @@ import { useMemberships } from '../store/hooks/useMemberships';
 import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
 import type { ScreenProps } from '../utils/routes';
+import { isOver } from '../utils/statuses';
 
-const RANK: Record<MembershipStatus, number> = {
-  active: 0,
+/** Active ones come first, and with them any whose status only a newer server knows. */
+const RANK: Partial<Record<MembershipStatus, number>> = {
   cancel_pending: 1,
   past_due: 2,
   scheduled: 3,
@@ -26,11 +26,11 @@ const RANK: Record<MembershipStatus, number> = {
 };
 
 // All of a member's memberships are on the phone, so the filters work at once, and offline.
-function shown(all: Membership[], { status, startDate }: MembershipFilter): Membership[] {
+function shown(all: Membership[], { status, startDate }: ShownFilter): Membership[] {
   return all
     .filter((held) => !status || held.status === status)
     .filter((held) => !startDate || held.startDate === startDate)
-    .sort((one, other) => RANK[one.status] - RANK[other.status]);
+    .sort((one, other) => (RANK[one.status] ?? 0) - (RANK[other.status] ?? 0));
 }
 
 /** How much of what is above a new membership stays in view. */
@@ -41,7 +41,7 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
   const { findCenter } = useJourneys();
   const query = useMemberships();
   const scroller = useRef<ScrollView>(null);
-  const [filter, setFilter] = useState<MembershipFilter>({});
+  const [filter, setFilter] = useState<ShownFilter>({});
 
   const confirmedId = route.params?.confirmedMembershipId;
   const [lastConfirmedId, setLastConfirmedId] = useState(confirmedId);
@@ -62,7 +62,7 @@ export function MyMemberships({ route, navigation }: ScreenProps<'MyMemberships'
     const before = list[index - 1];
     return (
       <Fragment key={id}>
-        {before && isLive(before) && !isLive(membership) && (
+        {before && !isOver(before) && isOver(membership) && (
           <AppText role="heading" variant="heading" style={styles.earlier}>
             {t('memberships.earlier')}
           </AppText>

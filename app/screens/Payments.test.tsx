@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { expectText, holding, tap } from '../testing/memberships';
-import { settle } from '../testing/render';
+import { SERVICE, settle } from '../testing/render';
 import { MONTHLY, PASS } from '../testing/samples';
 
 /** A pass, its refund and a later purchase, served one payment to a page. */
@@ -41,5 +42,46 @@ test("a failure's receipt says why, and that nothing was charged", async () => {
   await held.show('Payments');
   await tap(/Failed/);
   expectText('Card was declined');
-  expectText('You were not charged.');
+  expectText(/4242 was declined. You were not charged./);
+});
+
+test('a refund that is still owed is listed first', async () => {
+  const held = await holding(PASS);
+  const [charge]: any = (await held.billing.listPayments()).items;
+  const owed = {
+    ...charge,
+    id: 'owed',
+    amountKrw: 133_532,
+    refundOf: charge.id,
+    owedSince: charge.paidAt,
+  };
+  held.billing.listOwedRefunds = async () => ({ items: [owed], nextCursor: null });
+  await held.show('Payments');
+  expect(screen.getByTestId('owed-refund')).toHaveTextContent(/₩133,532.*Refund on its way.*4242/);
+});
+
+test("a receipt is shared with its buyer, seller, references and the operator's reason", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const held = await holding(PASS);
+  const [charge]: any = (await held.billing.listPayments()).items;
+  const items = [{ kind: 'operator_refund', name: 'Showers were closed', amountKrw: 150_000 }];
+  held.billing.getPayment = async () => ({
+    ...charge,
+    status: 'refunded',
+    purpose: 'refund',
+    items,
+  });
+  await held.show('Receipt', { paymentId: charge.id });
+  expectText('Refund from our team: Showers were closed');
+  await tap('Share or save');
+  const { message } = share.mock.calls[0][0];
+  for (const line of [
+    'Showers were closed: ₩150,000',
+    'Buyer: Sample Member',
+    'Payment reference: local',
+    `Order number: ${charge.orderId}`,
+    SERVICE.seller.name,
+  ]) {
+    expect(message).toContain(line);
+  }
 });

@@ -1,22 +1,25 @@
-import type { Payment } from '@gym-finder/core/contract/payments';
+import type { OwedRefund, Payment } from '@gym-finder/core/contract/payments';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PaymentBadge } from '../components/account/PaymentBadge';
 import { Screen } from '../components/frame/Screen';
 import { AppText } from '../components/ui/AppText';
+import { Badge } from '../components/ui/Badge';
 import { Button } from '../components/ui/Button';
 import { Row } from '../components/ui/Row';
 import { EmptyState, ErrorState, Loaded, Loading } from '../components/ui/States';
 import { allItems } from '../store/api';
-import { usePaymentsInfiniteQuery } from '../store/billingApi';
+import { useOwedRefundsQuery, usePaymentsInfiniteQuery } from '../store/billingApi';
 import { useJourneys } from '../store/hooks/useJourneys';
 import { useRefetchOnReturn } from '../store/hooks/useRefetchOnReturn';
 import { useWording } from '../store/hooks/useWording';
 import { SPACE } from '../utils/look';
 import { useAppNavigation } from '../utils/routes';
+import { purposeName } from '../utils/text/receiptWords';
 
 function PaymentRow({ payment }: { payment: Payment }): ReactNode {
-  const { t, won, plan, instant } = useWording();
+  const words = useWording();
+  const { won, plan, instant } = words;
   const navigation = useAppNavigation();
   return (
     <Row
@@ -28,7 +31,28 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
       <View style={styles.facts}>
         <PaymentBadge status={payment.status} />
         <AppText variant="caption" tone="muted">
-          {`${t(`payments.purpose.${payment.purpose}`)} · ${instant(payment.paidAt)}`}
+          {`${purposeName(words, payment)} · ${instant(payment.paidAt)}`}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+/** It becomes a payment of its own once the gateway has confirmed it. */
+function OwedRow({ refund }: { refund: OwedRefund }): ReactNode {
+  const { t, won, plan, instant, card } = useWording();
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      title={won(refund.amountKrw)}
+      testID="owed-refund"
+      onPress={() => navigation.navigate('Receipt', { paymentId: refund.refundOf })}
+    >
+      <AppText variant="caption">{`${plan(refund.plan)} · ${refund.centerName}`}</AppText>
+      <View style={styles.facts}>
+        <Badge label={t('payments.owed')} />
+        <AppText variant="caption" tone="muted">
+          {t('payments.owedText', { card: card(refund.card), since: instant(refund.owedSince) })}
         </AppText>
       </View>
     </Row>
@@ -40,7 +64,10 @@ export function Payments(): ReactNode {
   const { findCenter } = useJourneys();
   const query = usePaymentsInfiniteQuery();
   const { hasNextPage, isFetching, isError, error, fetchNextPage } = query;
+  const owed = useOwedRefundsQuery();
+  const owedRows = owed.data?.items.map((it) => <OwedRow key={it.id} refund={it} />) ?? [];
   useRefetchOnReturn(query.refetch);
+  useRefetchOnReturn(owed.refetch);
 
   const empty = (
     <EmptyState icon="receipt-outline" title={t('payments.empty')} text={t('payments.emptyText')}>
@@ -58,6 +85,9 @@ export function Payments(): ReactNode {
             data={allItems(data)}
             renderItem={({ item }) => <PaymentRow payment={item} />}
             contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              owedRows.length > 0 ? <View style={styles.owed}>{owedRows}</View> : null
+            }
             ListEmptyComponent={empty}
             ListFooterComponent={hasNextPage ? more : null}
             onEndReached={() => hasNextPage && !failed && void fetchNextPage()}
@@ -70,6 +100,7 @@ export function Payments(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, gap: SPACE.md },
+  owed: { gap: SPACE.md },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { api } from '../store/api';
 import { sampleBilling } from '../testing/localBilling';
+import { chooseCenter, expectText, holding, tap } from '../testing/memberships';
 import { list, renderScreen, settle } from '../testing/render';
-import { CENTER, MONTHLY, PREMIUM_CENTER, TODAY } from '../testing/samples';
+import { CENTER, MONTHLY, PLANS, PREMIUM_CENTER, PREMIUM_MONTHLY, TODAY } from '../testing/samples';
 
 const open = (options?, params?) =>
   renderScreen('PlanPicker', { centerId: CENTER.id, ...params }, options);
@@ -34,6 +36,7 @@ test('a pass shows its price per month and its saving, and a plan where it admit
   expect(radio(/3-month pass/)).toHaveTextContent(/₩150,000Paid once · ₩50,000\/moSave ₩27,000/);
   expect(radio(/^Monthly/)).toHaveTextContent(/Renews automatically/);
   expect(screen.getByText('Lets you into 1 center in Seoul')).toBeOnTheScreen();
+  expectText('Wherever your plan lets you in');
   expect(screen.queryByText('Pilates')).toBeNull();
 });
 
@@ -49,6 +52,7 @@ test('a plan type that the center does not take is disabled, and is not the defa
   expect(radio(/^Monthly/)).toBeDisabled();
   expect(radio(/^Monthly/)).toHaveTextContent(/does not accept this plan type/);
   expect(radio(/3-month pass/)).toBeChecked();
+  expect(screen.queryByText(/against monthly/)).toBeNull();
 });
 
 test("the phone's date picker runs from the server's today to 30 days on", async () => {
@@ -110,4 +114,89 @@ test('a change starts from the current plan, and takes effect on the billing dat
 test('Korean amounts and dates read as Korean', async () => {
   await open({ language: 'ko' });
   expect(total()).toHaveTextContent('59,000원 /월3월 10일 시작, 4월 10일 갱신');
+});
+
+test('with another center named, the cheapest plan for both is marked, and the rest say what they miss', async () => {
+  await open();
+  await tap('Other centers');
+  await chooseCenter(PREMIUM_CENTER);
+  expect(radio(/^Monthly/)).toHaveTextContent(/Misses Sample Club/);
+  await tap('Choose Premium monthly');
+  expect(radio(/^Monthly/)).toHaveTextContent(/₩99,000.*Cheapest for all your centers/);
+  await tap('Remove Sample Club');
+  expect(screen.queryByText(/Misses|Cheapest/)).toBeNull();
+});
+
+test('a tier that lacks the chosen term says which plan took its place', async () => {
+  await open();
+  await tap(/3-month pass/, 'radio');
+  await tap(/^Premium/, 'radio');
+  expectText('Premium 3-month pass is not on offer here, so Premium monthly is selected.');
+  await tap(/Towel/, 'checkbox');
+  expect(screen.queryByText('Your choice has changed')).toBeNull();
+});
+
+test('choices that leave the catalogue are told of, and do not come back with it', async () => {
+  const { replies, store } = await open();
+  await tap(/3-month pass/, 'radio');
+  await tap(/Towel/, 'checkbox');
+  const published = { ...replies };
+  async function publish(lists) {
+    Object.assign(replies, lists);
+    act(() => void store.dispatch(api.util.invalidateTags(['Catalog'])));
+    for (let step = 0; step < 3; step++) await settle();
+  }
+  await publish({ 'GET /plans': list([MONTHLY]), 'GET /add-ons': list([]) });
+  expectText(/Standard 3-month pass is not on offer here.*taken off: Towel/);
+  await publish(published);
+  expect(radio(/3-month pass/)).not.toBeChecked();
+  expect(total()).toHaveTextContent(/^₩59,000/);
+});
+
+test('a plan of a kind that only a newer server knows is not sold', async () => {
+  const daily = { ...MONTHLY, id: 'daily', type: 'daily', priceKrw: 9_000 };
+  await open({ replies: { 'GET /plans': list([daily, ...PLANS]) } });
+  expect(screen.queryByText(/₩9,000/)).toBeNull();
+});
+
+describe('a member who has a plan', () => {
+  const wayOn = () => screen.getByTestId('way-on');
+  const at = (held, { id }) => held.show('PlanPicker', { centerId: id });
+
+  test('is told where it admits already', async () => {
+    await at(await holding(PREMIUM_MONTHLY), PREMIUM_CENTER);
+    expect(wayOn()).toHaveTextContent(/Your Premium monthly already lets you in here/);
+    await tap('Check in');
+    expect(screen.getByRole('tab', { name: 'Check-In' })).toBeSelected();
+  });
+
+  test('is offered premium today or from the next cycle where it does not', async () => {
+    const held = await holding(MONTHLY);
+    await at(held, PREMIUM_CENTER);
+    expect(wayOn()).toHaveTextContent(/Start Premium monthly today₩99,000 today/);
+    await tap('Nothing today. ₩99,000 on 10 Apr');
+    await tap(/^I agree/, 'checkbox');
+    await tap('Confirm change');
+    expectText('Changes to Premium monthly on 10 Apr for ₩99,000');
+  });
+
+  test('can keep a canceled subscription', async () => {
+    const held = await holding(MONTHLY);
+    await held.billing.cancel(held.id);
+    await at(held, CENTER);
+    await tap('Nothing today. ₩59,000 on 10 Apr');
+    await tap('Keep subscription');
+    expect(wayOn()).toHaveTextContent(/Renews on 10 Apr for ₩59,000/);
+  });
+
+  test('can pay one that is past due', async () => {
+    const held = await holding(MONTHLY);
+    await held.decline();
+    held.billing.answerCharges('approve');
+    await at(held, CENTER);
+    await tap('₩59,000 for 10 Apr – 9 May');
+    await tap('Pay ₩59,000');
+    await tap('Done');
+    expect(wayOn()).toHaveTextContent(/already lets you in here/);
+  });
 });

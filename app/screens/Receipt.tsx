@@ -1,11 +1,12 @@
 import type { Payment } from '@gym-finder/core/contract/payments';
-import { seoulDay, seoulTime } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PaymentBadge } from '../components/account/PaymentBadge';
+import { SellerDetails, useSellerText } from '../components/account/SellerDetails';
 import { Screen } from '../components/frame/Screen';
 import { AmountLines } from '../components/ui/AmountLines';
 import { AppText, Hint } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
 import { Fact } from '../components/ui/Fact';
 import { Notice } from '../components/ui/Notice';
 import { Panel } from '../components/ui/Panel';
@@ -14,9 +15,12 @@ import { Loaded } from '../components/ui/States';
 import { Tile } from '../components/ui/Tile';
 import { allItems } from '../store/api';
 import { usePaymentQuery, usePaymentsInfiniteQuery } from '../store/billingApi';
+import { useProfile } from '../store/hooks/state';
 import { useMorePages } from '../store/hooks/useMorePages';
 import { useWording } from '../store/hooks/useWording';
+import { shareText } from '../utils/device/shareText';
 import { type ScreenProps, useAppNavigation } from '../utils/routes';
+import { receiptFacts, receiptText } from '../utils/text/receiptWords';
 
 /** A charge's refunds are newer than it, so they are on the pages up to its own. */
 function useRefundsOf({ id, status }: Payment): Payment[] {
@@ -59,9 +63,10 @@ function Links({ payment }: { payment: Payment }): ReactNode {
 
 function Paper({ payment }: { payment: Payment }): ReactNode {
   const words = useWording();
-  const { t, fullDay } = words;
-  const { status, period, declineReason, paidAt } = payment;
-  const failure = declineReason === 'card_expired' ? 'card_expired' : 'card_declined';
+  const { t } = words;
+  const { status, declineReason, items } = payment;
+  const { facts, references } = receiptFacts(words, payment, useProfile());
+  const returnedOutside = items.some(({ kind }) => kind === 'outside_refund');
   return (
     <>
       <Tile shade="card" style={styles.head}>
@@ -72,26 +77,42 @@ function Paper({ payment }: { payment: Payment }): ReactNode {
         </AppText>
       </Tile>
       {status === 'failed' && (
-        <Notice danger title={t(`failure.${failure}`)} text={t('receipt.notCharged')} />
+        <Notice
+          danger
+          title={t('failure.card_declined')}
+          text={`${words.decline(payment.card, declineReason)} ${t('receipt.notCharged')}`}
+        />
       )}
       <Panel>
         <AmountLines items={payment.items} vatKrw={payment.vatKrw} />
       </Panel>
       <Panel>
-        <Fact
-          label={t('receipt.date')}
-          value={t('date.withTime', { date: fullDay(seoulDay(paidAt)), time: seoulTime(paidAt) })}
-        />
-        <Fact label={t('receipt.kind')} value={t(`payments.purpose.${payment.purpose}`)} />
-        {period && <Fact label={t('receipt.period')} value={words.period(period)} />}
-        <Fact label={t('receipt.card')} value={words.card(payment.card)} />
-        <AppText variant="caption" tone="muted" selectable>
-          {`${t('receipt.order')}\n${payment.orderId}`}
-        </AppText>
+        {facts.map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+        {references.map(({ label, value }) => (
+          <AppText
+            key={label}
+            variant="caption"
+            tone="muted"
+            selectable
+          >{`${label}\n${value}`}</AppText>
+        ))}
       </Panel>
-      {status === 'refunded' && <Hint>{t('receipt.refundText')}</Hint>}
+      {status === 'refunded' && !returnedOutside && <Hint>{t('receipt.refundText')}</Hint>}
       <Links payment={payment} />
+      <SellerDetails />
     </>
+  );
+}
+
+function ShareButton({ payment }: { payment: Payment }): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const text = receiptText(words, payment, useProfile(), useSellerText());
+  const share = (): void => void shareText(`${t('titles.receipt')} ${payment.orderId}`, text);
+  return (
+    <Button small kind="outline" icon="share-outline" label={t('receipt.share')} onPress={share} />
   );
 }
 
@@ -99,7 +120,11 @@ export function Receipt({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { t } = useWording();
   const query = usePaymentQuery(route.params.paymentId);
   return (
-    <Screen title={t('titles.receipt')} icon="receipt">
+    <Screen
+      title={t('titles.receipt')}
+      icon="receipt"
+      footer={query.data && <ShareButton payment={query.data} />}
+    >
       <Loaded query={query}>{(payment) => <Paper payment={payment} />}</Loaded>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { AddOnTerms } from '@gym-finder/core/contract/catalog';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Choices } from '../utils/planChoice';
 
@@ -9,22 +10,24 @@ export const cart = createSlice({
   initialState: {} as Cart,
   reducers: {
     chose(state, { payload: { key, ...choices } }: PayloadAction<Choices & { key: string }>) {
-      state[key] = { ...state[key], ...choices };
+      state[key] = { ...state[key], lost: undefined, ...choices };
     },
-    /** `initialIds` are the add-ons that are on before the member has touched any. */
+    /** `initial` are the add-ons that are on before the member has touched any. */
     toggledAddOn(
       state,
-      { payload }: PayloadAction<{ key: string; id: string; initialIds?: string[] }>,
+      { payload }: PayloadAction<{ key: string; addOn: AddOnTerms; initial?: AddOnTerms[] }>,
     ) {
-      const { key, id, initialIds = [] } = payload;
-      const before = state[key]?.addOnIds ?? initialIds;
-      const addOnIds = before.includes(id)
-        ? before.filter((other) => other !== id)
-        : [...before, id];
-      state[key] = { ...state[key], addOnIds };
+      const { key, addOn, initial = [] } = payload;
+      const before = state[key]?.addOns ?? initial;
+      const others = before.filter(({ id }) => id !== addOn.id);
+      const addOns = others.length < before.length ? others : [...before, addOn];
+      state[key] = { ...state[key], lost: undefined, addOns };
+    },
+    choicesDropped(state, { payload: key }: PayloadAction<string>) {
+      delete state[key];
     },
     cartEmptied: () => ({}),
   },
 });
 
-export const { chose, toggledAddOn, cartEmptied } = cart.actions;
+export const { chose, toggledAddOn, choicesDropped, cartEmptied } = cart.actions;

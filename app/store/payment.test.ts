@@ -116,3 +116,23 @@ test('a payment from more than 15 minutes ago is only asked about', async () => 
   expect(calls.map(({ body }) => body)).toEqual([{ ...REQUEST.body, repeatOnly: true }]);
   expect(again.getState().payment.unseen).toMatchObject({ failure: { code: 'payment_lapsed' } });
 });
+
+test('a Confirm that met an ended session is not sent after the next sign-in', async () => {
+  const calls = serverAnswers(refusal('session_required'), PAID);
+  const store = await launch();
+  await store.dispatch(pay(REQUEST));
+  expect(store.getState().session.member).toBeNull();
+  store.dispatch(sessionRestored({ token: 'another', profile: PROFILE }));
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(calls.filter(({ route }) => route.endsWith('/pay'))).toHaveLength(1);
+});
+
+test('a payment that version 0.1 left on the phone is finished', async () => {
+  const saved = { idempotencyKey: 'kept', confirmedAt: Date.now(), request: REQUEST };
+  await AsyncStorage.setItem(`payment/${PROFILE.id}`, JSON.stringify(saved));
+  const calls = serverAnswers(PAID);
+  const store = await launch();
+  await jest.advanceTimersByTimeAsync(100);
+  expect([...keysOf(calls)]).toEqual(['kept']);
+  expect(store.getState().payment.unseen).toEqual(PAID);
+});

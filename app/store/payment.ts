@@ -1,11 +1,13 @@
+import type { CardLabel } from '@gym-finder/core/contract/cards';
+import type { PlanTerms } from '@gym-finder/core/contract/catalog';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import type { ChangeRequest, PayRequest, PurchaseRequest } from '@gym-finder/core/contract/quotes';
 import { MEMBER_WAITS_MS } from '@gym-finder/core/rules/billing/term';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { randomUUID } from 'expo-crypto';
 import type { BillingService, OneMembership, Processing } from '../billing/BillingService';
 import { type Failure, failureOf } from '../utils/failure';
+import { newKey } from '../utils/newKey';
 import { api } from './api';
 import type { AppThunk } from './store';
 
@@ -15,21 +17,32 @@ export type PaymentRequest =
   | { kind: 'payNow'; membershipId: string; body: PayRequest }
   | { kind: 'change'; membershipId: string; body: ChangeRequest };
 
-export type PaymentOutcome =
+type PaymentOutcome =
   { membership: Membership; failure?: undefined } | { membership?: undefined; failure: Failure };
+
+/** What the member confirmed, for telling of it later. A change that charges nothing has 0 won. */
+export interface PaymentSubject {
+  plan: PlanTerms;
+  amountKrw: number;
+  card: CardLabel | null;
+}
+
+type LateOutcome = PaymentOutcome & Pick<Attempt, 'about'>;
 
 interface Attempt {
   idempotencyKey: string;
   /** By the phone's clock. */
   confirmedAt: number;
   request: PaymentRequest;
+  /** Missing from an attempt that version 0.1 saved. */
+  about?: PaymentSubject;
 }
 
 interface PaymentState {
   /** The one payment whose outcome is not known yet. It is on the device's storage too. */
   unconfirmed: Attempt | null;
   /** An outcome that arrived after the member had left the screen that asked. */
-  unseen: PaymentOutcome | null;
+  unseen: LateOutcome | null;
 }
 
 export const payment = createSlice({
@@ -42,7 +55,7 @@ export const payment = createSlice({
     concluded(state) {
       state.unconfirmed = null;
     },
-    outcomeMissed(state, { payload }: PayloadAction<PaymentOutcome>) {
+    outcomeMissed(state, { payload }: PayloadAction<LateOutcome>) {
       state.unseen = payload;
     },
     outcomeSeen(state) {
@@ -118,12 +131,12 @@ const pursue =
 
 /** Null if another payment is unconfirmed, as on the second tap of a double tap. */
 export const pay =
-  (request: PaymentRequest): AppThunk<Promise<PaymentOutcome | null>> =>
+  (request: PaymentRequest, about?: PaymentSubject): AppThunk<Promise<PaymentOutcome | null>> =>
   async (dispatch, getState) => {
     const { session, payment } = getState();
     if (!session.member || payment.unconfirmed) return null;
     const profileId = session.member.profile.id;
-    const attempt = { idempotencyKey: randomUUID(), confirmedAt: Date.now(), request };
+    const attempt = { idempotencyKey: newKey(), confirmedAt: Date.now(), request, about };
     dispatch(began(attempt));
     try {
       await AsyncStorage.setItem(storageKey(profileId), JSON.stringify(attempt));
@@ -143,7 +156,7 @@ export const resumePayment =
     const attempt = JSON.parse(kept) as Attempt;
     dispatch(began(attempt));
     const outcome = await dispatch(pursue(attempt, profileId, true));
-    if (outcome) dispatch(outcomeMissed(outcome));
+    if (outcome) dispatch(outcomeMissed({ ...outcome, about: attempt.about }));
   };
 
 export function forgetPayment(profileId: string): Promise<void> {

@@ -14,6 +14,13 @@ export async function tap(name, role = 'button') {
   for (let step = 0; step < 3; step++) await settle();
 }
 
+/** Finds it in the open search dialog. */
+export async function chooseCenter({ name }) {
+  fireEvent.changeText(screen.getByLabelText('Name or address'), name);
+  await settle(500);
+  await tap(new RegExp(`^${name}`));
+}
+
 export const expectText = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
 /** The local BillingService with one membership, bought on the sample day with the first card. */
@@ -22,10 +29,13 @@ export async function holding(plan, { cards = TWO_CARDS, ...choice }: any = {}) 
   const { billing, clock } = local;
   let purchases = 0;
 
-  async function buy(bought, { startDate = clock.day, addOns = [], cardId }: any = {}) {
+  async function buy(
+    bought,
+    { startDate = clock.day, addOns = [], cardId, center = CENTER }: any = {},
+  ) {
     const card = (await billing.listCards()).at(-1)!;
     const confirmation = {
-      homeCenterId: CENTER.id,
+      homeCenterId: center.id,
       expectedTotalKrw: totalOf({ plan: bought, addOns }),
       idempotencyKey: `purchase-${purchases++}`,
     };
@@ -62,3 +72,7 @@ export async function holding(plan, { cards = TWO_CARDS, ...choice }: any = {}) 
     },
   };
 }
+
+/** The notice of a changed quote has this row. */
+export const expectChange = (label, before, now) =>
+  expect(screen.getByLabelText(`${label}: was ${before}, now ${now}`)).toBeOnTheScreen();

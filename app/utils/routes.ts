@@ -46,8 +46,8 @@ export type RootRoutes = {
   ChangeEmail: undefined;
   ChangePhone: undefined;
   PlanPicker: PlanPickerParams;
-  /** `seenTotalKrw` is the total that Plan Picker showed. */
-  Checkout: { centerId: string; seenTotalKrw: number };
+  /** `stopsRenewalOf` is a subscription that the purchase is to stop renewing. */
+  Checkout: { centerId: string; stopsRenewalOf?: string };
 };
 
 export type Routes = RootRoutes & TabStackRoutes;

@@ -27,6 +27,8 @@ const yearOf = (day: Day): string => day.slice(0, 4);
 function wordingIn(language: Language, phrases: Phrases): Wording {
   const shortDay = (day: Day): string => phrases.date(+day.slice(5, 7), +day.slice(8));
   const fullDay = (day: Day): string => phrases.withYear(shortDay(day), yearOf(day));
+  // A newer server may sell a tier that this app has no word for.
+  const tierName = (tier: Tier): string => phrases.tiers[tier] ?? tier;
   return {
     won: (amount) => (amount < 0 ? '−' : '') + phrases.won(grouped(Math.abs(amount))),
     fullDay,
@@ -36,11 +38,11 @@ function wordingIn(language: Language, phrases: Phrases): Wording {
       const write = thisYear ? shortDay : fullDay;
       return phrases.range(write(start), write(end));
     },
-    tierName: (tier) => phrases.tiers[tier],
+    tierName,
     plan: ({ type, tier, months }) =>
       type === 'monthly'
-        ? phrases.subscription(phrases.tiers[tier])
-        : phrases.pass(phrases.tiers[tier], months),
+        ? phrases.subscription(tierName(tier))
+        : phrases.pass(tierName(tier), months),
     name: (published) => translateName(published, language),
   };
 }

@@ -170,6 +170,22 @@ describe.each(['real', 'local'])('the %s BillingService', (version) => {
     });
   });
 
+  test('does only what the quote with that fingerprint said', async () => {
+    const { id } = await subscribe();
+    const { fingerprint } = await billing.quoteCancel(id);
+    await moveTo('2027-04-10');
+    expect(await refusalOf(billing.cancel(id, { fingerprint }))).toMatchObject({
+      code: 'quote_changed',
+    });
+    await billing.cancel(id, { fingerprint: (await billing.quoteCancel(id)).fingerprint });
+    const kept = await billing.quoteCycle(id, 'resume');
+    expect(kept).toMatchObject({ date: '2027-05-10', totalKrw: 59_000, card: { id: card.id } });
+    expect((await billing.resume(id, { fingerprint: kept.fingerprint })).membership.status).toBe(
+      'active',
+    );
+    expect((await billing.listOwedRefunds()).items).toEqual([]);
+  });
+
   test('a change of plan waits for the next cycle, and can be withdrawn', async () => {
     const { id } = await subscribe();
     const choice = { planId: gym.premium.id, addOnIds: [] };
@@ -183,7 +199,8 @@ describe.each(['real', 'local'])('the %s BillingService', (version) => {
       randomUUID(),
     );
     expect(membership.pendingChange).toMatchObject({ totalKrw: 99_000 });
-    expect((await billing.withdrawChange(id)).membership.pendingChange).toBeNull();
+    const { fingerprint } = await billing.quoteCycle(id, 'withdraw');
+    expect((await billing.withdrawChange(id, { fingerprint })).membership.pendingChange).toBeNull();
     expect(await payments()).toEqual(['succeeded 59000']);
   });
 });

@@ -10,5 +10,10 @@ const KINDS: Record<Payment['status'], BadgeKind> = {
 };
 
 export function PaymentBadge({ status }: Pick<Payment, 'status'>): ReactNode {
-  return <Badge kind={KINDS[status]} label={useTranslation().t(`paymentStatus.${status}`)} />;
+  return (
+    <Badge
+      kind={KINDS[status]}
+      label={useTranslation().t([`paymentStatus.${status}`, 'status.unknown'])}
+    />
+  );
 }

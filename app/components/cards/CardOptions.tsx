@@ -1,6 +1,7 @@
 import type { Card } from '@gym-finder/core/contract/cards';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isChargeable } from '../../store/hooks/useCardChoice';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { Button } from '../ui/Button';
@@ -25,11 +26,15 @@ export function CardOptions({ cards, chosenId, onChoose, onAdd }: Props): ReactN
             key={card.id}
             title={words.card(card)}
             subtitle={[
-              t(card.expired ? 'card.expiredOn' : 'card.expires', { expiry: words.expiry(card) }),
+              card.unusable
+                ? t('card.unusable')
+                : t(card.expired ? 'card.expiredOn' : 'card.expires', {
+                    expiry: words.expiry(card),
+                  }),
               ...(card.isDefault ? [t('card.default')] : []),
             ].join(' · ')}
             chosen={card.id === chosenId}
-            disabled={card.expired}
+            disabled={!isChargeable(card)}
             onPress={() => onChoose(card.id)}
           />
         ))}

@@ -2,7 +2,7 @@ import type { Day } from '@gym-finder/core/contract/common';
 import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CardChoice } from '../../store/hooks/useCardChoice';
+import { type CardChoice, isChargeable } from '../../store/hooks/useCardChoice';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { Hint } from '../ui/AppText';
@@ -62,8 +62,8 @@ export function CardPicker({ choice, open, renewsOn, addsElsewhere }: Props): Re
           )}
         </Loaded>
       )}
-      {cards.data && !card && (
-        <Hint>{t(cards.data.length > 0 ? 'card.allExpired' : 'card.none')}</Hint>
+      {cards.data && !cards.data.some(isChargeable) && (
+        <Hint>{t(cards.data.length > 0 ? 'card.noneUsable' : 'card.none')}</Hint>
       )}
       {card && renewsOn && isExpired(card, renewsOn) && (
         <Notice danger title={t('card.expiresFirst', { date: words.day(renewsOn) })} />

@@ -2,7 +2,6 @@ import type { Quote } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
-import { lastPaidDay, passRefunds } from '../../utils/quoteFacts';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { Fact } from '../ui/Fact';
@@ -12,19 +11,19 @@ import { Section } from '../ui/Section';
 /** What canceling would return, in won. */
 export function CancelPreview({ quote }: { quote: Quote }): ReactNode {
   const { t, won, day } = useWording();
-  const { startDate, endDate, today, totalKrw } = quote;
+  const { startDate, endDate, totalKrw } = quote;
   const back = (amountKrw: number): string => t('checkout.cancel.back', { amount: won(amountKrw) });
-  const lastDay = day(lastPaidDay(quote));
+  const lastDay = day(quote.lastPaidDay);
   return (
     <Section title={t('checkout.cancel.title')}>
       <Panel style={styles.refunds}>
-        {startDate > today && (
+        {quote.startsLater && (
           <Fact
             label={t('checkout.cancel.beforeStart', { date: day(startDate) })}
             value={back(totalKrw)}
           />
         )}
-        {passRefunds(quote).map((refund) => (
+        {quote.passRefunds.map((refund) => (
           <Fact
             key={refund.when}
             label={t(`checkout.cancel.${refund.when}`, { date: day(refund.day) })}

@@ -3,14 +3,13 @@ import { REMINDER_DAYS_AHEAD } from '@gym-finder/core/rules/billing/renewal';
 import { plusDays } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { useWording } from '../../store/hooks/useWording';
-import { lastPaidDay } from '../../utils/quoteFacts';
 import type { Wording } from '../../utils/text/wording';
 import { type Step, Steps } from '../ui/Steps';
 
 function stepsOf(quote: Quote, { t, won, day, weekdayAndDay, period }: Wording): Step[] {
   const { today, startDate, billingDates } = quote;
   const amount = won(quote.totalKrw);
-  const end = lastPaidDay(quote);
+  const end = quote.lastPaidDay;
   const steps: Step[] = [
     {
       dot: 'filled',
@@ -19,7 +18,7 @@ function stepsOf(quote: Quote, { t, won, day, weekdayAndDay, period }: Wording):
       text: t('checkout.step.paysFor', { period: period({ start: startDate, end }) }),
     },
   ];
-  if (startDate > today) {
+  if (quote.startsLater) {
     steps.push({ dot: 'grey', when: weekdayAndDay(startDate), text: t('checkout.step.starts') });
   }
   const [first, ...later] = billingDates;

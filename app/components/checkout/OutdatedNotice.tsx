@@ -1,40 +1,33 @@
-import type { QuoteRequest } from '@gym-finder/core/contract/quotes';
 import type { ReactNode } from 'react';
-import { catalogApi } from '../../store/catalogApi';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
 import type { Failure } from '../../utils/failure';
-import type { Choices } from '../../utils/planChoice';
+import type { Choices, Picks } from '../../utils/planChoice';
 import { useAppNavigation } from '../../utils/routes';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-const NO_LONGER_VALID = ['start_date_out_of_range', 'plan_unavailable', 'add_on_unavailable'];
-
-/** Whether the server refused the choices themselves, so that asking again would not help. */
-export function isOutdated({ code }: Failure): boolean {
-  return NO_LONGER_VALID.includes(code);
-}
-
 interface Props {
   failure: Failure;
-  request: QuoteRequest;
+  picks: Picks;
   choose(choices: Choices): void;
+  onStopNothing(): void;
 }
 
-/** The date, the plan or an add-on has gone since it was picked. One tap mends it. */
-export function OutdatedNotice({ failure, request, choose }: Props): ReactNode {
-  const { t, day, name } = useWording();
+/** Something that the purchase names has gone since it was picked. One tap mends it. */
+export function OutdatedNotice({ failure, picks, choose, onStopNothing }: Props): ReactNode {
+  const words = useWording();
+  const { t, day, name } = words;
   const navigation = useAppNavigation();
   const knownDay = useToday();
-  const addOns = catalogApi.endpoints.addOns.useQueryState().data ?? [];
-  const { code, today = knownDay, addOnIds: gone = [] } = failure;
+  const { code, today = knownDay, addOnIds: goneIds = [] } = failure;
+  const { addOns = [], startDate = today } = picks;
 
   if (code === 'start_date_out_of_range') {
     return (
       <Notice
         icon="calendar"
-        title={t('checkout.stale.title', { date: day(request.startDate) })}
+        title={t('checkout.stale.title', { date: day(startDate) })}
         text={t('checkout.stale.text')}
       >
         <Button
@@ -52,19 +45,28 @@ export function OutdatedNotice({ failure, request, choose }: Props): ReactNode {
     );
   }
   if (code === 'add_on_unavailable') {
-    const names = addOns.filter(({ id }) => gone.includes(id)).map((addOn) => name(addOn.name));
-    const addOnIds = request.addOnIds.filter((id) => !gone.includes(id));
+    const gone = addOns.filter(({ id }) => goneIds.includes(id));
+    const names = gone.map((addOn) => name(addOn.name)).join(', ');
+    const left = addOns.filter((addOn) => !gone.includes(addOn));
     return (
       <Notice
         title={t('failure.add_on_unavailable')}
-        text={[names.join(', '), t('checkout.notCharged')].filter(Boolean).join('. ')}
+        text={`${names}. ${t('checkout.notCharged')}`}
       >
-        <Button small label={t('checkout.withoutAddOn')} onPress={() => choose({ addOnIds })} />
+        <Button small label={t('checkout.withoutAddOn')} onPress={() => choose({ addOns: left })} />
       </Notice>
     );
   }
+  if (code === 'membership_ended' || code === 'not_a_subscription') {
+    return (
+      <Notice title={t('checkout.stops.gone')} text={t('checkout.notCharged')}>
+        <Button small label={t('checkout.stops.goOn')} onPress={onStopNothing} />
+      </Notice>
+    );
+  }
+  const title = code === 'plan_unavailable' ? t('checkout.planGone') : words.failure(failure);
   return (
-    <Notice title={t('checkout.planGone')} text={t('checkout.notCharged')}>
+    <Notice title={title} text={t('checkout.notCharged')}>
       <Button small label={t('checkout.otherPlan')} onPress={navigation.goBack} />
     </Notice>
   );

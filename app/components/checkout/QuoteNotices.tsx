@@ -1,28 +1,48 @@
-import type { Offer } from '@gym-finder/core/contract/quotes';
+import type { Offer, Quote } from '@gym-finder/core/contract/quotes';
+import { RENEWING_STATUSES } from '@gym-finder/core/rules/billing/statuses';
 import type { ReactNode } from 'react';
 import { useJourneys } from '../../store/hooks/useJourneys';
 import { useWording } from '../../store/hooks/useWording';
 import type { Choices } from '../../utils/planChoice';
+import { heldSentence, overlapDays, stopSentence } from '../../utils/text/overlapWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-interface Props {
+/** Each membership that a quote overlaps: how it stands, and on which days. */
+export function OverlapNotice({
+  quote,
+  children,
+}: {
   quote: Offer;
-  /** The total that the member last saw for these choices. */
-  seenKrw: number | undefined;
-  choose(choices: Choices): void;
+  children?: ReactNode;
+}): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  if (quote.overlaps.length === 0) return null;
+  const lines = quote.overlaps.map(
+    (overlap) =>
+      `${heldSentence(words, overlap)} ${t('checkout.overlap.days', { days: overlapDays(words, overlap) })}`,
+  );
+  return (
+    <Notice icon="layers" title={t('checkout.overlap.title')} text={lines.join('\n')}>
+      {children}
+    </Notice>
+  );
 }
 
-/** What the quote says that the member may not expect. */
-export function QuoteNotices({ quote, seenKrw, choose }: Props): ReactNode {
-  const { t, won, day, plan } = useWording();
+interface Props {
+  quote: Quote;
+  choose(choices: Choices): void;
+  /** Names the subscription that this purchase is to stop, or none. */
+  onStop(membershipId?: string): void;
+}
+
+/** What a purchase means for the memberships that the member has, and the ways to mend that. */
+export function QuoteNotices({ quote, choose, onStop }: Props): ReactNode {
+  const words = useWording();
+  const { t, day, plan } = words;
   const { showMemberships } = useJourneys();
-  const { overlaps, startAfterOverlaps: later, totalKrw } = quote;
-  const held = overlaps.map(({ plan: terms, homeCenterName: center, endDate }) =>
-    endDate
-      ? t('checkout.overlap.until', { plan: plan(terms), center, date: day(endDate) })
-      : t('checkout.overlap.renewing', { plan: plan(terms), center }),
-  );
+  const { overlaps, stops, startAfterOverlaps: later } = quote;
   const startLater = later && (
     <Button
       small
@@ -33,6 +53,7 @@ export function QuoteNotices({ quote, seenKrw, choose }: Props): ReactNode {
   );
 
   if (quote.duplicate) {
+    const held = overlaps.map((overlap) => heldSentence(words, overlap));
     return (
       <Notice
         title={t('failure.duplicate_purchase')}
@@ -43,25 +64,35 @@ export function QuoteNotices({ quote, seenKrw, choose }: Props): ReactNode {
       </Notice>
     );
   }
+  const stoppable = stops
+    ? []
+    : overlaps.filter(
+        (it) =>
+          it.plan.type === 'monthly' && RENEWING_STATUSES.some((status) => status === it.status),
+      );
   return (
     <>
-      {seenKrw !== undefined && seenKrw !== totalKrw && (
+      {stops && (
         <Notice
-          danger
-          icon="pricetag"
-          title={t('failure.price_changed')}
-          text={t('checkout.newPrice', { before: won(seenKrw), now: won(totalKrw) })}
-        />
-      )}
-      {held.length > 0 && (
-        <Notice
-          icon="layers"
-          title={t('checkout.overlap.title')}
-          text={[...held, t('checkout.overlap.both')].join('\n')}
+          icon="swap-horizontal"
+          title={t('checkout.stops.title', { plan: plan(stops.plan) })}
+          text={`${stopSentence(words, stops)} ${t('checkout.stops.oncePaid')}`}
         >
-          {startLater}
+          <Button small kind="outline" label={t('checkout.stops.undo')} onPress={() => onStop()} />
         </Notice>
       )}
+      <OverlapNotice quote={quote}>
+        {startLater}
+        {stoppable.map(({ membershipId, plan: terms }) => (
+          <Button
+            key={membershipId}
+            small
+            kind="outline"
+            label={t('checkout.stops.action', { plan: plan(terms) })}
+            onPress={() => onStop(membershipId)}
+          />
+        ))}
+      </OverlapNotice>
     </>
   );
 }

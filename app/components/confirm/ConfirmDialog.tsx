@@ -2,7 +2,9 @@ import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import type { Confirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
+import { isUnconfirmed } from '../../utils/failure';
 import type { AnyQuote } from '../../utils/text/quoteChanges';
+import { refusalWords } from '../../utils/text/refusalWords';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { NotNow } from '../ui/NotNow';
@@ -20,7 +22,7 @@ interface Props<Quoted extends AnyQuote> {
   /** Why the step cannot be taken, where the quote's own refusal does not say it. */
   obstacle?: { title: string; text?: string };
   /** Under a refused Confirm, in place of "Nothing was done". */
-  refusedText?: string;
+  advice?: string;
   /** In place of "Not now". */
   dismiss?: ReactNode;
   onClose(): void;
@@ -30,21 +32,21 @@ interface Props<Quoted extends AnyQuote> {
 
 /** Prints a quote and asks for its confirmation. Whatever goes wrong, it stays open and says so. */
 export function ConfirmDialog<Quoted extends AnyQuote>(props: Props<Quoted>): ReactNode {
-  const { title, confirmation, refusedText, dismiss, onClose, children } = props;
+  const { title, confirmation, advice, dismiss, onClose, children } = props;
   const { pays, ...action } = props.action;
   const { quote, ready, before, refused, sending } = confirmation;
-  const { t, failure, decline } = useWording();
+  const words = useWording();
   const ownScroller = useRef<ScrollView>(null);
   const scroller = props.scrollRef ?? ownScroller;
   useEffect(() => {
     if (before || refused) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [before, refused, scroller]);
 
-  const refusedToQuote = confirmation.obstacle && { title: failure(confirmation.obstacle) };
-  const obstacle = sending ? undefined : (props.obstacle ?? refusedToQuote);
+  const refusedToQuote = confirmation.obstacle && refusalWords(words, confirmation.obstacle);
+  // Once a request may have been done, what stands in its way may be its own result.
+  const unanswered = refused && isUnconfirmed(refused);
+  const obstacle = sending || unanswered ? undefined : (props.obstacle ?? refusedToQuote);
   const Confirm = pays ? PayButton : OnlineButton;
-  // A failure with no status may have been a lost reply, so it promises nothing.
-  const outcome = refusedText ?? (refused?.status ? t('changed.nothingDone') : undefined);
   return (
     <ScreenDialog
       title={title}
@@ -52,7 +54,7 @@ export function ConfirmDialog<Quoted extends AnyQuote>(props: Props<Quoted>): Re
       onClose={onClose}
       actions={
         obstacle ? (
-          <Button label={t('common.close')} onPress={onClose} />
+          <Button label={words.t('common.close')} onPress={onClose} />
         ) : (
           <>
             <Confirm {...action} busy={sending} disabled={action.disabled || !ready} />
@@ -62,18 +64,10 @@ export function ConfirmDialog<Quoted extends AnyQuote>(props: Props<Quoted>): Re
       }
     >
       {obstacle ? (
-        <Notice text={t('changed.nothingDone')} {...obstacle} />
+        <Notice {...obstacle} />
       ) : (
         <>
-          {refused && (
-            <Notice
-              danger
-              title={failure(refused)}
-              text={[refused.card && decline(refused.card, refused.reason), outcome]
-                .filter(Boolean)
-                .join(' ')}
-            />
-          )}
+          {refused && <Notice danger={!unanswered} {...refusalWords(words, refused, advice)} />}
           <ConfirmationNotice confirmation={confirmation} />
           <Loaded query={quote}>{children}</Loaded>
         </>

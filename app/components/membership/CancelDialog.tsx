@@ -1,44 +1,42 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import type { CancelQuote } from '@gym-finder/core/contract/quotes';
-import { type ReactNode, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCancelMutation, useCancelQuoteQuery } from '../../store/billingApi';
+import { useToday } from '../../store/hooks/state';
+import { useConfirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
-import { failureOf } from '../../utils/failure';
 import { SPACE } from '../../utils/look';
+import { canCancel } from '../../utils/statuses';
+import { whatNext } from '../../utils/text/whatNext';
+import { ConfirmDialog } from '../confirm/ConfirmDialog';
 import { AmountLines } from '../ui/AmountLines';
 import { AppText, Hint } from '../ui/AppText';
-import { Dialog } from '../ui/Dialog';
 import { Divider } from '../ui/Divider';
 import { Fact } from '../ui/Fact';
-import { FailureNotice } from '../ui/Notice';
-import { NotNow } from '../ui/NotNow';
-import { OnlineButton } from '../ui/OnlineButton';
-import { Loaded } from '../ui/States';
 import { Tile } from '../ui/Tile';
-import { AmountChanged, isAboutAmount } from './AmountChanged';
 import type { MembershipDialogProps } from './dialogProps';
 
 function endingOf(
-  { status, plan }: Membership,
-  { endsNow }: CancelQuote,
-): 'runsOut' | 'scheduled' | 'pastDue' | 'pass' | 'renewalDue' {
+  { status, plan, closure }: Membership,
+  { endsNow, refundKrw }: CancelQuote,
+): 'runsOut' | 'scheduled' | 'pastDue' | 'closure' | 'pass' | 'renewalDue' {
   if (!endsNow) return 'runsOut';
   if (status === 'scheduled') return 'scheduled';
   if (status === 'past_due') return 'pastDue';
+  if (closure && refundKrw > 0) return 'closure';
   return plan.type === 'period' ? 'pass' : 'renewalDue';
 }
 
 function Consequences(props: { membership: Membership; quote: CancelQuote }): ReactNode {
   const { membership, quote } = props;
-  const { t, day, weekdayAndDay, won, plan } = useWording();
-  const { lastDay, items, refundKrw, paidKrw } = quote;
+  const { t, day, weekdayAndDay, won, plan, period } = useWording();
+  const { lastDay, items, refundKrw, paidKrw, clearsChangeTo, chargeInProgressKrw } = quote;
   const ending = endingOf(membership, quote);
   const date = lastDay && day(lastDay);
   const runsOutOn = ending === 'runsOut' && lastDay && weekdayAndDay(lastDay);
   return (
     <>
-      <AmountChanged kind="refund" amountKrw={refundKrw} />
       <Tile shade="card" style={styles.ending}>
         <AppText variant="tag" tone="muted" centered>
           {t(runsOutOn ? 'cancel.lastDay' : 'cancel.access')}
@@ -49,9 +47,14 @@ function Consequences(props: { membership: Membership; quote: CancelQuote }): Re
         <AppText variant="caption" centered>
           {t(`cancel.${ending}`, { date })}
         </AppText>
-        {membership.pendingChange && (
+        {chargeInProgressKrw > 0 && (
           <AppText variant="caption" centered>
-            {t('cancel.dropsChange', { plan: plan(membership.pendingChange.plan) })}
+            {t('cancel.inProgress', { amount: won(chargeInProgressKrw) })}
+          </AppText>
+        )}
+        {clearsChangeTo && (
+          <AppText variant="caption" centered>
+            {t('cancel.dropsChange', { plan: plan(clearsChangeTo) })}
           </AppText>
         )}
       </Tile>
@@ -63,66 +66,66 @@ function Consequences(props: { membership: Membership; quote: CancelQuote }): Re
         </View>
       )}
       {refundKrw > 0 && <Hint>{t('cancel.refundTo')}</Hint>}
-      {ending === 'runsOut' && <Hint>{t('cancel.noRefund', { date })}</Hint>}
+      {ending === 'runsOut' && (
+        <Hint>
+          {t('cancel.noRefund', { date, amount: won(paidKrw), period: period(quote.paidPeriod) })}
+        </Hint>
+      )}
     </>
   );
 }
 
 export function CancelDialog({ membership, onClose, onDone }: MembershipDialogProps): ReactNode {
-  const { t, day, won, plan } = useWording();
+  const words = useWording();
+  const { t, day, won, plan } = words;
+  const today = useToday();
   const { id: membershipId, plan: terms, homeCenterName } = membership;
-  const quote = useCancelQuoteQuery(membershipId);
-  const [cancel, { isLoading, error }] = useCancelMutation();
-  const scroller = useRef<ScrollView>(null);
-  const seenKrw = quote.data?.refundKrw;
+  const confirmation = useConfirmation(useCancelQuoteQuery(membershipId));
+  const [cancel] = useCancelMutation();
 
   async function confirm(): Promise<void> {
-    const { data } = await cancel({ membershipId, expectedRefundKrw: seenKrw });
-    if (!data) return scroller.current?.scrollTo({ y: 0 });
-    const { status, endDate } = data.membership;
+    const done = await confirmation.confirm(({ fingerprint }) =>
+      cancel({ membershipId, fingerprint }),
+    );
+    if (!done) return;
+    const { status, endDate } = done.membership;
     const text =
       status === 'cancel_pending' && endDate
         ? t('timeline.usableThrough', { date: day(endDate) })
-        : t(data.refundKrw ? 'cancel.doneRefund' : 'cancel.doneText', {
-            amount: won(data.refundKrw),
+        : t(done.refundKrw ? 'cancel.doneRefund' : 'cancel.doneText', {
+            amount: won(done.refundKrw),
           });
     onDone(t('cancel.done'), text);
   }
 
-  // If the new quote cannot be had, the refusal itself must say that nothing was done.
-  const toldByQuote = error && isAboutAmount(failureOf(error)) && !quote.error;
+  const kind = terms.type === 'period' ? 'period' : 'monthly';
+  const refundKrw = confirmation.quote.data?.refundKrw;
+  const label = refundKrw
+    ? t('cancel.confirmRefund', { amount: won(refundKrw) })
+    : t(`cancel.confirm.${kind}`);
+  const tooLate = {
+    title: t('cancel.tooLate'),
+    text: whatNext(words, membership, today).join('. '),
+  };
   return (
-    <Dialog
-      title={t(`cancel.title.${terms.type}`)}
-      scrollRef={scroller}
+    <ConfirmDialog
+      title={t(`cancel.title.${kind}`)}
+      confirmation={confirmation}
+      action={{ kind: 'danger', label, onPress: () => void confirm() }}
+      obstacle={canCancel(membership) ? undefined : tooLate}
       onClose={onClose}
-      actions={
-        <>
-          <FailureNotice error={!toldByQuote && error} />
-          <OnlineButton
-            kind="danger"
-            label={
-              seenKrw
-                ? t('cancel.confirmRefund', { amount: won(seenKrw) })
-                : t(`cancel.confirm.${terms.type}`)
-            }
-            busy={isLoading}
-            disabled={seenKrw === undefined || quote.isFetching}
-            onPress={() => void confirm()}
-          />
-          <NotNow onPress={onClose} />
-        </>
-      }
     >
-      <AppText
-        variant="caption"
-        tone="muted"
-        centered
-      >{`${plan(terms)} · ${homeCenterName}`}</AppText>
-      <Loaded query={quote}>
-        {(quoted) => <Consequences membership={membership} quote={quoted} />}
-      </Loaded>
-    </Dialog>
+      {(quote) => (
+        <>
+          <AppText
+            variant="caption"
+            tone="muted"
+            centered
+          >{`${plan(terms)} · ${homeCenterName}`}</AppText>
+          <Consequences membership={membership} quote={quote} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }
 

@@ -1,65 +1,51 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
-import { useResumeMutation } from '../../store/billingApi';
+import { useCycleQuoteQuery, useResumeMutation } from '../../store/billingApi';
 import { useCardChoice } from '../../store/hooks/useCardChoice';
+import { useConfirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
-import { failureOf } from '../../utils/failure';
 import { CardPicker } from '../cards/CardPicker';
+import { ConfirmDialog } from '../confirm/ConfirmDialog';
 import { AppText } from '../ui/AppText';
-import { Fact } from '../ui/Fact';
-import { Notice } from '../ui/Notice';
-import { NotNow } from '../ui/NotNow';
-import { OnlineButton } from '../ui/OnlineButton';
-import { Panel } from '../ui/Panel';
-import { ScreenDialog } from '../ui/ScreenDialog';
-import { AmountChanged, isAboutAmount } from './AmountChanged';
+import { CycleLines } from './CycleLines';
 import type { MembershipDialogProps as Props } from './dialogProps';
 
 /** Undoes a cancel. */
 export function KeepDialog({ membership, onClose, onDone }: Props): ReactNode {
-  const { t, day, won, failure } = useWording();
-  const { id: membershipId, cardId, nextBillingDate, chargeIfKept } = membership;
-  const choice = useCardChoice(cardId);
-  const [resume, { isLoading, error }] = useResumeMutation();
-  if (chargeIfKept === null || nextBillingDate === null) return null;
+  const { t, day } = useWording();
+  const { id: membershipId } = membership;
+  const choice = useCardChoice(membership.cardId);
+  const cardId = choice.card?.id;
+  const waitsForCards = !choice.cards.data && !choice.cards.error;
+  const confirmation = useConfirmation(
+    useCycleQuoteQuery(waitsForCards ? skipToken : { membershipId, step: 'resume', cardId }),
+  );
+  const [resume] = useResumeMutation();
 
-  const request = { membershipId, cardId: choice.card?.id, expectedTotalKrw: chargeIfKept };
-  const confirm = async (): Promise<void> => {
-    if ((await resume(request)).data) onDone(t('keep.done'));
-  };
-  const refused = error && failureOf(error);
+  async function keep(): Promise<void> {
+    const kept = await confirmation.confirm(({ fingerprint }) =>
+      resume({ membershipId, cardId, fingerprint }),
+    );
+    if (kept) onDone(t('keep.done'));
+  }
+  const duplicate = confirmation.refused?.code === 'duplicate_purchase';
   return (
-    <ScreenDialog
+    <ConfirmDialog
       title={t('keep.title')}
+      confirmation={confirmation}
+      action={{ label: t('keep.action'), disabled: !cardId, onPress: () => void keep() }}
+      advice={duplicate ? t('keep.duplicateText') : undefined}
       onClose={onClose}
-      actions={
-        <>
-          {refused && !isAboutAmount(refused) && (
-            <Notice
-              danger
-              title={failure(refused)}
-              text={refused.code === 'duplicate_purchase' ? t('keep.duplicateText') : undefined}
-            />
-          )}
-          <OnlineButton
-            label={t('keep.action')}
-            busy={isLoading}
-            disabled={!choice.card}
-            onPress={() => void confirm()}
-          />
-          <NotNow onPress={onClose} />
-        </>
-      }
     >
-      <AmountChanged kind="price" amountKrw={chargeIfKept} />
-      <Panel>
-        <Fact
-          variant="strong"
-          label={t('keep.chargeOn', { date: day(nextBillingDate) })}
-          value={won(chargeIfKept)}
-        />
-        <AppText variant="caption">{t('keep.text')}</AppText>
-      </Panel>
-      <CardPicker choice={choice} open={membership.card.removed} renewsOn={nextBillingDate} />
-    </ScreenDialog>
+      {(quote) => (
+        <>
+          <CycleLines charge={quote} label={t('keep.chargeOn', { date: day(quote.date) })} />
+          <AppText variant="caption" centered>
+            {t('keep.text')}
+          </AppText>
+          <CardPicker choice={choice} open={cardId !== membership.cardId} renewsOn={quote.date} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }

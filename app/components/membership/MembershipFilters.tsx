@@ -1,6 +1,6 @@
 import type { MembershipStatus } from '@gym-finder/core/contract/memberships';
 import { NEXT_STATUSES } from '@gym-finder/core/rules/billing/statuses';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MembershipFilter } from '../../billing/BillingService';
 import { useWording } from '../../store/hooks/useWording';
@@ -11,19 +11,18 @@ import { DateField } from '../ui/DateField';
 
 const STATUSES = Object.keys(NEXT_STATUSES) as MembershipStatus[];
 
+/** `byDate` shows the date field, also while it is empty. */
+export type ShownFilter = MembershipFilter & { byDate?: boolean };
+
 interface Props {
-  filter: MembershipFilter;
-  onChange(filter: MembershipFilter): void;
+  filter: ShownFilter;
+  onChange(filter: ShownFilter): void;
 }
 
 export function MembershipFilters({ filter, onChange }: Props): ReactNode {
   const { t } = useWording();
-  const [asksDate, setAsksDate] = useState(false);
-  const byDate = asksDate || filter.startDate !== undefined;
-  const dropDate = (): void => {
-    setAsksDate(false);
-    onChange({ ...filter, startDate: undefined });
-  };
+  const { byDate = false } = filter;
+  const dropDate = (): void => onChange({ status: filter.status });
   return (
     <>
       <ChipRow scroll>
@@ -32,7 +31,7 @@ export function MembershipFilters({ filter, onChange }: Props): ReactNode {
           icon="calendar-outline"
           label={t('memberships.startDate')}
           chosen={byDate}
-          onPress={byDate ? dropDate : () => setAsksDate(true)}
+          onPress={byDate ? dropDate : () => onChange({ ...filter, byDate: true })}
         />
         {[undefined, ...STATUSES].map((status) => (
           <Chip

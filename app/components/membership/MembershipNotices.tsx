@@ -1,6 +1,7 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import type { ReactNode } from 'react';
 import { useWording } from '../../store/hooks/useWording';
+import { pendingSentences } from '../../utils/text/whatNext';
 import { Notice } from '../ui/Notice';
 import { OnlineButton } from '../ui/OnlineButton';
 
@@ -12,7 +13,7 @@ interface Props {
 /** What the member should know about a membership, beyond its tile. */
 export function MembershipNotices({ membership, onAsk }: Props): ReactNode {
   const words = useWording();
-  const { t, day, won, plan } = words;
+  const { t, day, won } = words;
   const { card, nextCharge, pastDue, pendingChange, refundOwedKrw } = membership;
   return (
     <>
@@ -26,11 +27,11 @@ export function MembershipNotices({ membership, onAsk }: Props): ReactNode {
           text={t('detail.refundOwedText')}
         />
       )}
-      {nextCharge?.cardWillHaveExpired && !pastDue && (
+      {nextCharge && (nextCharge.cardWillHaveExpired || card.unusable) && !pastDue && (
         <Notice
           danger
-          title={t('detail.cardExpires')}
-          text={t('detail.cardExpiresText', {
+          title={t(card.unusable ? 'next.cardUnusable' : 'detail.cardExpires')}
+          text={t(card.unusable ? 'detail.cardUnusableText' : 'detail.cardExpiresText', {
             card: words.card(card),
             expiry: words.expiry(card),
             date: day(nextCharge.date),
@@ -43,11 +44,7 @@ export function MembershipNotices({ membership, onAsk }: Props): ReactNode {
         <Notice
           icon="swap-horizontal"
           title={t('change.pending', { date: day(pendingChange.date) })}
-          text={t('change.pendingText', {
-            plan: plan(membership.plan),
-            next: plan(pendingChange.plan),
-            amount: won(pendingChange.totalKrw),
-          })}
+          text={pendingSentences(words, membership, pendingChange).join('\n')}
         >
           <OnlineButton
             kind="outline"

@@ -1,11 +1,14 @@
 import type { Membership, MembershipStatus } from '@gym-finder/core/contract/memberships';
-import { isLive, isUsable } from '@gym-finder/core/rules/billing/statuses';
+import { isUsable } from '@gym-finder/core/rules/billing/statuses';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
+import { isOver } from '../../utils/statuses';
+import { closureOf, closureWords } from '../../utils/text/places';
 import { whatNext } from '../../utils/text/whatNext';
+import { AdmitsLine } from '../checkout/AdmitsLine';
 import { AppText } from '../ui/AppText';
 import { Badge, type BadgeKind } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -28,21 +31,25 @@ interface Props {
 }
 
 function StatusBadge({ status }: { status: MembershipStatus }): ReactNode {
-  return <Badge kind={BADGES[status]} label={useWording().t(`status.${status}`)} />;
+  return (
+    <Badge kind={BADGES[status]} label={useWording().t([`status.${status}`, 'status.unknown'])} />
+  );
 }
 
 /** `flags` adds what Membership Detail explains at length. */
 function WhatNext({ membership, flags }: { membership: Membership; flags: boolean }): ReactNode {
   const words = useWording();
-  const { nextCharge, pastDue, refundOwedKrw } = membership;
+  const { nextCharge, pastDue, refundOwedKrw, card } = membership;
+  const closure = closureOf(membership);
   const [first, second] = whatNext(words, membership, useToday());
   return (
     <View style={styles.next}>
-      <AppText variant={isLive(membership) ? 'strong' : 'body'}>{first}</AppText>
+      <AppText variant={isOver(membership) ? 'body' : 'strong'}>{first}</AppText>
       {second && <AppText variant="caption">{second}</AppText>}
-      {flags && nextCharge?.cardWillHaveExpired && !pastDue && (
+      {flags && closure && <AppText variant="tag">{closureWords(words, closure)[0]}</AppText>}
+      {flags && nextCharge && (nextCharge.cardWillHaveExpired || card.unusable) && !pastDue && (
         <AppText variant="tag" tone="danger">
-          {words.t('next.cardExpires')}
+          {words.t(card.unusable ? 'next.cardUnusable' : 'next.cardExpires')}
         </AppText>
       )}
       {flags && refundOwedKrw > 0 && (
@@ -67,8 +74,11 @@ export function MembershipTile({ membership, onPress }: Props): ReactNode {
         <AppText variant="figure">{plan(membership.plan)}</AppText>
         <AppText tone="muted">{membership.homeCenterName}</AppText>
       </View>
-      {isLive(membership) && <CyclePicture membership={membership} />}
+      {!isOver(membership) && <CyclePicture membership={membership} />}
       <WhatNext membership={membership} flags={Boolean(onPress)} />
+      {!onPress && !isOver(membership) && (
+        <AdmitsLine plan={membership.plan} admits={membership.admits} />
+      )}
     </Tile>
   );
 }

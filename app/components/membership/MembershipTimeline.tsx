@@ -21,7 +21,7 @@ function Entry({ entry, last }: { entry: TimelineEntry; last: boolean }): ReactN
   const navigation = useAppNavigation();
   const { title, text } = timelineWords(words, entry);
   const paymentId = 'paymentId' in entry ? entry.paymentId : undefined;
-  const tone = 'reason' in entry ? 'danger' : 'text';
+  const tone = entry.kind === 'declined' || entry.kind === 'attempt_declined' ? 'danger' : 'text';
   const dot = {
     borderColor: palette[tone],
     backgroundColor: paymentId ? palette[tone] : palette.page,

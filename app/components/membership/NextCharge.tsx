@@ -1,12 +1,9 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import type { ReactNode } from 'react';
 import { useWording } from '../../store/hooks/useWording';
-import { droppedSentence } from '../../utils/text/timelineWords';
-import { AmountLines } from '../ui/AmountLines';
-import { AppText } from '../ui/AppText';
-import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { CycleLines } from './CycleLines';
 import { ReminderSwitch } from './ReminderSwitch';
 
 interface Props {
@@ -19,13 +16,9 @@ export function NextCharge({ membership, onAsk }: Props): ReactNode {
   const { t } = words;
   const { card, nextCharge } = membership;
   if (!nextCharge) return null;
-  const dropped = droppedSentence(words, nextCharge.droppedAddOns);
   return (
     <Section title={t('detail.nextCharge')}>
-      <Panel>
-        <AmountLines items={nextCharge.items} totalLabel={words.weekdayAndDay(nextCharge.date)} />
-        {dropped && <AppText variant="caption">{dropped}</AppText>}
-      </Panel>
+      <CycleLines charge={nextCharge} label={words.weekdayAndDay(nextCharge.date)} />
       <Row
         icon="card-outline"
         title={words.card(card)}

@@ -1,126 +1,139 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
-import { isExpired } from '@gym-finder/core/rules/billing/cards';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
-import { useOnline, useToday } from '../../store/hooks/state';
+import { useOnline } from '../../store/hooks/state';
 import { usePayment } from '../../store/hooks/usePayment';
+import { type PayNow, usePayNow } from '../../store/hooks/usePayNow';
 import { useWording } from '../../store/hooks/useWording';
-import type { Failure } from '../../utils/failure';
 import { RADIUS, SPACE } from '../../utils/look';
-import { retrySentence } from '../../utils/text/whatNext';
-import { AppText } from '../ui/AppText';
+import { pastDueSentences } from '../../utils/text/whatNext';
+import { AppText, Subtitle } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { PayDialog } from './PayDialog';
 
-/** Below this many points of height, at the member's text size, only the headline fits. */
-const ROOM_FOR_ALL = 480;
-
-interface BannerProps {
+interface UnpaidProps {
   membership: Membership;
-  pastDue: NonNullable<Membership['pastDue']>;
   unpaidCount: number;
-  onPay(): void;
-  onChooseCard(): void;
+  slim?: boolean;
+  open: boolean;
+  /** `afresh` forgets what the banner showed, which the member has not agreed to. */
+  onOpen(afresh: boolean): void;
+  onClose(): void;
 }
 
-function Banner({ membership, pastDue, unpaidCount, onPay, onChooseCard }: BannerProps): ReactNode {
+function Banner({
+  membership,
+  unpaidCount,
+  slim,
+  payNow,
+  onOpen,
+}: UnpaidProps & { payNow: PayNow }): ReactNode {
   const words = useWording();
   const { t } = words;
-  const { height, fontScale } = useWindowDimensions();
   const online = useOnline();
   const { confirming } = usePayment();
   const frame = [styles.banner, { borderColor: usePalette().danger }];
-  const { pendingChange } = membership;
+  const { pastDue, pendingChange } = membership;
+  useAnnouncement(pastDue && t('pastDue.paused'));
+  if (!pastDue) return null;
+
+  const quote = payNow.confirmation.quote.data;
   const facts = {
-    amount: words.won(pastDue.amountKrw),
+    amount: words.won(quote?.totalKrw ?? pastDue.amountKrw),
     plan: words.plan((pendingChange ?? membership).plan),
     total: unpaidCount,
   };
   const headline = (
     <>
       <Icon name="alert-circle" size={20} tone="danger" />
-      <AppText variant="strong" tone="danger" style={styles.words}>
-        {t(pendingChange ? 'pastDue.dueFor' : 'pastDue.title', facts)}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant={slim ? 'tag' : 'strong'} tone="danger">
+          {t('pastDue.paused')}
+        </AppText>
+        <AppText variant="tag">
+          {t(pendingChange ? 'pastDue.dueFor' : 'pastDue.title', facts)}
+        </AppText>
+      </View>
     </>
   );
-  if (height / fontScale < ROOM_FOR_ALL) {
+  if (slim) {
     return (
-      <Touchable onPress={onChooseCard} style={[frame, styles.headline]}>
+      <Touchable onPress={() => onOpen(true)} style={[frame, styles.headline, styles.slim]}>
         {headline}
         <Icon name="chevron-forward" size={20} />
       </Touchable>
     );
   }
+
+  // One tap pays only with the card and for the days that are printed here.
+  const offered =
+    quote?.card &&
+    t('pastDue.payWith', { card: words.card(quote.card), period: words.period(quote.period) });
+  const pay = (): void => {
+    onOpen(!offered);
+    if (offered) payNow.pay();
+  };
   return (
     <View role="alert" style={frame}>
       <View style={styles.headline}>{headline}</View>
       {unpaidCount > 1 && <AppText variant="tag">{t('pastDue.oneOf', facts)}</AppText>}
-      <AppText variant="caption">{retrySentence(words, pastDue)}</AppText>
+      <AppText variant="caption">{pastDueSentences(words, pastDue)}</AppText>
       <View style={styles.actions}>
         <Button
           small
           label={t('pastDue.payNow')}
           busy={confirming}
           disabled={!online}
-          onPress={onPay}
+          onPress={pay}
         />
         {!online && <AppText variant="caption">{t('common.needsConnection')}</AppText>}
         {online && !confirming && (
-          <Button kind="link" label={t('pastDue.otherCard')} onPress={onChooseCard} />
+          <Button kind="link" label={t('pastDue.otherCard')} onPress={() => onOpen(true)} />
         )}
       </View>
+      {offered && <Subtitle text={offered} />}
     </View>
   );
 }
 
-interface Asking {
-  membershipId: string;
-  failure?: Failure;
-  paid?: Membership;
+function Unpaid(props: UnpaidProps): ReactNode {
+  const { membership, open, onClose } = props;
+  const payNow = usePayNow(membership.id);
+  return (
+    <>
+      <Banner {...props} payNow={payNow} />
+      {open && <PayDialog membership={membership} payNow={payNow} onClose={onClose} />}
+    </>
+  );
+}
+
+interface Props {
+  memberships: readonly Membership[];
+  /** Only a headline, which opens the rest. */
+  slim?: boolean;
 }
 
 /** The first of these memberships that is past due, if any, with the ways to pay it. */
-export function PastDueNotice({ memberships }: { memberships: readonly Membership[] }): ReactNode {
-  const today = useToday();
-  const { submit } = usePayment();
-  const [asking, setAsking] = useState<Asking>();
+export function PastDueNotice({ memberships, slim }: Props): ReactNode {
+  // The dialog outlasts its membership's being past due, to tell how that ended.
+  const [{ openId, round }, setDialog] = useState<{ openId?: string; round: number }>({ round: 0 });
   const unpaid = memberships.filter(({ pastDue }) => pastDue);
-  const [first] = unpaid;
-  const asked = asking?.paid ?? unpaid.find(({ id }) => id === asking?.membershipId);
-  if (asking && !asked) setAsking(undefined);
-
-  async function pay({ id: membershipId, pastDue }: Membership, cardId: string): Promise<void> {
-    setAsking((open) => open && { membershipId });
-    const body = { cardId, expectedTotalKrw: pastDue?.amountKrw };
-    const outcome = await submit({ kind: 'payNow', membershipId, body });
-    if (outcome) setAsking({ membershipId, failure: outcome.failure, paid: outcome.membership });
-  }
-
-  const chooseCard = (): void => setAsking(first && { membershipId: first.id });
+  const membership = memberships.find(({ id }) => id === openId) ?? unpaid[0];
+  if (!membership) return null;
   return (
-    <>
-      {first?.pastDue && (
-        <Banner
-          membership={first}
-          pastDue={first.pastDue}
-          unpaidCount={unpaid.length}
-          onPay={isExpired(first.card, today) ? chooseCard : () => void pay(first, first.cardId)}
-          onChooseCard={chooseCard}
-        />
-      )}
-      {asked && (
-        <PayDialog
-          membership={asked}
-          failure={asking?.failure}
-          onPay={(cardId) => void pay(asked, cardId)}
-          onClose={() => setAsking(undefined)}
-        />
-      )}
-    </>
+    <Unpaid
+      key={`${membership.id}/${round}`}
+      membership={membership}
+      unpaidCount={unpaid.length}
+      slim={slim}
+      open={membership.id === openId}
+      onOpen={(afresh) => setDialog({ openId: membership.id, round: afresh ? round + 1 : round })}
+      onClose={() => setDialog({ round: round + 1 })}
+    />
   );
 }
 
@@ -135,6 +148,7 @@ const styles = StyleSheet.create({
   },
   headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flex: 1 },
+  slim: { paddingVertical: SPACE.xs },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

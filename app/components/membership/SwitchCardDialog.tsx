@@ -4,7 +4,8 @@ import { useCardChoice } from '../../store/hooks/useCardChoice';
 import { useWording } from '../../store/hooks/useWording';
 import { CardPicker } from '../cards/CardPicker';
 import { AppText } from '../ui/AppText';
-import { FailureNotice } from '../ui/Notice';
+import { Button } from '../ui/Button';
+import { FailureNotice, Notice } from '../ui/Notice';
 import { NotNow } from '../ui/NotNow';
 import { OnlineButton } from '../ui/OnlineButton';
 import { ScreenDialog } from '../ui/ScreenDialog';
@@ -16,7 +17,17 @@ export function SwitchCardDialog({ membership, onClose, onDone }: Props): ReactN
   const { id: membershipId, nextCharge } = membership;
   const choice = useCardChoice(membership.cardId);
   const [switchCard, { isLoading, error }] = useSwitchCardMutation();
-  if (!nextCharge) return null;
+  if (!nextCharge) {
+    return (
+      <ScreenDialog
+        title={t('detail.changeCard')}
+        onClose={onClose}
+        actions={<Button label={t('common.close')} onPress={onClose} />}
+      >
+        <Notice title={t('switchCard.tooLate')} text={t('changed.nothingDone')} />
+      </ScreenDialog>
+    );
+  }
 
   const { card } = choice;
   const confirm = async (): Promise<void> => {

@@ -17,7 +17,7 @@ const FIRST_SHOWN = 3;
 
 function Visit({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const { t, instant } = useWording();
-  const { centerName, at, result, reasonCode } = checkIn;
+  const { centerName, at, result, reason, reasonCode } = checkIn;
   const tone = result === 'ok' ? 'text' : 'danger';
   return (
     <View accessible style={styles.visit}>
@@ -25,11 +25,11 @@ function Visit({ checkIn }: { checkIn: CheckIn }): ReactNode {
       <View style={styles.words}>
         {centerName ? <AppText variant="strong">{centerName}</AppText> : null}
         <AppText variant="caption" tone="muted">
-          {`${t(`usage.${result}`)} · ${instant(at)}`}
+          {`${t(result === 'ok' ? 'usage.ok' : 'usage.rejected')} · ${instant(at)}`}
         </AppText>
         {reasonCode && (
           <AppText variant="caption" tone={tone}>
-            {t(`entryRejection.${reasonCode}`)}
+            {t(`entryRejection.${reasonCode}`, { defaultValue: reason ?? '' })}
           </AppText>
         )}
       </View>

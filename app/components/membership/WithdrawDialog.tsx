@@ -1,48 +1,43 @@
 import type { ReactNode } from 'react';
-import { useWithdrawChangeMutation } from '../../store/billingApi';
+import { useCycleQuoteQuery, useWithdrawChangeMutation } from '../../store/billingApi';
+import { useConfirmation } from '../../store/hooks/useConfirmation';
 import { useWording } from '../../store/hooks/useWording';
+import { ConfirmDialog } from '../confirm/ConfirmDialog';
 import { AppText } from '../ui/AppText';
-import { FailureNotice } from '../ui/Notice';
-import { NotNow } from '../ui/NotNow';
-import { OnlineButton } from '../ui/OnlineButton';
-import { ScreenDialog } from '../ui/ScreenDialog';
+import { CycleLines } from './CycleLines';
 import type { MembershipDialogProps as Props } from './dialogProps';
 
 export function WithdrawDialog({ membership, onClose, onDone }: Props): ReactNode {
-  const { t, day, won, plan } = useWording();
-  const { id, pendingChange, totalKrw } = membership;
-  const [withdraw, { isLoading, error }] = useWithdrawChangeMutation();
-  if (!pendingChange) return null;
+  const { t, day, weekdayAndDay, won, plan } = useWording();
+  const { id: membershipId } = membership;
+  const confirmation = useConfirmation(useCycleQuoteQuery({ membershipId, step: 'withdraw' }));
+  const [withdrawChange] = useWithdrawChangeMutation();
 
-  const confirm = async (): Promise<void> => {
-    const { data } = await withdraw({ membershipId: id });
-    // The server has nothing to withdraw once the new plan has been charged.
-    if (data?.membership.period.start === membership.period.start) onDone(t('change.withdrawn'));
-    else if (data) onDone(t('change.tooLate'));
-  };
+  async function withdraw(): Promise<void> {
+    const done = await confirmation.confirm(({ fingerprint }) =>
+      withdrawChange({ membershipId, fingerprint }),
+    );
+    if (done) onDone(t('change.withdrawn'));
+  }
   return (
-    <ScreenDialog
+    <ConfirmDialog
       title={t('change.withdrawTitle')}
+      confirmation={confirmation}
+      action={{ label: t('change.withdraw'), onPress: () => void withdraw() }}
       onClose={onClose}
-      actions={
-        <>
-          <FailureNotice error={error} />
-          <OnlineButton
-            label={t('change.withdraw')}
-            busy={isLoading}
-            onPress={() => void confirm()}
-          />
-          <NotNow onPress={onClose} />
-        </>
-      }
     >
-      <AppText centered>
-        {t('change.withdrawText', {
-          plan: plan(membership.plan),
-          date: day(pendingChange.date),
-          amount: won(totalKrw),
-        })}
-      </AppText>
-    </ScreenDialog>
+      {(quote) => (
+        <>
+          <AppText centered>
+            {t('change.withdrawText', {
+              plan: plan(quote.plan),
+              date: day(quote.date),
+              amount: won(quote.totalKrw),
+            })}
+          </AppText>
+          <CycleLines charge={quote} label={weekdayAndDay(quote.date)} />
+        </>
+      )}
+    </ConfirmDialog>
   );
 }

@@ -1,22 +1,35 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import type { ChangeQuote } from '@gym-finder/core/contract/quotes';
-import { lastPaidDay, planLineOf } from '../../utils/quoteFacts';
 import type { Wording } from '../../utils/text/wording';
 import type { Step } from '../ui/Steps';
 
-export function newPlanName(words: Wording, quote: ChangeQuote): string {
-  const line = planLineOf(quote);
-  return line ? words.plan(line) : '';
+/** The dialog's question, and the label of its Confirm. */
+export function changeHeading(
+  { t, plan, won }: Wording,
+  quote: ChangeQuote | undefined,
+): { title: string; label: string } {
+  if (!quote) return { title: t('titles.changePlan'), label: t('change.confirm') };
+  if (quote.applies === 'move') {
+    return { title: t('move.title', { center: quote.homeCenterName }), label: t('move.confirm') };
+  }
+  const keepsPlan = quote.kept.some(({ kind }) => kind === 'plan');
+  return {
+    title: t(keepsPlan ? 'change.titleSamePlan' : 'change.title', { plan: plan(quote.plan) }),
+    label:
+      quote.applies === 'new_purchase'
+        ? t('change.confirmPay', { amount: won(quote.totalKrw) })
+        : t('change.confirm'),
+  };
 }
 
 function newPlanText(words: Wording, quote: ChangeQuote): string {
   const { t, day, period } = words;
   const { startDate: start, billingDates } = quote;
-  const plan = newPlanName(words, quote);
+  const plan = quote.items.map(words.line).join(' + ');
   const [renewal] = billingDates;
   return renewal
     ? t('change.monthlyText', { plan, date: day(start), renewal: day(renewal) })
-    : t('change.passText', { plan, period: period({ start, end: lastPaidDay(quote) }) });
+    : t('change.passText', { plan, period: period({ start, end: quote.lastPaidDay }) });
 }
 
 /** The two steps of a plan change, each with its day and amount. */

@@ -1,5 +1,6 @@
 import type { Card } from '@gym-finder/core/contract/cards';
 import { useState } from 'react';
+import type { Failure } from '../../utils/failure';
 import type { Loadable } from '../../utils/loadable';
 import { useAppNavigation } from '../../utils/routes';
 import { useCardsQuery } from '../billingApi';
@@ -12,9 +13,18 @@ export interface CardChoice {
   add(): void;
 }
 
-/** The card to offer first: the wanted one, else the default, else any that has not expired. */
+export function isChargeable({ expired, unusable }: Card): boolean {
+  return !expired && !unusable;
+}
+
+/** Whether another card might succeed where this failure came. */
+export function isAboutCard(failure: Failure | undefined): boolean {
+  return ['card_declined', 'card_expired', 'card_unusable'].includes(failure?.code ?? '');
+}
+
+/** The card to offer first: the wanted one, else the default, else any that can be charged. */
 export function usableCard(cards: readonly Card[], wantedId?: string): Card | undefined {
-  const usable = cards.filter((card) => !card.expired);
+  const usable = cards.filter(isChargeable);
   return (
     usable.find((card) => card.id === wantedId) ??
     usable.find((card) => card.isDefault) ??
@@ -22,20 +32,21 @@ export function usableCard(cards: readonly Card[], wantedId?: string): Card | un
   );
 }
 
-/** The card to use in a dialog: at first `ownId` or, to `avoid` it, another; a new one once added. */
-export function useCardChoice(ownId: string, avoid = false): CardChoice {
+/** The card to use in a dialog: `ownId`, until the member has picked or added another. */
+export function useCardChoice(ownId?: string): CardChoice & { pickedId?: string } {
   const navigation = useAppNavigation();
   const cards = useCardsQuery();
   const [choice, setChoice] = useState<{ id?: string; idsBeforeAdding?: string[] }>({});
   const saved = cards.data ?? [];
   const added = saved.find(({ id }) => choice.idsBeforeAdding?.includes(id) === false);
-  const other = avoid ? usableCard(saved.filter(({ id }) => id !== ownId)) : undefined;
+  const pickedId = (added ?? saved.filter(isChargeable).find(({ id }) => id === choice.id))?.id;
   return {
     cards,
-    card: usableCard(saved, added?.id ?? choice.id ?? other?.id ?? ownId),
+    pickedId,
+    card: usableCard(saved, pickedId ?? ownId),
     choose: (id) => setChoice({ id }),
     add() {
-      setChoice({ id: added?.id ?? choice.id, idsBeforeAdding: saved.map(({ id }) => id) });
+      setChoice({ id: pickedId, idsBeforeAdding: saved.map(({ id }) => id) });
       navigation.navigate('AddCard');
     },
   };

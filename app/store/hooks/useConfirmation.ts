@@ -1,6 +1,6 @@
 import type { LineItem } from '@gym-finder/core/contract/payments';
 import { useState } from 'react';
-import { type Failure, failureOf } from '../../utils/failure';
+import { type Failure, failureOf, isUnconfirmed } from '../../utils/failure';
 import type { Loadable } from '../../utils/loadable';
 import { type AnyQuote, atSeenPrices } from '../../utils/text/quoteChanges';
 import { useOnline } from './state';
@@ -39,7 +39,9 @@ export interface Confirmation<Quoted extends AnyQuote = AnyQuote> {
 }
 
 const STALE = ['quote_changed', 'price_changed', 'refund_changed', 'date_changed'];
-const FINAL_STATUSES = [404, 409, 422];
+
+/** The server has read the request and will not do it, as against being away or busy. */
+const isFinal = ({ status = 0 }: Failure): boolean => [402, 404, 409, 422].includes(status);
 
 /**
  * The one way to confirm a step that moves money or ends access. `pricesSeen` are those that an
@@ -54,13 +56,17 @@ export function useConfirmation<Quoted extends AnyQuote>(
   const asked = JSON.stringify(query.originalArgs);
   const [seen, setSeen] = useState<{ asked: string; quote: Quoted }>();
   // Held from Confirm on, since a later quote would describe what the request has just changed.
-  const [sent, setSent] = useState<Quoted>();
+  const [held, setHeld] = useState<Quoted>();
   const [refusal, setRefusal] = useState<{ asked: string; failure: Failure }>();
   const [agreedTo, setAgreedTo] = useState<string>();
   const [missed, setMissed] = useState(false);
 
+  const refused = refusal?.asked === asked ? refusal?.failure : undefined;
+  // A request that went unanswered may have been done, so only that same one can be sent again.
+  const sent = !refusal || refused ? held : undefined;
+  const sending = sent !== undefined && !refused;
   const failure = error && !sent ? failureOf(error) : undefined;
-  const obstacle = FINAL_STATUSES.includes(failure?.status ?? 0) ? failure : undefined;
+  const obstacle = failure && isFinal(failure) ? failure : undefined;
   // Offline, where nothing can be confirmed, the last quote may still be read.
   const withheld = obstacle ?? (failure && !isFetching && (online || !currentData));
   const current = sent ?? (withheld ? undefined : currentData);
@@ -73,7 +79,6 @@ export function useConfirmation<Quoted extends AnyQuote>(
   }
   const before =
     current && seen?.quote.fingerprint !== current.fingerprint ? seen?.quote : undefined;
-  const refused = refusal?.asked === asked ? refusal?.failure : undefined;
   const toldByQuote = obstacle ?? (before && STALE.includes(refused?.code ?? ''));
   const agreed = quote !== undefined && agreedTo === quote.fingerprint;
 
@@ -81,9 +86,10 @@ export function useConfirmation<Quoted extends AnyQuote>(
     quote: { data: quote, error, isFetching, refetch },
     ready: current !== undefined,
     before,
-    obstacle,
+    // That a cancel overtook the payment matters more than that nothing is due any longer.
+    obstacle: obstacle && refused?.code === 'membership_ended' ? refused : obstacle,
     refused: toldByQuote ? undefined : refused,
-    sending: sent !== undefined,
+    sending,
     consent: {
       agreed,
       missed,
@@ -91,19 +97,17 @@ export function useConfirmation<Quoted extends AnyQuote>(
       miss: () => setMissed(true),
     },
     async confirm(send) {
-      if (!current || sent) return undefined;
-      setSent(current);
+      if (!current || sending) return undefined;
+      setHeld(current);
       setSeen({ asked, quote: current });
       setRefusal(undefined);
       const result = await send(current);
       if (!result?.error) return result?.data;
       const refusedWith = failureOf(result.error);
-      if (STALE.includes(refusedWith.code)) {
-        setAgreedTo(undefined);
-        await refetchIfShown(refetch);
-      }
+      if (STALE.includes(refusedWith.code)) setAgreedTo(undefined);
+      if (isFinal(refusedWith)) await refetchIfShown(refetch);
       setRefusal({ asked, failure: refusedWith });
-      setSent(undefined);
+      if (!isUnconfirmed(refusedWith)) setHeld(undefined);
       return undefined;
     },
   };

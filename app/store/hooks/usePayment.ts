@@ -1,5 +1,7 @@
+import type { Membership } from '@gym-finder/core/contract/memberships';
 import { useEffect, useRef } from 'react';
-import { outcomeMissed, pay, type PaymentOutcome, type PaymentRequest } from '../payment';
+import type { Failure } from '../../utils/failure';
+import { outcomeMissed, pay, type PaymentRequest, type PaymentSubject } from '../payment';
 import { useAppDispatch, useAppSelector } from './state';
 
 interface Payer {
@@ -9,7 +11,10 @@ interface Payer {
    * Resolves once the outcome is known, however long that takes. Null means there is nothing to
    * do: it was a second tap, or the caller is gone and the app tells the member itself.
    */
-  submit(request: PaymentRequest): Promise<PaymentOutcome | null>;
+  submit(
+    request: PaymentRequest,
+    about: PaymentSubject,
+  ): Promise<{ data?: Membership; error?: Failure } | null>;
 }
 
 export function usePayment(): Payer {
@@ -22,10 +27,12 @@ export function usePayment(): Payer {
       present.current = false;
     };
   }, []);
-  const submit: Payer['submit'] = async (request) => {
-    const outcome = await dispatch(pay(request));
-    if (!outcome || present.current) return outcome;
-    dispatch(outcomeMissed(outcome));
+  const submit: Payer['submit'] = async (request, { plan, amountKrw, card }) => {
+    const about = { plan, amountKrw, card: card && { brand: card.brand, last4: card.last4 } };
+    const outcome = await dispatch(pay(request, about));
+    if (!outcome) return null;
+    if (present.current) return { data: outcome.membership, error: outcome.failure };
+    dispatch(outcomeMissed({ ...outcome, about }));
     return null;
   };
   return { confirming, submit };

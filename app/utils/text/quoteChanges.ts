@@ -20,15 +20,19 @@ export interface QuoteChange {
 /** A label and its value, which is falsy where there is none. */
 type Fact = [string, string | false | null];
 
+function paidFor(
+  { t, won, period }: Wording,
+  { paidKrw, paidPeriod }: Pick<CancelQuote, 'paidKrw' | 'paidPeriod'>,
+): string {
+  return t('changed.fact.paidFor', { amount: won(paidKrw), period: period(paidPeriod) });
+}
+
 function endingFacts(words: Wording, quote: Omit<CancelQuote, 'fingerprint'>): Fact[] {
-  const { t, won, day, period, plan } = words;
-  const { lastDay, paidKrw, paidPeriod, clearsChangeTo, chargeInProgressKrw: moving } = quote;
+  const { t, won, day, plan } = words;
+  const { lastDay, clearsChangeTo, chargeInProgressKrw: moving } = quote;
   const runsOut = !quote.endsNow && lastDay && t('changed.fact.until', { date: day(lastDay) });
   return [
-    [
-      t('changed.fact.paid'),
-      t('changed.fact.paidFor', { amount: won(paidKrw), period: period(paidPeriod) }),
-    ],
+    [t('changed.fact.paid'), paidFor(words, quote)],
     [t('changed.fact.access'), runsOut || t(lastDay ? 'cancel.endsNow' : 'cancel.neverStarts')],
     [t('changed.fact.refund'), won(quote.refundKrw)],
     [t('changed.fact.inProgress'), moving > 0 && won(moving)],
@@ -36,13 +40,17 @@ function endingFacts(words: Wording, quote: Omit<CancelQuote, 'fingerprint'>): F
   ];
 }
 
-function deletionFacts({ t, won, plan }: Wording, quote: DeletionQuote): Fact[] {
+function deletionFacts(words: Wording, quote: DeletionQuote): Fact[] {
+  const { t, won, plan } = words;
   const { memberships, refundKrw, chargeInProgressKrw: moving } = quote;
   return [
-    ...memberships.map((it): Fact => [
-      `${plan(it.plan)} · ${it.homeCenterName}`,
-      won(it.refundKrw),
-    ]),
+    ...memberships.flatMap((it): Fact[] => {
+      const name = `${plan(it.plan)} · ${it.homeCenterName}`;
+      return [
+        [name, t('checkout.cancel.back', { amount: won(it.refundKrw) })],
+        [`${t('changed.fact.paid')}: ${name}`, paidFor(words, it)],
+      ];
+    }),
     [t('changed.fact.refund'), won(refundKrw)],
     [t('changed.fact.inProgress'), moving > 0 && won(moving)],
   ];

@@ -1,4 +1,5 @@
 import { membershipEvent } from '@gym-finder/core/contract/timeline';
+import { itemsOf } from '@gym-finder/core/rules/billing/price';
 import { CARD, PREMIUM_MONTHLY, TODAY } from '../../testing/samples';
 import { timelineWords } from './timelineWords';
 import { createWording } from './wording';
@@ -19,6 +20,9 @@ const VALUES = {
   droppedAddOns: ['Towel'],
   cardWillHaveExpired: true,
   endsNow: true,
+  items: itemsOf({ plan: PREMIUM_MONTHLY, addOns: [] }),
+  centerName: 'Sample Gym',
+  centerCount: 3,
 };
 
 /** Every kind in the contract, with each of its causes or reasons. */

@@ -1,5 +1,6 @@
 import type { MembershipEvent } from '@gym-finder/core/contract/timeline';
 import { plusDays } from '@gym-finder/core/rules/calendar';
+import { closureWords } from './places';
 import { dayList } from './whatNext';
 import type { Wording } from './wording';
 
@@ -11,14 +12,6 @@ const UNSAID = { defaultValue: '' };
 
 function reasonSentence({ t }: Wording, reason: string | undefined): Sentence {
   return reason !== undefined && t('timeline.because', { reason });
-}
-
-export function closureSentence(
-  { t, day, number }: Wording,
-  { centerCount: count, endsOn }: { centerCount: number; endsOn: string | null },
-): string {
-  if (endsOn) return t('closure.endsOn', { date: day(endsOn) });
-  return count > 0 ? t('closure.others', { count, centers: number(count) }) : t('closure.none');
 }
 
 export function droppedSentence({ t, name }: Wording, addOns: readonly string[]): Sentence {
@@ -92,11 +85,14 @@ function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Senten
       ];
     }
     case 'change_scheduled':
-      return [t('timeline.changeScheduled', facts), t('timeline.changeScheduledText', facts)];
+      return [
+        t('timeline.changeScheduled', { plan: entry.items.map(words.line).join(' + ') }),
+        t('timeline.changeScheduledText', facts),
+      ];
     case 'change_withdrawn':
       return [t('timeline.changeWithdrawn'), t('next.renews', facts)];
     case 'change_applied':
-      return [t('timeline.changeApplied', facts)];
+      return [t('timeline.changeApplied'), facts.plan];
     case 'card_changed':
       return [t('timeline.cardChanged'), t('timeline.cardChangedText', facts)];
     case 'canceled':
@@ -118,7 +114,7 @@ function sentencesOf(words: Wording, entry: MembershipEvent): [string, ...Senten
     case 'pass_ending':
       return [t('timeline.passEnding'), t('next.lastDay', { date: words.day(entry.lastDay) })];
     case 'home_center_closed':
-      return [t('closure.title', { center: entry.centerName }), closureSentence(words, entry)];
+      return closureWords(words, entry);
     case 'home_center_moved':
       return [t('timeline.homeMoved', { center: entry.centerName })];
     default:

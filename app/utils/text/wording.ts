@@ -27,7 +27,7 @@ export interface Wording extends Omit<SharedWording, 'day' | 'period'> {
   /** 09/31 */
   expiry(card: CardFace): string;
   /** Visa •••• 4242 was over its limit. */
-  decline(card: CardLabel, reason: string | undefined): string;
+  decline(card: CardLabel, reason?: string | null): string;
   /** The translation of an error's code, or else the server's message. */
   failure(error: unknown): string;
 }

@@ -5,6 +5,7 @@ import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { AppText, Hint } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface Props {
   totalKrw: number;
@@ -17,6 +18,7 @@ interface Props {
 export function TotalBar({ totalKrw, monthly, dates, button }: Props): ReactNode {
   const { t, won } = useWording();
   const online = useOnline();
+  useAnnouncement(won(totalKrw), dates);
   return (
     <>
       <View style={styles.bar}>

@@ -4,19 +4,21 @@ import { plusDays } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
+import type { Choices } from '../../utils/planChoice';
 import { Chip, ChipRow } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Section } from '../ui/Section';
 
 export function StartDateSection({
   value,
-  onChange,
+  choose,
 }: {
   value: Day;
-  onChange(day: Day): void;
+  choose(choices: Choices): void;
 }): ReactNode {
   const { t, day } = useWording();
   const today = useToday();
+  const onChange = (startDate: Day): void => choose({ startDate });
   const latest = plusDays(today, MAX_START_DAYS_AHEAD);
   const shortcuts = [
     { label: t('common.today'), date: today },
