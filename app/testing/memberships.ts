@@ -11,7 +11,8 @@ const TWO_CARDS = ['4242424242424242', '5555555555554444'];
 export async function tap(name, role = 'button') {
   const dialog = screen.UNSAFE_queryByType(Modal);
   fireEvent.press((dialog ? within(dialog) : screen).getByRole(role, { name }));
-  for (let step = 0; step < 3; step++) await settle();
+  // Long enough for a dialog that waits for another to fade.
+  for (let step = 0; step < 3; step++) await settle(250);
 }
 
 /** Finds it in the open search dialog. */
