@@ -17,6 +17,8 @@ const rejected = (reasonCode, reason = ENTRY_REJECTIONS[reasonCode]) => ({
   reason,
 });
 
+beforeEach(() => jest.setSystemTime(new Date(ADMITTED.at)));
+
 async function open(answer, options?) {
   const app = await renderScreen('CheckIn', undefined, {
     replies: { 'POST /checkin': answer },
@@ -97,7 +99,6 @@ test('offline, neither the camera nor the keyboard’s Go sends anything', async
 });
 
 test('a success names the member, plan and add-ons for the desk, and is gone by the next visit', async () => {
-  jest.setSystemTime(new Date(ADMITTED.at));
   await open({ ...ADMITTED, admitted: { memberName: '김하늘', plan: MONTHLY, addOns: [TOWEL] } });
   await type('ACDE3467');
   expect(screen.getByTestId('entry-result')).toHaveTextContent(
