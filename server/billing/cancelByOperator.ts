@@ -29,8 +29,8 @@ export async function cancelByOperator(
     : [];
   if (!row) throw new Refusal('not_found', { message: `No membership has the id ${membershipId}` });
 
-  const { id, profileId, nextBillingDate } = row;
-  if (nextBillingDate !== null) await takeOverRenewals(services, id, nextBillingDate);
+  const { id, profileId } = row;
+  await takeOverRenewals(services, profileId);
   const { books, result: changed } = await applyRule(
     services,
     { profileId, membershipIds: [id] },

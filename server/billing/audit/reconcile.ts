@@ -24,6 +24,7 @@ import { applyRule } from '../engine/applyRule';
 import { CALL_LIMIT_MS } from '../engine/callGateway';
 import { gatewayPages, referenceOf, type Unrecorded, unrecordedIn } from '../engine/gatewayRecords';
 import { endHold, holdReason } from '../engine/hold';
+import { readBooks } from '../engine/readBooks';
 import { comparedUpTo } from '../run/compareWithGateway';
 import { GatewayPace } from '../run/gatewayPace';
 import { paceFor } from '../run/jobPool';
@@ -213,18 +214,17 @@ export async function reconcile(
 
 /**
  * While billing is held, a subscription that looks unpaid may have been renewed. That is taken over
- * before a cancel is repeated, or the cancel would end a paid month at once.
+ * before a cancel or deletion is repeated, which would otherwise end and refund a paid month.
  */
-export async function takeOverRenewals(
-  services: Services,
-  membershipId: string,
-  dueDate: Day,
-): Promise<void> {
+export async function takeOverRenewals(services: Services, profileId: string): Promise<void> {
   if (!(await holdReason(services))) return;
-  const today = seoulDay(await services.clock.now());
+  const { today, memberships: held } = await readBooks(services, profileId);
+  const tails = held.map(({ id }) => tailOf(id));
+  const isTheirCharge = (id: string, { kind }: GatewayOrder): boolean =>
+    kind === 'charge' && tails.includes(tailOf(id));
   const pace = paceFor(services, {});
-  const isItsCharge = (id: string, { kind }: GatewayOrder): boolean =>
-    kind === 'charge' && tailOf(id) === tailOf(membershipId);
-  for (let day = dueDate; day <= today; day = plusDays(day, 1))
-    await reconcileDay(services, day, pace, isItsCharge);
+  const [firstDue] = held.flatMap(({ nextBillingDate }) => nextBillingDate ?? []).sort();
+  for (let day = firstDue; day !== undefined && day <= today; day = plusDays(day, 1)) {
+    await reconcileDay(services, day, pace, isTheirCharge);
+  }
 }

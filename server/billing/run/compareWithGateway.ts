@@ -83,14 +83,11 @@ export async function compareWithGateway(
     await holdForMissingOrder(services, missing.theirs.orderId);
     return 'held';
   }
-  await Promise.all(
-    unrecorded.map((each) =>
-      takeIn(services, pace, each).catch((err: unknown) =>
-        log.error({ err, orderId: each.theirs.orderId }, 'could not record a late order'),
-      ),
-    ),
-  );
-  if (isHourly) await db.update(gatewayCheck).set({ checkedAt: now.toISOString() });
+  const results = await Promise.allSettled(unrecorded.map((each) => takeIn(services, pace, each)));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) log.error({ err: failure.reason }, 'could not record a late order');
+  // What could not be recorded must stay within the next run's look back.
+  else if (isHourly) await db.update(gatewayCheck).set({ checkedAt: now.toISOString() });
   vouchedFor.add(services);
   return 'may_bill';
 }

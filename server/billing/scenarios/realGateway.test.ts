@@ -99,6 +99,19 @@ describe('a charge that arrives late', () => {
     expect(await auditFindings(scene.sandbox)).toEqual([]);
   });
 
+  it('is still found days later if the first try at recording it failed', async () => {
+    const path = await renewalOnItsWay();
+    await ok(scene.member.post(`${path}/cancel`));
+    await billAt(at('10:11'));
+    await world.arrive();
+    const { gateway } = scene.sandbox.services;
+    gateway.lookUp = async () => ({ result: 'unavailable' });
+    await billAt(at('10:00', '04-15'));
+    gateway.lookUp = world.gateway.lookUp;
+    await billAt(at('12:00', '04-15'));
+    expect(moved().slice(1)).toEqual(['charge 59000', 'refund 59000']);
+  });
+
   it('buys nothing once the member has been told that the purchase lapsed', async () => {
     const body = await scene.member.purchaseBody(scene.sub());
     world.habits.lateArrival = { answer: 'unknown' };

@@ -17,7 +17,7 @@ import { SAMPLE_MEMBER, seedSandbox } from '../../sandbox/seed';
 import { sandboxServices } from '../../sandbox/services';
 import { unsetBusinessSettings } from '../../service/business';
 import { billEveryMinute } from '../billingLoop';
-import { openDatabase } from '../database';
+import { databaseName, openDatabase } from '../database';
 import { type OutputOptions, table, write } from '../output';
 import { listeningUrl, readSettings, type Settings } from '../settings';
 import { stopSignal } from '../stopSignal';
@@ -97,7 +97,12 @@ export async function serve(options: ServeOptions): Promise<void> {
 
     const url = listeningUrl(settings.HOST, (app.server.address() as AddressInfo).port);
     const greeting = live
-      ? JSON.stringify({ mode: 'live', url, publicUrl: live.publicUrl })
+      ? JSON.stringify({
+          mode: 'live',
+          url,
+          publicUrl: live.publicUrl,
+          database: databaseName(settings),
+        })
       : await sandboxGreeting(db, url, key, options.json);
     await write(`${greeting}\n`);
     const billingEnded = options.billing && billEveryMinute(services, billing);
