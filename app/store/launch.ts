@@ -1,6 +1,6 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
-import { watchNetwork } from '../utils/device/network';
+import { watchNetwork } from '../utils/network';
 import { keptSession } from './keptSession';
 import { startOfflineCache } from './offlineCache';
 import { sessionRestored } from './session';

@@ -17,7 +17,6 @@ jest.mock(
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
 jest.mock('expo-crypto', () => ({
-  randomUUID: () => crypto.randomUUID(),
   getRandomValues: (array) => crypto.getRandomValues(array),
 }));
 jest.mock('expo-secure-store', () => {

@@ -1,5 +1,5 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
-import { hasNetwork } from './device/network';
+import { hasNetwork } from './network';
 import type { Failure } from './failure';
 import { BUGSNAG_API_KEY } from './settings';
 
