@@ -22,6 +22,7 @@ const APP = [
   ['store/hooks'],
   ['components/ui'],
   ['components/forms'],
+  ['components/confirm'],
   ['components/centers'],
   ['components/checkin'],
   ['components/cards'],

@@ -6,6 +6,7 @@ import { quoteDeletion } from '@gym-finder/core/rules/billing/cancellation';
 import { owedRefunds } from '@gym-finder/core/rules/billing/owedRefunds';
 import { sumOf } from '@gym-finder/core/rules/billing/price';
 import { deleteAccount } from '../accounts/deleteAccount';
+import { takeOverRenewals } from '../billing/audit/reconcile';
 import { readBooks } from '../billing/engine/readBooks';
 import { profiles } from '../db/schema/accounts';
 import type { Services } from '../services';
@@ -25,6 +26,7 @@ export async function deleteMember(services: Services, typed: string): Promise<D
     const message = `No member has the profile id ${typed}. "gym-finder member" shows it.`;
     throw new Refusal('not_found', { message });
   }
+  await takeOverRenewals(services, profileId);
   const before = await readBooks(services, profileId);
   const { fingerprint, ...ended } = quoteDeletion(before);
   await deleteAccount(services, profileId, { fingerprint });
