@@ -26,7 +26,9 @@ beforeAll(async () => {
   }
   const shore = await addRegion({ name: 'Shore', centroidLat: 35.3, centroidLng: 129 });
   await addCenter(shore.id, { name: 'Over the Border', lat: 35.05, lng: 129 });
-  await addRegion({ name: 'Highland', centroidLat: 38, centroidLng: 128.5 });
+  const highland = await addRegion({ name: 'Highland', centroidLat: 38, centroidLng: 128.5 });
+  await addPlan(highland.id);
+  await addRegion({ name: 'Nowhere' });
 });
 
 const openAt = (geolocation) => product.open({ member, permissions: ['geolocation'], geolocation });
@@ -97,6 +99,7 @@ test('a region without centers says so, and offers the others', async () => {
   const page = await product.open({ member });
   await tap(page, /^Highland/, 'radio');
   await see(page, 'No affiliated centers here yet');
+  expect(await page.getByText('Nowhere').count()).toBe(0);
   await tap(page, /^Shore/, 'radio');
   await expectRows(page, ['Over the Border']);
 });
@@ -120,6 +123,20 @@ test('filters narrow the list and the pins, and the start date reaches Plan Pick
   await page.getByTestId('center-row').click();
   await tap(page, 'Buy');
   await see(page.getByTestId('running-total'), '14 Mar');
+});
+
+test('a search raises the list, narrows it letter by letter, and then frames its pins', async () => {
+  const page = await openAt(HERE);
+  await tap(page, 'Zoom in');
+  await tap(page, 'Search');
+  await expect
+    .poll(() => find(page, 'button', /^3 centers/).getAttribute('aria-expanded'), WAIT)
+    .toBe('true');
+  await page.keyboard.type('ALDER g');
+  await expectRows(page, ['Alder Gym, 3.2 km']);
+  await page.keyboard.press('Enter');
+  await pin(page, 'Alder Gym').click();
+  await onScreen(page, 'Alder Gym');
 });
 
 test('the sheet is dragged down by its handle, and raised by a tap on it', async () => {

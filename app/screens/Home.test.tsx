@@ -1,10 +1,19 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { MapSurface } from '../components/centers/MapSurface';
+import { DateField } from '../components/ui/DateField';
 import { api } from '../store/api';
-import { expectText, tap } from '../testing/memberships';
+import { expectText, holding, tap } from '../testing/memberships';
 import { list, refusal, renderScreen, settle } from '../testing/render';
-import { CENTER, PREMIUM_CENTER, REGION } from '../testing/samples';
+import {
+  CENTER,
+  MONTHLY,
+  PREMIUM_CENTER,
+  PREMIUM_MONTHLY,
+  REGION,
+  TODAY,
+} from '../testing/samples';
 import { sensors } from '../testing/sensors';
 import { matching, programsOf } from '../utils/map/centerSearch';
 
@@ -95,6 +104,141 @@ test('when one of two nearby regions fails, it shows the other and says so', asy
   await settle();
   expect(listed()).toEqual(['Sample Gym', 'Sample Club']);
   expect(screen.queryByText('Some centers may be missing')).toBeNull();
+});
+
+const BUSAN = {
+  ...REGION,
+  id: 'busan',
+  name: 'Busan',
+  centerCount: 1,
+  bounds: { south: 35.1, west: 129, north: 35.1, east: 129 },
+};
+const HARBOUR = {
+  ...CENTER,
+  id: 'harbour',
+  regionId: 'busan',
+  name: 'Harbour Gym',
+  lat: 35.1,
+  lng: 129,
+};
+const TWO_REGIONS = {
+  'GET /regions': list([REGION, BUSAN]),
+  'GET /centers': ({ query }) =>
+    list(query.regionId === 'busan' ? [HARBOUR] : [CENTER, PREMIUM_CENTER]),
+};
+
+async function search(text) {
+  await tap('Search');
+  fireEvent.changeText(screen.getByLabelText('Name or address'), text);
+  await tap('Done');
+}
+
+test('near me reaches into another region for the nearest center', async () => {
+  const wide = { ...REGION, bounds: { ...REGION.bounds, south: 35, east: 129 } };
+  await openNear({ lat: 35.3, lng: 129 }, { ...TWO_REGIONS, 'GET /regions': list([wide, BUSAN]) });
+  expect(listed()[0]).toBe('Harbour Gym');
+});
+
+test('the region picker leaves out a region with neither centers nor plans', async () => {
+  const bare = (name, planCount) => ({ ...REGION, id: name, name, centerCount: 0, planCount });
+  const replies = { 'GET /regions': list([REGION, bare('Soon', 2), bare('Nowhere', 0)]) };
+  await renderScreen('Home', undefined, { replies });
+  expectText('Soon');
+  expect(screen.queryByText('Nowhere')).toBeNull();
+});
+
+test('a search narrows the list and the pins, and Clear filters clears it and the date', async () => {
+  await openNear(CENTER);
+  await search('CLUB');
+  expect(listed()).toEqual(['Sample Club']);
+  expect(screen.getAllByTestId('pin')).toHaveLength(1);
+
+  await tap('Start date');
+  act(() => screen.UNSAFE_getByType(DateField).props.onChange(TODAY));
+  await tap('Done');
+  await tap('CLUB');
+  fireEvent.changeText(screen.getByLabelText('Name or address'), 'no such gym');
+  await tap('Done');
+  await tap('Clear filters');
+  expect(listed()).toEqual(['Sample Gym', 'Sample Club']);
+  expectText('Search');
+  expectText('Start date');
+});
+
+test('each row says whether its center is open, by the server’s clock', async () => {
+  const early = { ...CENTER, hours: { ...CENTER.hours, wed: [{ open: '05:00', close: '06:00' }] } };
+  await openNear(CENTER, {
+    'GET /health': { status: 'ok', today: TODAY, now: `${TODAY}T05:30:00+09:00` },
+    'GET /centers': list([early, PREMIUM_CENTER]),
+  });
+  const [first, second] = screen.getAllByTestId('center-row');
+  expect(first).toHaveTextContent(/Open now/);
+  expect(second).toHaveTextContent(/Closed now/);
+});
+
+test('a moved map is framed again by a new filter or a long move, but not by a short one', async () => {
+  await openNear(CENTER);
+  const zoom = () => screen.UNSAFE_getByType(MapSurface).props.viewpoint.zoom;
+  const zoomAway = async () => {
+    for (let step = 0; step < 5; step++) await tap('Zoom in');
+    return zoom();
+  };
+  const moved = await zoomAway();
+  await act(async () => sensors.moveTo({ ...CENTER, lat: CENTER.lat + 0.005 }));
+  expect(zoom()).toBe(moved);
+  await act(async () => sensors.moveTo({ ...CENTER, lat: CENTER.lat + 0.03 }));
+  expect(zoom()).toBeLessThan(moved - 4);
+
+  await zoomAway();
+  await search('sample');
+  expect(zoom()).toBeLessThan(moved - 4);
+});
+
+test('rows and pins mark the centers that the member can enter, until a payment fails', async () => {
+  const held = await holding(MONTHLY);
+  Object.assign(sensors, { position: CENTER, permissions: { location: 'granted' } });
+  const { store } = await held.show('Home');
+  await layOut();
+  const [gym, club] = screen.getAllByTestId('center-row');
+  expect(gym).toHaveTextContent(/On your plan/);
+  expect(club).not.toHaveTextContent(/On your plan/);
+  expect(screen.getByLabelText('Map pin: Sample Gym, Standard, On your plan')).toBeOnTheScreen();
+
+  await held.decline();
+  await act(async () => store.dispatch(api.util.invalidateTags(['Billing'])));
+  await settle();
+  expect(screen.queryByText(/On your plan/)).toBeNull();
+});
+
+test('for a standard plan it shows its region’s centers that accept it, until that is cleared', async () => {
+  const passesOnly = {
+    ...CENTER,
+    id: 'passes',
+    name: 'Passes Only',
+    acceptedPlanTypes: ['period'],
+  };
+  const replies = { 'GET /centers': list([CENTER, PREMIUM_CENTER, passesOnly]) };
+  await renderScreen('Home', { admitting: MONTHLY }, { replies });
+  await layOut();
+  expectText('Centers that this standard subscription admits to');
+  expect(listed()).toEqual(['Sample Gym']);
+  await tap('Show all centers');
+  await settle(1_000);
+  expect(listed()).toEqual(['Sample Gym', 'Sample Club', 'Passes Only']);
+});
+
+test('for a premium plan it shows every region’s centers', async () => {
+  await renderScreen('Home', { admitting: PREMIUM_MONTHLY }, { replies: TWO_REGIONS });
+  await layOut();
+  await settle(1_000);
+  expectText('All regions');
+  expect(listed()).toEqual(['Harbour Gym', 'Sample Gym', 'Sample Club']);
+});
+
+test('a tier from a newer server is listed plainly', async () => {
+  await openNear(CENTER, { 'GET /centers': list([{ ...CENTER, tier: 'elite' }]) });
+  expect(screen.getByTestId('center-row')).toHaveTextContent(/Other tier/);
+  expect(screen.getByLabelText('Map pin: Sample Gym, Other tier')).toBeOnTheScreen();
 });
 
 test('a program is one choice however operators capitalise it', () => {

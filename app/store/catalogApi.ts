@@ -5,7 +5,8 @@ import { api, type Services } from './api';
 const list =
   (path: string, query?: Record<string, string>) =>
   async ({ http }: Services) =>
-    (await http<List<unknown>>('GET', path, { query })).items;
+    // Frozen here, or Immer would walk thousands of centers to freeze each part of each.
+    Object.freeze((await http<List<unknown>>('GET', path, { query })).items);
 
 // The catalogue is kept for as long as the app runs, since the connection may go at any time.
 const KEPT = { providesTags: ['Catalog'], keepUnusedDataFor: Infinity } as const;

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import type { CanEnter } from '../../store/hooks/useAdmission';
 import { type LatLng, metresBetween } from '../../utils/map/distance';
 import { framing, type MapSize, MAX_ZOOM, type Viewpoint, zoomed } from '../../utils/map/mapView';
-import { clusterAt, type Pin } from '../../utils/map/pins';
+import { clusterAt, onlyCenter, type Pin } from '../../utils/map/pins';
 import { MapControls } from './MapControls';
 import { MapSurface } from './MapSurface';
 import { SpotDialog } from './SpotDialog';
@@ -17,8 +17,8 @@ interface Props {
   /** It goes back when this changes, and after a long move if it `follows` the member. */
   searchKey: string;
   follows: boolean;
-  /** Under the raised list, where there is no need to draw it again. */
-  hidden: boolean;
+  /** The height that the sheet leaves in view. With none, the map is not drawn again. */
+  room: number;
   size: MapSize;
   position: LatLng | undefined;
   canEnter: CanEnter;
@@ -39,7 +39,7 @@ function isOutdated(moved: Moved, { searchKey, follows, position }: Props): bool
 }
 
 function ClusteredMap(props: Props): ReactNode {
-  const { centers, overview, searchKey, size, position, canEnter, onOpen } = props;
+  const { centers, overview, searchKey, size, room, position, canEnter, onOpen } = props;
   const [moved, setMoved] = useState<Moved>();
   if (moved && isOutdated(moved, props)) setMoved(undefined);
   const [together, setTogether] = useState<Center[]>();
@@ -51,10 +51,11 @@ function ClusteredMap(props: Props): ReactNode {
 
   // In half steps, so that a pinch does not cluster again on every frame.
   const zoom = Math.floor(viewpoint.zoom * 2 + 0.01) / 2;
-  const findPins = useMemo(() => clusterAt(centers, zoom), [centers, zoom]);
+  const pins = useMemo(() => clusterAt(centers, zoom), [centers, zoom]);
   const onPin = (pin: Pin): void => {
-    if (pin.center) return onOpen(pin.center);
-    const members = pin.members();
+    const only = onlyCenter(pin);
+    if (only) return onOpen(only);
+    const members = pin.centers;
     const closer = framing(members, size, ONE_POINT_ZOOM);
     if (closer.zoom === ONE_POINT_ZOOM || zoom >= MAX_ZOOM - 0.5) return setTogether(members);
     onMove(() => zoomed(closer, Math.max(0, zoom + 1 - closer.zoom)));
@@ -62,7 +63,7 @@ function ClusteredMap(props: Props): ReactNode {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <MapSurface {...{ viewpoint, size, position, findPins, canEnter, onMove, onPin }} />
+      <MapSurface {...{ viewpoint, size, room, position, pins, canEnter, onMove, onPin }} />
       <MapControls
         room={size.height - size.covered}
         marksMine={centers.some(canEnter)}
@@ -82,5 +83,5 @@ function ClusteredMap(props: Props): ReactNode {
 
 export const CenterMap = memo(
   ClusteredMap,
-  (before, now) => now.hidden || shallowEqual(before, now),
+  (before, now) => now.room === 0 || shallowEqual(before, now),
 );

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../utils/routes';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CenterMap } from './CenterMap';
-import { CenterSheet, HALF, FULL, restingHeight } from './CenterSheet';
+import { CenterSheet, HALF, restingHeight, sheetHeight } from './CenterSheet';
 
 interface Props extends RegionCatalog {
   nearMe: boolean;
@@ -68,7 +68,7 @@ export function CenterResults(props: Props): ReactNode {
         <>
           <CenterMap
             centers={found}
-            hidden={stop === FULL}
+            room={size.height - sheetHeight(size, stop)}
             follows={nearMe}
             {...{ overview, searchKey, size, position, canEnter, onOpen }}
           />

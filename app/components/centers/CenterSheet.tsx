@@ -1,6 +1,17 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
 import type { Center } from '@gym-finder/core/contract/catalog';
-import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   FlatList,
   type GestureResponderEvent,
@@ -45,8 +56,12 @@ interface Contents extends Props {
 
 const HANDLE_HEIGHT = 52;
 const ROW_HEIGHT = 130;
+const SHORTEST_ROW = 115;
 const TAP_SLOP = 10;
-export const [HALF, FULL] = [1, 2];
+export const HALF = 1;
+const FULL = 2;
+/** Rows out of view wait this long, so that they slow no search that is still being typed. */
+const SETTLED_MS = 500;
 // A wheel cannot drag the sheet up, so in a browser the list scrolls at any height.
 const LIST_DRAGS_SHEET = Platform.OS !== 'web';
 const List = LIST_DRAGS_SHEET ? BottomSheetFlatList : FlatList;
@@ -55,6 +70,15 @@ const List = LIST_DRAGS_SHEET ? BottomSheetFlatList : FlatList;
 export function restingHeight(room: number): number {
   return Math.round(clamp(HANDLE_HEIGHT + ROW_HEIGHT, room / 2, room * 0.8));
 }
+
+const stopsOf = ({ covered, height }: MapSize): number[] => [
+  Math.min(HANDLE_HEIGHT, covered - 1),
+  covered,
+  height,
+];
+
+export const sheetHeight = (size: MapSize, stop: number): number =>
+  stopsOf(size)[stop] ?? size.covered;
 
 // The sheet is slow to render and gives its handle no props, so its contents go around it.
 const ContentsContext = createContext({} as Contents);
@@ -84,7 +108,12 @@ function Handle(): ReactNode {
     >
       <View style={[styles.grip, { backgroundColor: outline }]} />
       <View style={styles.summary}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+        <AppText
+          testID="center-count"
+          variant="heading"
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
@@ -106,14 +135,23 @@ function Rows(): ReactNode {
     use(ContentsContext);
   const now = useServerNow();
   const hidden = LIST_DRAGS_SHEET ? 0 : size.height - height;
+  const inView = Math.ceil((height - HANDLE_HEIGHT) / SHORTEST_ROW);
+  const list = useRef<FlatList<Center> & BottomSheetFlatListMethods>(null);
+  const [settledOn, setSettledOn] = useState<string>();
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    const timer = setTimeout(() => setSettledOn(searchKey), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [searchKey]);
   return (
     <List
-      key={searchKey}
+      ref={list}
       testID="center-list"
-      data={centers}
+      data={settledOn === searchKey ? centers : centers.slice(0, inView)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={LIST_DRAGS_SHEET ? 'on-drag' : 'none'}
-      keyExtractor={(center: Center) => center.id}
+      // By place, so that a new search changes the rows' words and builds no new views.
+      keyExtractor={(_: Center, place: number) => String(place)}
       renderItem={({ item }: ListRenderItemInfo<Center>) => (
         <View style={styles.item}>
           <CenterRow center={item} mine={canEnter(item)} {...{ position, now, onOpen }} />
@@ -122,7 +160,7 @@ function Rows(): ReactNode {
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
       ListEmptyComponent={empty}
-      initialNumToRender={Math.ceil(height / ROW_HEIGHT)}
+      initialNumToRender={inView}
       maxToRenderPerBatch={4}
       windowSize={5}
       contentContainerStyle={[styles.list, { paddingBottom: hidden + SPACE.sm }]}
@@ -133,14 +171,14 @@ function Rows(): ReactNode {
 export function CenterSheet(props: Props): ReactNode {
   const { size, stop, raised, onStop } = props;
   const sheet = useRef<BottomSheet>(null);
-  const heights = [Math.min(HANDLE_HEIGHT, size.covered - 1), size.covered, size.height];
+  useEffect(() => sheet.current?.snapToIndex(raised ? FULL : HALF), [raised]);
   const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
   return (
-    <ContentsContext value={{ ...props, height: heights[stop] ?? size.covered, toggle }}>
+    <ContentsContext value={{ ...props, height: sheetHeight(size, stop), toggle }}>
       <BottomSheet
         ref={sheet}
-        index={raised ? FULL : HALF}
-        snapPoints={heights}
+        index={HALF}
+        snapPoints={stopsOf(size)}
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={LIST_DRAGS_SHEET}

@@ -38,7 +38,7 @@ export function MapControls({ room, marksMine, onZoom, onReset }: Props): ReactN
         <View aria-hidden style={[styles.legend, floating]}>
           {(['standard', 'premium'] as const).map((tier) => (
             <Key key={tier} label={tierName(tier)}>
-              <TierMark tier={tier} size={16} />
+              <TierMark tier={tier} small />
             </Key>
           ))}
           {marksMine && (

@@ -5,9 +5,9 @@ import { usePalette } from '../../context/AppearanceContext';
 import { useWording } from '../../store/hooks/useWording';
 import { radians } from '../../utils/map/distance';
 import { type MapSize, TILE_SIZE, type Viewpoint } from '../../utils/map/mapView';
-import type { Pin } from '../../utils/map/pins';
+import { type Pin, spotsInView } from '../../utils/map/pins';
 import { HAS_GOOGLE_MAPS_KEY } from '../../utils/settings';
-import { PinFace, pinLabel } from './PinFace';
+import { lookOf, PinFace, pinLabel, type PinLook } from './PinFace';
 import { type MapProps, PlainMap } from './PlainMap';
 
 const GLIDE_MS = 300;
@@ -30,11 +30,11 @@ function viewpointOf({ latitude, longitude, longitudeDelta }: MapRegion, size: M
 
 function PinMarker({
   pin,
-  mine,
+  look,
   onPin,
 }: {
   pin: Pin;
-  mine: boolean;
+  look: PinLook;
   onPin(pin: Pin): void;
 }): ReactNode {
   const words = useWording();
@@ -47,19 +47,19 @@ function PinMarker({
   return (
     <Marker
       testID="pin"
-      accessibilityLabel={pinLabel(pin, mine, words)}
-      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      accessibilityLabel={pinLabel(look, words)}
+      coordinate={{ latitude: pin.centers[0].lat, longitude: pin.centers[0].lng }}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!drawn}
       onPress={() => onPin(pin)}
     >
-      <PinFace pin={pin} mine={mine} />
+      <PinFace {...look} />
     </Marker>
   );
 }
 
 function StreetMap(props: MapProps): ReactNode {
-  const { viewpoint, size, position, findPins, canEnter, onMove, onPin } = props;
+  const { viewpoint, size, position, pins, canEnter, onMove, onPin } = props;
   const { scheme } = usePalette();
   const map = useRef<MapView>(null);
   const reported = useRef<Viewpoint>(undefined);
@@ -93,10 +93,11 @@ function StreetMap(props: MapProps): ReactNode {
         onMove(() => seen);
       }}
     >
-      {findPins(viewpoint, size, size.width / 3).map((pin) => {
-        const mine = pin.center !== undefined && canEnter(pin.center);
+      {spotsInView(pins, props, size.width / 3).map(({ pin }) => {
+        const look = lookOf(pin, canEnter);
         // A marker that is no longer tracked would keep its old face.
-        return <PinMarker key={`${pin.key} ${mine}`} {...{ pin, mine, onPin }} />;
+        const key = [pin.centers[0].id, look.count, look.tier, look.mine].join();
+        return <PinMarker key={key} {...{ pin, look, onPin }} />;
       })}
     </MapView>
   );

@@ -2,34 +2,50 @@ import type { Tier } from '@gym-finder/core/contract/catalog';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Inverted, usePalette } from '../../context/AppearanceContext';
-import type { Pin } from '../../utils/map/pins';
+import type { CanEnter } from '../../store/hooks/useAdmission';
+import { perScheme } from '../../utils/look';
+import { onlyCenter, type Pin } from '../../utils/map/pins';
 import type { Wording } from '../../utils/text/wording';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { tierLabel } from './TierBadge';
 
-export function pinLabel({ center, count }: Pin, mine: boolean, words: Wording): string {
+/** All that a pin shows. Plain values, so that one that looks the same is not drawn again. */
+export interface PinLook {
+  count: number;
+  /** Only when it is a single center's. */
+  name?: string;
+  tier?: Tier;
+  mine: boolean;
+}
+
+export function lookOf(pin: Pin, canEnter: CanEnter): PinLook {
+  const center = onlyCenter(pin);
+  const mine = center !== undefined && canEnter(center);
+  return { count: pin.centers.length, name: center?.name, tier: center?.tier, mine };
+}
+
+export function pinLabel({ count, name, tier, mine }: PinLook, words: Wording): string {
   const { t } = words;
-  if (!center) return t('home.cluster', { total: count });
-  const label = t('home.pin', { name: center.name, tier: tierLabel(center.tier, words) });
+  if (!tier) return t('home.cluster', { total: count });
+  const label = t('home.pin', { name, tier: tierLabel(tier, words) });
   return mine ? `${label}, ${t('center.mine')}` : label;
 }
 
 /** Premium is filled and standard is outlined, on the map, in its legend and in the list. */
-export function TierMark({ tier, size }: { tier: Tier; size: number }): ReactNode {
-  const { text, page } = usePalette();
+export function TierMark({ tier, small }: { tier: Tier; small?: boolean }): ReactNode {
+  const fills = FILLS[usePalette().scheme];
   const premium = tier === 'premium';
-  const look = {
-    width: size,
-    height: size,
-    borderWidth: size > 20 ? 2 : 1,
-    borderColor: text,
-    backgroundColor: premium ? text : page,
-  };
   return (
-    <View style={[styles.round, look]}>
+    <View
+      style={[
+        styles.round,
+        small ? styles.small : styles.tier,
+        premium ? fills.premium : fills.standard,
+      ]}
+    >
       <Inverted when={premium}>
-        <Icon name={premium ? 'star' : 'barbell'} size={Math.round(size * 0.55)} />
+        <Icon name={premium ? 'star' : 'barbell'} size={small ? 9 : 18} />
       </Inverted>
     </View>
   );
@@ -37,9 +53,8 @@ export function TierMark({ tier, size }: { tier: Tier; size: number }): ReactNod
 
 /** The tick on a center that the member can enter. */
 export function MineMark({ style }: { style?: ViewStyle }): ReactNode {
-  const { text, page } = usePalette();
   return (
-    <View style={[styles.round, styles.mine, { backgroundColor: text, borderColor: page }, style]}>
+    <View style={[styles.round, styles.small, FILLS[usePalette().scheme].mine, style]}>
       <Inverted>
         <Icon name="checkmark-sharp" size={12} />
       </Inverted>
@@ -47,20 +62,18 @@ export function MineMark({ style }: { style?: ViewStyle }): ReactNode {
   );
 }
 
-export function PinFace({ pin: { center, count }, mine }: { pin: Pin; mine: boolean }): ReactNode {
-  const { text, grey } = usePalette();
-  if (center) {
+export function PinFace({ count, tier, mine }: PinLook): ReactNode {
+  const fills = FILLS[usePalette().scheme];
+  if (tier) {
     return (
       <View style={styles.single}>
-        <TierMark tier={center.tier} size={32} />
+        <TierMark tier={tier} />
         {mine && <MineMark style={styles.corner} />}
       </View>
     );
   }
-  const size = Math.min(48, 32 + 4 * String(count).length);
-  const look = { minWidth: size, height: size, borderColor: text, backgroundColor: grey };
   return (
-    <View style={[styles.round, styles.cluster, look]}>
+    <View style={[styles.round, count < 100 ? styles.few : styles.many, fills.cluster]}>
       <AppText variant="tag" allowFontScaling={false} style={styles.count}>
         {count}
       </AppText>
@@ -68,12 +81,23 @@ export function PinFace({ pin: { center, count }, mine }: { pin: Pin; mine: bool
   );
 }
 
+const FILLS = perScheme(({ text, page, grey }) =>
+  StyleSheet.create({
+    standard: { borderColor: text, backgroundColor: page },
+    premium: { borderColor: text, backgroundColor: text },
+    mine: { borderColor: page, backgroundColor: text },
+    cluster: { borderColor: text, backgroundColor: grey },
+  }),
+);
+
 const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: 24 },
+  small: { width: 17, height: 17, borderWidth: 1 },
+  tier: { width: 32, height: 32, borderWidth: 2 },
   // Android cuts off whatever reaches past a marker's own box.
   single: { padding: 5 },
-  mine: { width: 18, height: 18, borderWidth: 1 },
   corner: { position: 'absolute', top: 0, right: 0 },
-  cluster: { borderWidth: 2 },
+  few: { minWidth: 38, height: 38, borderWidth: 2 },
+  many: { minWidth: 44, height: 44, borderWidth: 2 },
   count: { fontWeight: '900' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
-import { SPACE } from '../../utils/look';
+import { perScheme, SPACE } from '../../utils/look';
 import type { LatLng } from '../../utils/map/distance';
 import {
   cornerOf,
@@ -32,7 +32,7 @@ function linesAcross(length: number, start: number, cell: number): number[] {
 
 /** In place of streets: a grid to scale, and rings of distance around the member. */
 export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
-  const { grey, border, text, page } = usePalette();
+  const { scheme, border, text, page } = usePalette();
   const corner = cornerOf(viewpoint, size);
   // By the whole degree, or the grid would shimmer as the scale drifts with every drag.
   const scale = metresPerPoint({ ...viewpoint, lat: position?.lat ?? Math.round(viewpoint.lat) });
@@ -40,7 +40,7 @@ export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
   const cell = metres / scale;
   const me = position && project(position, viewpoint.zoom);
   const origin = me ?? { x: 0, y: 0 };
-  const line = { backgroundColor: grey };
+  const { line } = LINES[scheme];
   return (
     <View aria-hidden style={styles.backdrop}>
       {linesAcross(size.width, corner.x - origin.x, cell).map((left, index) => (
@@ -74,10 +74,12 @@ export function PlainBackdrop({ viewpoint, size, position }: Props): ReactNode {
   );
 }
 
+const LINES = perScheme(({ grey }) => StyleSheet.create({ line: { backgroundColor: grey } }));
+
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  upright: { position: 'absolute', top: 0, bottom: 0, width: 1, opacity: 0.7 },
-  level: { position: 'absolute', left: 0, right: 0, height: 1, opacity: 0.7 },
+  upright: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  level: { position: 'absolute', left: 0, right: 0, height: 1 },
   anchor: {
     position: 'absolute',
     width: 0,

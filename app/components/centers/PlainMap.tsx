@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { usePalette } from '../../context/AppearanceContext';
@@ -6,26 +6,20 @@ import type { CanEnter } from '../../store/hooks/useAdmission';
 import { useWording } from '../../store/hooks/useWording';
 import { TOUCH_TARGET } from '../../utils/look';
 import type { LatLng } from '../../utils/map/distance';
-import {
-  cornerOf,
-  dragged,
-  type MapSize,
-  type Point,
-  project,
-  type Viewpoint,
-  zoomed,
-} from '../../utils/map/mapView';
-import type { Pin, PinFinder } from '../../utils/map/pins';
+import { dragged, type MapSize, type Point, type Viewpoint, zoomed } from '../../utils/map/mapView';
+import { type Pin, spotsInView } from '../../utils/map/pins';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import { PinFace, pinLabel } from './PinFace';
+import { lookOf, PinFace, pinLabel, type PinLook } from './PinFace';
 import { PlainBackdrop } from './PlainBackdrop';
 
 export interface MapProps {
   viewpoint: Viewpoint;
   size: MapSize;
   position: LatLng | undefined;
-  findPins: PinFinder;
+  /** The height of the map that the sheet leaves in view. */
+  room: number;
+  pins: Pin[];
   canEnter: CanEnter;
   onMove(change: (from: Viewpoint) => Viewpoint): void;
   onPin(pin: Pin): void;
@@ -43,33 +37,50 @@ function hasRoom(spot: Point, spots: Point[]): boolean {
   });
 }
 
-interface PinButtonProps {
-  pin: Pin;
-  /** What found the pin. With another finder, the same label may stand for other centers. */
-  finder: PinFinder;
-  label: string;
-  mine: boolean;
-  onPin(pin: Pin): void;
+interface PinButtonProps extends PinLook {
+  id: string;
+  named: boolean;
+  onPress(id: string): void;
 }
 
-// A drag moves dozens of pins a frame, and finds each as a new object.
-const PinButton = memo(
-  function PinButton({ pin, label, mine, onPin }: PinButtonProps): ReactNode {
-    return (
-      <Touchable testID="pin" aria-label={label} onPress={() => onPin(pin)} style={styles.pin}>
-        <PinFace pin={pin} mine={mine} />
+// A drag moves dozens of pins a frame, and a new search finds many of them again.
+const PinButton = memo(function PinButton({
+  id,
+  named,
+  onPress,
+  ...look
+}: PinButtonProps): ReactNode {
+  const words = useWording();
+  const { card } = usePalette();
+  return (
+    <>
+      <Touchable
+        testID="pin"
+        aria-label={pinLabel(look, words)}
+        onPress={() => onPress(id)}
+        style={styles.pin}
+      >
+        <PinFace {...look} />
       </Touchable>
-    );
-  },
-  (before, now) =>
-    before.finder === now.finder && before.label === now.label && before.onPin === now.onPin,
-);
+      {named && (
+        <AppText
+          aria-hidden
+          variant="tag"
+          centered
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={[styles.name, { textShadowColor: card }]}
+        >
+          {look.name}
+        </AppText>
+      )}
+    </>
+  );
+});
 
 /** Pins on a plain background, where there is no street map: on the web, and on Android without a key. */
 export function PlainMap(props: MapProps): ReactNode {
-  const { viewpoint, size, position, findPins, canEnter, onMove, onPin } = props;
-  const words = useWording();
-  const { card } = usePalette();
+  const { viewpoint, size, room, position, pins, canEnter, onMove, onPin } = props;
   const [dragging, setDragging] = useState(false);
   const gestures = Gesture.Simultaneous(
     Gesture.Pan()
@@ -85,45 +96,35 @@ export function PlainMap(props: MapProps): ReactNode {
       .onChange(({ scaleChange }) => onMove((from) => zoomed(from, Math.log2(scaleChange)))),
   );
 
-  const corner = cornerOf(viewpoint, size);
-  const spots = findPins(viewpoint, size, TOUCH_TARGET / 2).map((pin) => {
-    const { x, y } = project(pin, viewpoint.zoom);
-    const mine = pin.center !== undefined && canEnter(pin.center);
-    return { pin, mine, x: x - corner.x, y: y - corner.y };
+  const spots = spotsInView(pins, props, TOUCH_TARGET / 2);
+  // Through a ref, so that the pins' props stay the same from one frame to the next.
+  const latest = useRef({ spots, dragging, onPin });
+  useLayoutEffect(() => {
+    latest.current = { spots, dragging, onPin };
   });
+  const press = (id: string): void => {
+    const now = latest.current;
+    const spot = now.spots.find(({ pin }) => pin.centers[0].id === id);
+    if (spot && !now.dragging) now.onPin(spot.pin);
+  };
   return (
     <GestureDetector gesture={gestures}>
       <View testID="plain-map" collapsable={false} style={styles.map}>
-        <PlainBackdrop viewpoint={viewpoint} size={size} position={position} />
-        {spots.map((spot) => (
-          <View key={spot.pin.key} style={[styles.spot, { left: spot.x, top: spot.y }]}>
-            <PinButton
-              pin={spot.pin}
-              finder={findPins}
-              label={pinLabel(spot.pin, spot.mine, words)}
-              mine={spot.mine}
-              onPin={dragging ? ignore : onPin}
-            />
-            {spot.pin.center && hasRoom(spot, spots) && (
-              <AppText
-                aria-hidden
-                variant="tag"
-                centered
-                numberOfLines={2}
-                allowFontScaling={false}
-                style={[styles.name, { textShadowColor: card }]}
-              >
-                {spot.pin.center.name}
-              </AppText>
-            )}
-          </View>
-        ))}
+        <PlainBackdrop {...{ viewpoint, size, position }} />
+        {spots.map((spot) => {
+          const { id } = spot.pin.centers[0];
+          const look = lookOf(spot.pin, canEnter);
+          const named = look.count === 1 && hasRoom(spot, spots);
+          return (
+            <View key={id} style={[styles.spot, { left: spot.x, top: spot.y }]}>
+              <PinButton {...{ id, named, ...look }} onPress={press} />
+            </View>
+          );
+        })}
       </View>
     </GestureDetector>
   );
 }
-
-function ignore(): void {}
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },

@@ -7,8 +7,12 @@ import type { AppState } from '../store';
 function listedCenter(state: AppState, centerId: string): Center | undefined {
   return catalogApi.util
     .selectCachedArgsForQuery(state, 'centers')
-    .flatMap((regionId) => catalogApi.endpoints.centers.select(regionId)(state).data ?? [])
-    .find((center) => center.id === centerId);
+    .map((regionId) =>
+      catalogApi.endpoints.centers
+        .select(regionId)(state)
+        .data?.find(({ id }) => id === centerId),
+    )
+    .find(Boolean);
 }
 
 /** A center, shown at once (and offline) if a loaded region has it. */

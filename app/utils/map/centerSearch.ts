@@ -28,13 +28,14 @@ export function nearestFirst(centers: Center[], position: LatLng | undefined): C
 
 export function matching(centers: Center[], filters: CenterFilters, plans: Plan[]): Center[] {
   const { tier, program, startDate, admitting } = filters;
+  const wanted = program && programKey(program);
   const weekday = startDate && weekdayOf(startDate);
   const sellsAt = (center: Center): boolean => plans.some((plan) => isSoldAt(plan, center));
   return centers.filter(
     (center) =>
       (!tier || center.tier === tier) &&
       (!admitting || admits(admitting, center)) &&
-      (!program || center.programs.some((it) => programKey(it) === programKey(program))) &&
+      (!wanted || center.programs.some((it) => programKey(it) === wanted)) &&
       (!weekday || (center.hours[weekday].length > 0 && sellsAt(center))),
   );
 }

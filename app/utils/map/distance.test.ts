@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+import { boundsOf } from '@gym-finder/core/rules/bounds';
 import { REGION } from '../../testing/samples';
 import { distanceText, metresBetween, regionsNear } from './distance';
 
@@ -21,17 +23,40 @@ test.each([
   [99_960, '100 km'],
 ])('%d metres read as %s', (metres, text) => expect(distanceText(metres)).toBe(text));
 
-test('near me is the nearest region, and any other with centers within 10 km', () => {
-  const box = (id, south) => ({
+describe('near me', () => {
+  const HERE = { lat: 37, lng: 127 };
+  const region = (id, places) => ({
     ...REGION,
     id,
-    bounds: { south, north: south + 1, west: 126, east: 128 },
+    places,
+    bounds: places.length > 0 ? boundsOf(places) : null,
   });
-  const bare = { ...REGION, id: 'bare', centroidLat: 37.01, centroidLng: 127, bounds: null };
-  const near = (regions) => regionsNear({ lat: 37, lng: 127 }, regions).map(({ id }) => id);
-  const regions = [box('11 km', 37.1), box('9 km', 37.08), box('around', 36.5), bare];
-  expect(near(regions)).toEqual(['around', '9 km']);
-  expect(near([box('far', 39), box('farther', 40)])).toEqual(['far']);
-  expect(near([box('far', 39), bare])).toEqual(['bare']);
-  expect(near([])).toEqual([]);
+  const north = (km) => ({ lat: 37 + km / 111.195, lng: 127 });
+  const near = (regions, centersOf = (it) => it.places) =>
+    regionsNear(HERE, regions, centersOf).map(({ id }) => id);
+
+  test('loads every region that may hold a center within 10 km, and none without centers', () => {
+    const regions = [11, 9, 1].map((km) => region(`${km} km`, [north(km)]));
+    expect(near([...regions, region('bare', [])])).toEqual(['1 km', '9 km']);
+    expect(near([])).toEqual([]);
+  });
+
+  test('goes on to a farther region only once the nearer one proves to have nothing as near', () => {
+    const around = region('around', [north(-40), north(40)]);
+    const regions = [around, region('15 km', [north(15)]), region('20 km', [north(20)])];
+    expect(near(regions, () => undefined)).toEqual(['around']);
+    expect(near(regions)).toEqual(['around', '15 km']);
+  });
+
+  test('never misses the nearest center', () => {
+    const degrees = (min, max) => fc.double({ min, max, noNaN: true });
+    const place = fc.record({ lat: degrees(36, 38), lng: degrees(126, 128) });
+    const lists = fc.array(fc.array(place, { minLength: 1, maxLength: 4 }), { minLength: 1 });
+    const nearest = (places) => Math.min(...places.map((it) => metresBetween(HERE, it)));
+    const property = fc.property(lists, (all) => {
+      const loaded = near(all.map((places, id) => region(id, places))).flatMap((id) => all[id]);
+      expect(nearest(loaded)).toBe(nearest(all.flat()));
+    });
+    fc.assert(property, { seed: 1 });
+  });
 });
