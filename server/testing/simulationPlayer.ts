@@ -118,7 +118,10 @@ export async function startPlayer(world: World) {
   };
 
   const onMembership =
-    (move: (held: Held, when: number, n: number) => Promise<unknown>, suits = (_: Held) => true) =>
+    (
+      move: (held: Held, when: number, n: number) => Promise<unknown>,
+      suits: (held: Held) => boolean = () => true,
+    ) =>
     async (which: number, n: number) => {
       const held = pick((await live()).filter(suits), which);
       if (held) await move(held, which, n);

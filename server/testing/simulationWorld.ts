@@ -65,7 +65,7 @@ export async function startWorld(start: string, met: Set<string>) {
 
   async function charge(order: ChargeOrder): Promise<ChargeResult> {
     await inspect(order);
-    world.onCharge(order.orderId);
+    world.onCharge?.(order.orderId);
     const reply = service.gateway.charge(order);
     const meanwhile = world.duringNextCharge;
     world.duringNextCharge = undefined;
@@ -107,7 +107,7 @@ export async function startWorld(start: string, met: Set<string>) {
     met,
     /** The orders whose reply is on its way, or was once lost. */
     unanswered: new Set<string>(),
-    onCharge: (_orderId: string): void => undefined,
+    onCharge: undefined as ((orderId: string) => void) | undefined,
     /** Runs once, while the gateway has a charge and we have no answer to it. */
     duringNextCharge: undefined as (() => Promise<unknown>) | undefined,
     now: () => now,

@@ -50,7 +50,7 @@ async function run(orders: number, gateway: (order: number) => Promise<CallOutco
   const inHand = new Set<Promise<void>>();
   const startedAt = performance.now();
   let [calls, mostInFlight] = [0, 0];
-  let onRoomMade = (_?: unknown) => {};
+  let onRoomMade: (value?: unknown) => void = () => {};
 
   async function work(order: number) {
     const { result } = await pace.send(() => {
