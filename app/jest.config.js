@@ -9,8 +9,6 @@ const UNTRANSPILED = [
   'react-redux',
   'standard-navigation',
   'immer',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {

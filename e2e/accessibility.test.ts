@@ -231,14 +231,18 @@ describe.each(LOOKS)('at 320 wide, %s, in %s', { timeout: LONG_TOUR_MS }, (theme
   });
 
   test('a payment that is past due', async () => {
-    const { page, press, screen, dialog } = await tour({ member: owing });
+    const { page, press, pressStarting, screen, dialog, inspect } = await tour({ member: owing });
     await page.getByRole('radio', { name: WORDING[language].name('Seoul') }).click();
-    await see(page, t('pastDue.payNow'));
+    await see(page, t('pastDue.paused'));
     await page.getByTestId('center-row').first().waitFor();
     await screen('titles.centers');
-    await dialog('pastDue.otherCard');
+    await pressStarting('pastDue.paused');
+    await page.getByRole('dialog').waitFor();
+    await inspect('Pay now');
+    await page.keyboard.press('Escape');
     await press('titles.memberships', 'tab');
     await page.getByTestId('membership').click();
     await screen('titles.membership');
+    await dialog('pastDue.otherCard');
   });
 });

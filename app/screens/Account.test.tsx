@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { expectText, tap } from '../testing/memberships';
-import { refusal, renderScreen, SERVICE, settle } from '../testing/render';
+import { refusal, renderScreen, SERVICE } from '../testing/render';
 import { PASS, PROFILE } from '../testing/samples';
 import { sensors } from '../testing/sensors';
 
@@ -57,7 +57,6 @@ test('deletion waits for its preview, and a refusal leaves the member signed in'
   replies['POST /account/delete'] = new Response(null, { status: 204 });
   await tap('Delete for good');
   expect(store.getState().session.member).toBeNull();
-  await settle(500);
   for (const text of ['Your data has been deleted', '₩116,217 is coming back to your card.'])
     expectText(text);
 });

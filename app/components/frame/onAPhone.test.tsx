@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { outcomeMissed } from '../../store/payment';
 import { expectText, tap } from '../../testing/memberships';
@@ -16,7 +16,8 @@ test("a payment's outcome waits behind an open dialog, and on iOS until that has
   const failure = { code: 'card_declined', message: 'Card was declined' };
   act(() => void store.dispatch(outcomeMissed({ failure })));
   expect(titles()).toEqual(['Remove this card?']);
-  await tap('Not now');
+  fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+  await settle(300);
   expect(titles()).toHaveLength(isIos ? 0 : 1);
   await settle(200);
   expectText('Card was declined');
