@@ -1,5 +1,5 @@
 import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useWording } from '../../store/hooks/useWording';
 import type { Offer, PlanChoice } from '../../utils/planChoice';
 import { addOnPlace } from '../../utils/text/places';
@@ -51,6 +51,8 @@ interface Props {
 /** Each add-on with what it costs for the chosen plan's whole term, and where it is good. */
 export function AddOnSection({ offer, choice, onToggle }: Props): ReactNode {
   const { t } = useWording();
+  // A tap on a plan reprices every row, which the total need not wait for.
+  const { type, months } = useDeferredValue(choice.plan);
   if (offer.addOns.length === 0) return null;
   return (
     <Section title={t('picker.addOns')}>
@@ -59,8 +61,8 @@ export function AddOnSection({ offer, choice, onToggle }: Props): ReactNode {
           key={addOn.id}
           addOn={addOn}
           centerName={offer.center.name}
-          type={choice.plan.type}
-          months={choice.plan.months}
+          type={type}
+          months={months}
           chosen={choice.addOns.includes(addOn)}
           onToggle={onToggle}
         />

@@ -21,7 +21,7 @@ import type { Wording } from '../../utils/text/wording';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Tile } from '../ui/Tile';
-import { ChangeRow, KeepRow, PayRow, UpgradeRow } from './wayRows';
+import { ChangeRow, KeepRow, PayRow, UpgradeRow } from './WayRows';
 
 const ROWS = { keep: KeepRow, pay: PayRow, upgrade: UpgradeRow, change: ChangeRow };
 

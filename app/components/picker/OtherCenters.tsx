@@ -45,7 +45,6 @@ export function OtherCenters({ offer, centers, chosen, choose }: Props): ReactNo
           ? t('picker.cheapestIs', {
               plan: plan(cheapest),
               amount: won(cheapest.priceKrw),
-              total: centers.length + 1,
             })
           : t('picker.noneForAll')}
       </AppText>

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
 import { honoured, type Offer } from '../../utils/planChoice';
-import { namesOf } from '../../utils/text/places';
 import { AppText, Subtitle } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { OptionBox } from '../ui/OptionBox';
+import { Misses } from './Misses';
 
 interface Props {
   offer: Offer;
@@ -40,9 +40,7 @@ function Marks({
     <>
       {saving > 0 && <AppText variant="tag">{t('picker.saves', { amount: won(saving) })}</AppText>}
       {saving < 0 && <Subtitle text={t('picker.costsMore', { amount: won(-saving) })} />}
-      {missed.length > 0 && (
-        <AppText variant="tag">{t('picker.misses', { centers: namesOf(missed) })}</AppText>
-      )}
+      {missed.length > 0 && <Misses centers={missed} />}
       {otherCenters.length > 0 && plan === cheapestFor(buyable, otherCenters) && (
         <Badge label={t('picker.cheapest')} />
       )}

@@ -8,10 +8,10 @@ import { Inverted, usePalette } from '../../context/AppearanceContext';
 import { useWording } from '../../store/hooks/useWording';
 import { RADIUS, SPACE } from '../../utils/look';
 import { honoured, type Offer, TIERS } from '../../utils/planChoice';
-import { namesOf } from '../../utils/text/places';
 import { AppText, useLargeText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { Misses } from './Misses';
 
 interface Props {
   offer: Offer;
@@ -48,9 +48,7 @@ function TierFace({ offer, otherCenters, plan, chosen }: FaceProps): ReactNode {
               centers: number(admits.centerCount),
             })}
       </AppText>
-      {!gap && missed.length > 0 && (
-        <AppText variant="tag">{t('picker.misses', { centers: namesOf(missed) })}</AppText>
-      )}
+      {!gap && missed.length > 0 && <Misses centers={missed} />}
       {!gap && (
         <AppText variant="caption" tone="muted" style={styles.price}>
           {t('picker.from', { amount: won(Math.min(...buyable.map(pricePerMonth))) })}

@@ -26,9 +26,9 @@ export function addOnPlace(
   { kind, centerCount: count }: AddOnTerms & { centerCount?: number | null },
   homeCenterName: string,
 ): string {
-  if (kind === 'locker' || count === 1) return t('addOnPlace.home', { center: homeCenterName });
+  if (kind === 'locker') return t('addOnPlace.home', { center: homeCenterName });
   if (count === null) return t('addOnPlace.everywhere');
-  return count ? t('addOnPlace.some', { centers: number(count) }) : t('addOnPlace.offered');
+  return count ? t('addOnPlace.some', { count, centers: number(count) }) : t('addOnPlace.offered');
 }
 
 interface Closed {

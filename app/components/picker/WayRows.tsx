@@ -1,4 +1,5 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
+import type { Offer } from '@gym-finder/core/contract/quotes';
 import { premiumLike } from '@gym-finder/core/rules/billing/wayOn';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { useAppNavigation } from '../../utils/routes';
 import { ChangePlanDialog } from '../membership/ChangePlanDialog';
 import { KeepDialog } from '../membership/KeepDialog';
 import { PayDialog } from '../membership/PayDialog';
+import { Subtitle } from '../ui/AppText';
 import { Row } from '../ui/Row';
 
 // Each row's price is the server's quote for that very step, and a step that it refuses has no row.
@@ -27,6 +29,18 @@ interface Props {
   open: boolean;
   onOpen(): void;
   onClose(): void;
+}
+
+/** Which of the member's add-ons a price includes, and which it cannot. */
+function AddOnsCarried({ membership, quote }: { membership: Membership; quote: Offer }): ReactNode {
+  const { t, name } = useWording();
+  const quoted = quote.items.flatMap((item) => (item.kind === 'add_on' ? item.addOnId : []));
+  const sentences = (['with', 'without'] as const).flatMap((side) => {
+    const addOns = membership.addOns.filter(({ id }) => quoted.includes(id) === (side === 'with'));
+    const names = addOns.map((addOn) => name(addOn.name)).join(', ');
+    return names ? t(`wayOn.${side}`, { names }) : [];
+  });
+  return <Subtitle text={sentences.join(' · ')} />;
 }
 
 export function KeepRow({ membership, open, onOpen, onClose }: Props): ReactNode {
@@ -107,7 +121,9 @@ export function UpgradeRow({ picking, membership }: Props): ReactNode {
       })}
       onPress={checkOut}
       style={styles.row}
-    />
+    >
+      <AddOnsCarried membership={membership} quote={quote} />
+    </Row>
   );
 }
 
@@ -154,7 +170,9 @@ export function ChangeRow({
           subtitle={t(quote.applies === 'new_purchase' ? 'wayOn.replace' : 'wayOn.later', facts)}
           onPress={onOpen}
           style={styles.row}
-        />
+        >
+          <AddOnsCarried membership={membership} quote={quote} />
+        </Row>
       )}
       {open && choice && (
         <ChangePlanDialog membership={membership} choice={choice} onClose={onClose} />
