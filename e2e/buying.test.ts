@@ -30,6 +30,7 @@ async function verify(page) {
   await page.getByLabel('Legal name').fill('김하늘');
   await page.getByLabel('Date of birth').fill('1994.5.17');
   await page.getByLabel('Mobile number').fill('+82 10 2345 6789');
+  await tap(page, /^I agree/, 'checkbox');
   await tap(page, 'Send code');
   await tap(page, 'Fill in the code');
   await tap(page, 'Verify');

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { ok } from '../server/testing/client';
 import { DECLINING_CARD, SECOND_CARD, useMember } from './support/memberships';
@@ -86,6 +87,11 @@ test('Payments lists charges, failures and refunds, whose receipts link to each 
   await see(page, '10 Mar – 9 Jun');
   await tap(page, /^Refund of ₩133,532/);
   await see(page, '10% cancellation fee');
+
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share or save')]);
+  expect(await readFile(await file.path(), 'utf8')).toMatch(
+    /Total: ₩133,532[^]*Payment reference: \w/,
+  );
 });
 
 test('with no payments or memberships, both screens lead to the centers', async () => {

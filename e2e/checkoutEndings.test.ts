@@ -193,7 +193,8 @@ test('the card expires before Confirm', async () => {
   await see(page, 'This card has expired');
   expect(await charges()).toEqual([]);
   await tap(page, /^Use /);
-  await tap(page, /^Confirm and pay/);
+  // The start has come too, and with it the full refund has gone.
+  await agreeAndPay(page);
   await expectBoughtOnce(page);
 });
 
@@ -246,4 +247,22 @@ test('the connection goes before Confirm', async () => {
   await page.context().setOffline(false);
   await agreeAndPay(page);
   await expectBoughtOnce(page);
+});
+
+test('a Confirm on an ended session is over, also after signing in again', async () => {
+  const page = await inCheckout();
+  await member.post('/auth/sign-out');
+  await agreeAndPay(page);
+  await page.getByLabel('E-mail').fill(member.email);
+  await page.getByLabel('Password', { exact: true }).fill(member.password);
+  const purchases: string[] = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/memberships'))
+      purchases.push(request.url());
+  });
+  await tap(page, 'Sign in');
+  await tap(page, 'My Memberships', 'tab');
+  await see(page, 'No memberships yet');
+  expect(purchases).toEqual([]);
+  expect(await charges()).toEqual([]);
 });

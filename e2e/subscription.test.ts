@@ -130,6 +130,20 @@ test('a declined Pay now offers other cards, and one added there pays and stays'
   expect(await world.ledger()).toEqual([PAID, DECLINED, DECLINED, DECLINED, PAID]);
 });
 
+test('a cancel during a slow Pay now ends as canceled and refunded', async () => {
+  const id = await pastDue();
+  await world.member.addCard(SECOND_CARD);
+  const page = await world.open();
+  await see(page, /Pays with .*4444/);
+  await product.sandbox.setGateway('approve', 3_000);
+  await tap(page, 'Pay now');
+  await expect.poll(async () => (await world.stored(id)).paymentInProgress).toBe(true);
+  await ok(world.member.post(`/memberships/${id}/cancel`, {}));
+  await see(page.getByRole('dialog'), 'Canceled and refunded');
+  expect(await page.getByText('You can check in again').count()).toBe(0);
+  await expect.poll(world.ledger).toEqual([PAID, DECLINED, PAID, 'refund approved 59000']);
+});
+
 test('three declines end the subscription, with nothing owed', async () => {
   await pastDue();
   await product.sandbox.moveClock('2027-04-11');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { expectChange, expectText, holding, tap } from '../testing/memberships';
-import { list, settle } from '../testing/render';
+import { list } from '../testing/render';
 import { CENTER, MONTHLY, PASS, PREMIUM_MONTHLY, TOWEL } from '../testing/samples';
 
 const open = (held, options?) => held.show('MembershipDetail', { membershipId: held.id }, options);
@@ -156,23 +156,6 @@ test('withdrawing a change that has been charged says that it is too late', asyn
   await tap('Withdraw change');
   expectText('Withdraw the change?');
   expectText(/This change is no longer pending/);
-});
-
-test('a cancel during a slow Pay now is told as canceled and refunded', async () => {
-  const held = await holding(MONTHLY);
-  await held.decline();
-  held.billing.payNow = async () => {
-    await new Promise((resume) => setTimeout(resume, 5_000));
-    throw { code: 'membership_ended', message: '', status: 409, refundKrw: 59_000 };
-  };
-  await open(held);
-  await tap('Pay now');
-  await held.billing.cancel(held.id);
-  await settle(6_000);
-  await settle();
-  expectText('Canceled and refunded');
-  expectText(/all ₩59,000 goes back to the card/);
-  expect(screen.queryByText('You can check in again.')).toBeNull();
 });
 
 test('an ending by declines says so, and Buy again restores the plan and add-ons', async () => {

@@ -23,9 +23,10 @@ function Key({ mark, label }: { mark: ViewStyle; label: string }): ReactNode {
 /** The paid days, filled as they are used, and then a ring for each charge that is to come. */
 export function CyclePicture({ membership }: { membership: Membership }): ReactNode {
   const words = useWording();
-  const { t, day } = words;
+  const { t } = words;
   const palette = usePalette();
   const { period, nextCharge, pastDue } = membership;
+  const day = period.start.slice(0, 4) === period.end.slice(0, 4) ? words.day : words.fullDay;
   const total = daysFrom(period.start, period.end) + 1;
   const used = Math.min(total, Math.max(0, daysFrom(period.start, useToday()) + 1));
   const bars = Math.min(total, MOST_BARS);

@@ -1,7 +1,7 @@
 import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useWording } from '../../store/hooks/useWording';
-import type { Offer, PlanChoice } from '../../utils/planChoice';
+import type { Offer } from '../../utils/planChoice';
 import { addOnPlace } from '../../utils/text/places';
 import { Subtitle } from '../ui/AppText';
 import { OptionBox } from '../ui/OptionBox';
@@ -44,15 +44,14 @@ function AddOnOption({
 
 interface Props {
   offer: Offer;
-  choice: PlanChoice;
+  plan: Plan;
+  chosen: readonly AddOn[];
   onToggle(addOn: AddOn): void;
 }
 
 /** Each add-on with what it costs for the chosen plan's whole term, and where it is good. */
-export function AddOnSection({ offer, choice, onToggle }: Props): ReactNode {
+export function AddOnSection({ offer, plan, chosen, onToggle }: Props): ReactNode {
   const { t } = useWording();
-  // A tap on a plan reprices every row, which the total need not wait for.
-  const { type, months } = useDeferredValue(choice.plan);
   if (offer.addOns.length === 0) return null;
   return (
     <Section title={t('picker.addOns')}>
@@ -61,9 +60,9 @@ export function AddOnSection({ offer, choice, onToggle }: Props): ReactNode {
           key={addOn.id}
           addOn={addOn}
           centerName={offer.center.name}
-          type={type}
-          months={months}
-          chosen={choice.addOns.includes(addOn)}
+          type={plan.type}
+          months={plan.months}
+          chosen={chosen.includes(addOn)}
           onToggle={onToggle}
         />
       ))}

@@ -1,5 +1,5 @@
 import type { Center, Plan } from '@gym-finder/core/contract/catalog';
-import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useDeferredValue, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useToday } from '../../store/hooks/state';
 import type { Picking } from '../../store/hooks/useOffer';
@@ -59,6 +59,8 @@ export function PlanChoices({ picking, scroller }: Props): ReactNode {
   const { t } = useWording();
   const today = useToday();
   const choice = usePlanChoice(picking);
+  // What only follows from the plan is drawn a frame after the tick and the total.
+  const followed = useDeferredValue(choice?.plan);
   const otherCenters = useOtherCenters(picking);
   const { choose, toggleAddOn } = useChoose(picking);
   const all = useRef<View>(null);
@@ -93,7 +95,7 @@ export function PlanChoices({ picking, scroller }: Props): ReactNode {
     </ChipRow>
   );
 
-  if (!choice) return null;
+  if (!choice || !followed) return null;
   const { plan } = choice;
   return (
     <View ref={all} style={styles.all}>
@@ -103,9 +105,9 @@ export function PlanChoices({ picking, scroller }: Props): ReactNode {
       )}
       <TierTiles
         offer={offer}
-        chosen={plan}
+        chosen={followed}
         otherCenters={otherCenters}
-        onChoose={(tier) => choose({ plan: { ...plan, tier } })}
+        onChoose={(tier) => choose({ plan: { ...followed, tier } })}
       />
       <PlanOptions
         offer={offer}
@@ -114,14 +116,14 @@ export function PlanChoices({ picking, scroller }: Props): ReactNode {
         currentId={changing?.planId}
         onChoose={choosePlan}
       />
-      <AdmitsLine plan={plan} admits={plan.admits} />
+      <AdmitsLine plan={followed} admits={followed.admits} />
       {picksStart && (
         <View ref={start}>
           <StartDateSection value={choice.startDate} choose={choose} />
         </View>
       )}
       <View ref={addOns}>
-        <AddOnSection offer={offer} choice={choice} onToggle={toggleAddOn} />
+        <AddOnSection offer={offer} plan={followed} chosen={choice.addOns} onToggle={toggleAddOn} />
       </View>
     </View>
   );
