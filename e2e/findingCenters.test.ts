@@ -166,3 +166,22 @@ test('dragging the map by a pin moves it, and opens nothing', async () => {
   await tap(page, 'Reset the map');
   expect(await pin(page, 'Birch').boundingBox()).toEqual(before);
 });
+
+// Last, since it moves the clock.
+test('on a small phone, a whole row stays in view under the past-due banner', async () => {
+  const { addGym, newMember, setGateway, moveClock } = product.sandbox;
+  const { region, center, monthly } = await addGym();
+  const late = await newMember();
+  await late.buy({ planId: monthly.id, homeCenterId: center.id });
+  await setGateway('decline');
+  await moveClock('2027-04-10T11:00:00+09:00');
+
+  const page = await product.open({ member: late, size: [320, 568] });
+  await page.getByRole('radio', { name: region.name }).click();
+  await see(page, /paused/);
+  const room = async () => {
+    const row = await page.getByTestId('center-row').first().boundingBox();
+    return (await page.getByRole('tablist').boundingBox()).y - row.y - row.height;
+  };
+  await expect.poll(room, WAIT).toBeGreaterThanOrEqual(0);
+});

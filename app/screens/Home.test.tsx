@@ -220,7 +220,7 @@ test('for a standard plan it shows its region’s centers that accept it, until 
   const replies = { 'GET /centers': list([CENTER, PREMIUM_CENTER, passesOnly]) };
   await renderScreen('Home', { admitting: MONTHLY }, { replies });
   await layOut();
-  expectText('Centers that this standard subscription admits to');
+  expectText('Where this standard subscription lets you in');
   expect(listed()).toEqual(['Sample Gym']);
   await tap('Show all centers');
   await settle(1_000);
