@@ -28,6 +28,7 @@ const APP = [
   ['components/cards'],
   ['components/checkout'],
   ['components/membership'],
+  ['components/picker'],
   ['components/account'],
   ['components/frame'],
   ['screens'],
