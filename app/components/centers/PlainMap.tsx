@@ -80,7 +80,7 @@ const PinButton = memo(function PinButton({
 
 /** Pins on a plain background, where there is no street map: on the web, and on Android without a key. */
 export function PlainMap(props: MapProps): ReactNode {
-  const { viewpoint, size, room, position, pins, canEnter, onMove, onPin } = props;
+  const { viewpoint, size, position, pins, canEnter, onMove, onPin } = props;
   const [dragging, setDragging] = useState(false);
   const gestures = Gesture.Simultaneous(
     Gesture.Pan()

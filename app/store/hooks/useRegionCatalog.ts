@@ -1,4 +1,5 @@
 import type { Center, Plan, Region } from '@gym-finder/core/contract/catalog';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Loadable } from '../../utils/loadable';
@@ -13,6 +14,9 @@ export interface RegionCatalog {
 }
 
 const { centers, plans } = catalogApi.endpoints;
+// Made once for each region: Home stays mounted under other screens, and hears their every action.
+const selectCenters = weakMapMemoize((id: string) => centers.select(id));
+const selectPlans = weakMapMemoize((id: string) => plans.select(id));
 
 const NONE: Center[] = [];
 
@@ -34,7 +38,7 @@ export function useRegionsNear(position: LatLng | undefined, regions: Region[]):
   const loaded = useAppSelector(
     (state) =>
       regions.map(({ id }) => {
-        const { data, error } = centers.select(id)(state);
+        const { data, error } = selectCenters(id)(state);
         return data ?? (error && NONE);
       }),
     shallowEqual,
@@ -52,16 +56,16 @@ export function useRegionCatalog(regionIds: string[]): Loadable<RegionCatalog> {
   }, [dispatch, key]);
 
   const centerLists = useAppSelector(
-    (state) => idsIn(key).map((id) => centers.select(id)(state).data),
+    (state) => idsIn(key).map((id) => selectCenters(id)(state).data),
     shallowEqual,
   );
   const planLists = useAppSelector(
-    (state) => idsIn(key).map((id) => plans.select(id)(state).data),
+    (state) => idsIn(key).map((id) => selectPlans(id)(state).data),
     shallowEqual,
   );
   const { error, isFetching } = useAppSelector((state) => {
     const missing = idsIn(key)
-      .flatMap((id) => [centers.select(id)(state), plans.select(id)(state)])
+      .flatMap((id) => [selectCenters(id)(state), selectPlans(id)(state)])
       .filter((it) => !it.data);
     return {
       error: missing.find((it) => it.isError)?.error,
