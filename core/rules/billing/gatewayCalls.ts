@@ -158,6 +158,15 @@ function maySend(books: Books, job: Job, order: OrderRecord): boolean {
 
 /** Null if the order was settled here, with no need of the gateway. */
 function send(books: Books, order: OrderRecord): GatewayCall | null {
+  const card = cardIn(books, order.cardId);
+  const fault = isRefund(order) ? null : cardFault(card, books.today);
+  if (fault) {
+    // An id that has been to the gateway may yet turn up paid, so the decline needs another.
+    if (order.sentAt === null) settleDeclinedCharge(books, order.id, fault);
+    else closeOrder(books, order.id, 'lapsed');
+    return null;
+  }
+
   const lastSentAt = order.state === 'unknown' ? order.sentAt : null;
   const firstSentAt = lastSentAt ? (order.firstSentAt ?? lastSentAt) : books.now;
   // From here until an answer is recorded, the gateway may have the order.
@@ -166,12 +175,8 @@ function send(books: Books, order: OrderRecord): GatewayCall | null {
     const balanceKrw = gatewayBalanceOf(books, sent.refundOf.chargeId);
     return { kind: 'refund', order: sent, balanceKrw, lastSentAt };
   }
-  const card = cardIn(books, order.cardId);
   if (card.gatewayToken === null) throw new Error('A card with an open charge was revoked');
-  const fault = cardFault(card, books.today);
-  if (!fault) return { kind: 'charge', order: sent, token: card.gatewayToken, lastSentAt };
-  settleDeclinedCharge(books, order.id, fault);
-  return null;
+  return { kind: 'charge', order: sent, token: card.gatewayToken, lastSentAt };
 }
 
 /** The next call to make for this account. The books must be saved before it is made. */

@@ -99,6 +99,23 @@ describe('a charge that arrives late', () => {
     expect(await auditFindings(scene.sandbox)).toEqual([]);
   });
 
+  it('is refunded even if its card has expired since, and a decline was recorded', async () => {
+    const card = await scene.member.addCard(OTHER_CARD, { expMonth: 4, expYear: 2027 });
+    await scene.sandbox.setClock('2027-03-30');
+    await scene.buy(scene.sub({ cardId: card.id }));
+    world.habits.lateArrival = { answer: 'unknown' };
+    await billAt(at('21:59', '04-30'));
+    world.habits.lateArrival = null;
+    await billAt(at('10:00', '05-01'));
+    await world.arrive();
+    await billAt(at('11:30', '05-01'));
+    expect((await scene.history()).slice(1)).toEqual([
+      '05-01 failed 59000',
+      '05-01 succeeded 59000',
+      '05-01 refunded 59000',
+    ]);
+  });
+
   it('is still found days later if the first try at recording it failed', async () => {
     const path = await renewalOnItsWay();
     await ok(scene.member.post(`${path}/cancel`));
