@@ -17,45 +17,65 @@ import { SPACE } from '../utils/look';
 import { useAppNavigation } from '../utils/routes';
 import { purposeName } from '../utils/text/receiptWords';
 
-function PaymentRow({ payment }: { payment: Payment }): ReactNode {
-  const words = useWording();
-  const { won, plan, instant } = words;
+interface RowProps {
+  money: Payment | OwedRefund;
+  badge: ReactNode;
+  detail: string;
+  receiptId: string;
+  testID: string;
+}
+
+function MoneyRow({ money, badge, detail, receiptId, testID }: RowProps): ReactNode {
+  const { won, plan } = useWording();
   const navigation = useAppNavigation();
   return (
     <Row
-      title={won(payment.amountKrw)}
-      testID="payment"
-      onPress={() => navigation.navigate('Receipt', { paymentId: payment.id })}
+      title={won(money.amountKrw)}
+      testID={testID}
+      onPress={() => navigation.navigate('Receipt', { paymentId: receiptId })}
     >
-      <AppText variant="caption">{`${plan(payment.plan)} · ${payment.centerName}`}</AppText>
+      <AppText variant="caption">{`${plan(money.plan)} · ${money.centerName}`}</AppText>
       <View style={styles.facts}>
-        <PaymentBadge status={payment.status} />
+        {badge}
         <AppText variant="caption" tone="muted">
-          {`${purposeName(words, payment)} · ${instant(payment.paidAt)}`}
+          {detail}
         </AppText>
       </View>
     </Row>
   );
 }
 
-/** It becomes a payment of its own once the gateway has confirmed it. */
-function OwedRow({ refund }: { refund: OwedRefund }): ReactNode {
-  const { t, won, plan, instant, card } = useWording();
-  const navigation = useAppNavigation();
+function PaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const words = useWording();
+  const detail = `${purposeName(words, payment)} · ${words.instant(payment.paidAt)}`;
+  const badge = <PaymentBadge status={payment.status} />;
   return (
-    <Row
-      title={won(refund.amountKrw)}
+    <MoneyRow
+      money={payment}
+      badge={badge}
+      detail={detail}
+      receiptId={payment.id}
+      testID="payment"
+    />
+  );
+}
+
+/** It opens its charge's receipt, and gets one of its own once the gateway has confirmed it. */
+function OwedRow({ refund }: { refund: OwedRefund }): ReactNode {
+  const { t, instant, card } = useWording();
+  const detail = t('payments.owedText', {
+    card: card(refund.card),
+    since: instant(refund.owedSince),
+  });
+  const badge = <Badge label={t('payments.owed')} />;
+  return (
+    <MoneyRow
+      money={refund}
+      badge={badge}
+      detail={detail}
+      receiptId={refund.refundOf}
       testID="owed-refund"
-      onPress={() => navigation.navigate('Receipt', { paymentId: refund.refundOf })}
-    >
-      <AppText variant="caption">{`${plan(refund.plan)} · ${refund.centerName}`}</AppText>
-      <View style={styles.facts}>
-        <Badge label={t('payments.owed')} />
-        <AppText variant="caption" tone="muted">
-          {t('payments.owedText', { card: card(refund.card), since: instant(refund.owedSince) })}
-        </AppText>
-      </View>
-    </Row>
+    />
   );
 }
 

@@ -12,8 +12,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks/state';
 import { useJourneys } from '../store/hooks/useJourneys';
 import { type Picking, useOffer } from '../store/hooks/useOffer';
 import { useWording } from '../store/hooks/useWording';
+import { honoured } from '../store/planChoice';
 import { failureOf } from '../utils/failure';
-import { honoured } from '../utils/planChoice';
 import type { ScreenProps } from '../utils/routes';
 
 /** Only the choices and the footer read what is picked, so that a tap draws little else. */

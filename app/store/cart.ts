@@ -1,6 +1,6 @@
 import type { AddOnTerms } from '@gym-finder/core/contract/catalog';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Choices } from '../utils/planChoice';
+import type { Choices } from './planChoice';
 
 /** Keyed by the center being bought at, or by the membership being changed. */
 type Cart = Record<string, Choices>;

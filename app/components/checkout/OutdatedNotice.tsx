@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
+import type { Choices, Picks } from '../../store/planChoice';
 import type { Failure } from '../../utils/failure';
-import type { Choices, Picks } from '../../utils/planChoice';
 import { useAppNavigation } from '../../utils/routes';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

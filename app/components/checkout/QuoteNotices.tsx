@@ -3,7 +3,7 @@ import { RENEWING_STATUSES } from '@gym-finder/core/rules/billing/statuses';
 import type { ReactNode } from 'react';
 import { useJourneys } from '../../store/hooks/useJourneys';
 import { useWording } from '../../store/hooks/useWording';
-import type { Choices } from '../../utils/planChoice';
+import type { Choices } from '../../store/planChoice';
 import { heldSentence, overlapDays, stopSentence } from '../../utils/text/overlapWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

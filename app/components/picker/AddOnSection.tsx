@@ -1,7 +1,7 @@
 import type { AddOn, Plan } from '@gym-finder/core/contract/catalog';
 import type { ReactNode } from 'react';
 import { useWording } from '../../store/hooks/useWording';
-import type { Offer } from '../../utils/planChoice';
+import type { Offer } from '../../store/planChoice';
 import { addOnPlace } from '../../utils/text/places';
 import { Subtitle } from '../ui/AppText';
 import { OptionBox } from '../ui/OptionBox';

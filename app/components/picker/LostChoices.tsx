@@ -4,7 +4,7 @@ import { useAppSelector } from '../../store/hooks/state';
 import type { Picking } from '../../store/hooks/useOffer';
 import { useChoose } from '../../store/hooks/usePlanChoice';
 import { useWording } from '../../store/hooks/useWording';
-import type { Picks, PlanChoice } from '../../utils/planChoice';
+import type { Picks, PlanChoice } from '../../store/planChoice';
 import { Notice } from '../ui/Notice';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useToday } from '../../store/hooks/state';
 import type { Picking } from '../../store/hooks/useOffer';
 import { useChoose, usePlanChoice } from '../../store/hooks/usePlanChoice';
 import { useWording } from '../../store/hooks/useWording';
-import { changeIn, fixedStartOf, idsOf, type PlanChoice } from '../../utils/planChoice';
+import { changeIn, fixedStartOf, idsOf, type PlanChoice } from '../../store/planChoice';
 import { useAppNavigation } from '../../utils/routes';
 import type { Wording } from '../../utils/text/wording';
 import { ChangePlanDialog } from '../membership/ChangePlanDialog';

@@ -4,7 +4,7 @@ import { plusDays } from '@gym-finder/core/rules/calendar';
 import type { ReactNode } from 'react';
 import { useToday } from '../../store/hooks/state';
 import { useWording } from '../../store/hooks/useWording';
-import type { Choices } from '../../utils/planChoice';
+import type { Choices } from '../../store/planChoice';
 import { Chip, ChipRow } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Section } from '../ui/Section';

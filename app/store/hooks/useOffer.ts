@@ -1,9 +1,9 @@
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Loadable } from '../../utils/loadable';
-import { type Offer, offerAt } from '../../utils/planChoice';
 import { useMembershipQuery } from '../billingApi';
 import { usePlansQuery } from '../catalogApi';
+import { type Offer, offerAt } from '../planChoice';
 import { useAddOnsAt } from './useAddOnsAt';
 import { useCenter } from './useCenter';
 

@@ -1,6 +1,6 @@
 import type { AddOn, Center } from '@gym-finder/core/contract/catalog';
-import { type Choices, picksOf, resolveChoice } from '../../utils/planChoice';
 import { chose, toggledAddOn } from '../cart';
+import { type Choices, picksOf, resolveChoice } from '../planChoice';
 import { useAppDispatch, useAppSelector, useToday } from './state';
 import type { Picking } from './useOffer';
 

@@ -12,7 +12,7 @@ import { isSameChoice, isSamePlan } from '@gym-finder/core/rules/billing/agreeme
 import { changeStart } from '@gym-finder/core/rules/billing/planChange';
 import { isValidStart } from '@gym-finder/core/rules/billing/term';
 import { isOfferedAt } from '@gym-finder/core/rules/coverage';
-import { admits, isKnownTier, isKnownType } from './map/admission';
+import { admits, isKnownTier, isKnownType } from '../utils/map/admission';
 
 /** A plan, add-ons and a start, each as the member saw it. */
 export interface Picks {
