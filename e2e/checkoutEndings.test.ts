@@ -250,6 +250,9 @@ test('the connection goes before Confirm', async () => {
 });
 
 test('a Confirm on an ended session is over, also after signing in again', async () => {
+  member = await sandbox.signUp();
+  await member.verify();
+  await member.addCard('4242424242424242');
   const page = await inCheckout();
   await member.post('/auth/sign-out');
   await agreeAndPay(page);
