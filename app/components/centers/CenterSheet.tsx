@@ -20,6 +20,8 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '../../context/AppearanceContext';
 import type { CanEnter } from '../../store/hooks/useAdmission';
 import { useServerNow } from '../../store/hooks/useServerNow';
@@ -172,6 +174,14 @@ export function CenterSheet(props: Props): ReactNode {
   const { size, stop, raised, onStop } = props;
   const sheet = useRef<BottomSheet>(null);
   useEffect(() => sheet.current?.snapToIndex(raised ? FULL : HALF), [raised]);
+  // Its onAnimate and onChange say nothing of a move that turns back before it has ended.
+  const index = useSharedValue(HALF);
+  useAnimatedReaction(
+    () => Math.round(index.get()),
+    (nearest, before) => {
+      if (nearest !== before && nearest >= 0) scheduleOnRN(onStop, nearest);
+    },
+  );
   const toggle = (): void => sheet.current?.snapToIndex(stop === FULL ? HALF : FULL);
   return (
     <ContentsContext value={{ ...props, height: sheetHeight(size, stop), toggle }}>
@@ -188,8 +198,7 @@ export function CenterSheet(props: Props): ReactNode {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}
-        onAnimate={(_, to) => onStop(to)}
-        onChange={onStop}
+        animatedIndex={index}
       >
         <Rows />
       </BottomSheet>
