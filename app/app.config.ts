@@ -8,7 +8,7 @@ const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const config: ExpoConfig = {
   name: 'Gym Finder',
   slug: 'gym-finder',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -9,7 +9,7 @@ import type {
 import type { Day } from '@gym-finder/core/contract/common';
 import type { Membership } from '@gym-finder/core/contract/memberships';
 import { isSameChoice, isSamePlan } from '@gym-finder/core/rules/billing/agreement';
-import { changeStart } from '@gym-finder/core/rules/billing/planChange';
+import { changeStart } from '@gym-finder/core/rules/billing/changeQuote';
 import { isValidStart } from '@gym-finder/core/rules/billing/term';
 import { isOfferedAt } from '@gym-finder/core/rules/coverage';
 import { admits, isKnownTier, isKnownType } from '../utils/map/admission';

@@ -1,15 +1,11 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import enAccount from '../../locales/en/account.json';
-import enCenters from '../../locales/en/centers.json';
 import en from '../../locales/en/translation.json';
-import koAccount from '../../locales/ko/account.json';
-import koCenters from '../../locales/ko/centers.json';
 import ko from '../../locales/ko/translation.json';
 
 export const TEXTS = {
-  en: { translation: { ...enAccount, ...enCenters, ...en } },
-  ko: { translation: { ...koAccount, ...koCenters, ...ko } },
+  en: { translation: en },
+  ko: { translation: ko },
 };
 
 declare module 'i18next' {

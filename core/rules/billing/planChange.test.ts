@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { refusalOf, SITUATIONS, startStory, type Story } from '../../testing/story';
 import { cancel } from './cancellation';
-import { changePlan, quoteChange, withdrawChange } from './planChange';
+import { quoteChange } from './changeQuote';
+import { changePlan, withdrawChange } from './planChange';
 
 function change(story: Story, id: string, choice: { planId: string; [more: string]: unknown }) {
   const asked = { addOnIds: [], ...choice };

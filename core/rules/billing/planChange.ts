@@ -1,17 +1,9 @@
-import type { PlanTerms } from '../../contract/catalog';
 import type { Day } from '../../contract/common';
 import type { Agreement } from '../../contract/memberships';
-import type { LineItem } from '../../contract/payments';
-import type {
-  ChangeQuote,
-  ChangeQuoteRequest,
-  ChangeRequest,
-  Confirmation,
-  CycleQuote,
-} from '../../contract/quotes';
+import type { ChangeRequest, Confirmation, CycleQuote } from '../../contract/quotes';
 import { Refusal } from '../../contract/refusals';
 import { laterOf } from '../calendar';
-import { agreementFor, isSameAgreement, isSamePlan } from './agreement';
+import { isSameAgreement } from './agreement';
 import {
   type Books,
   byId,
@@ -22,151 +14,17 @@ import {
   notify,
   updateMembership,
 } from './books';
-import { cancelFacts } from './cancellation';
 import { cardIn, chargeableCard, moveToCard, passGate, savedCards } from './cards';
+import { weighChange } from './changeQuote';
 import { confirm, confirmTerms } from './consent';
 import { refuseDuplicate } from './duplicates';
-import { movedAlone, moveHome } from './moveHome';
-import { itemsOf, sumOf, totalOf } from './price';
-import { checkStart, offerOf, orderPurchase } from './purchase';
+import { moveHome } from './moveHome';
+import { itemsOf, totalOf } from './price';
+import { orderPurchase } from './purchase';
 import type { MembershipRecord, OrderRecord } from './records';
-import {
-  clearWayFor,
-  nextAgreement,
-  quoteCycle,
-  refuseIfClosed,
-  remindedAsQuoted,
-} from './renewal';
+import { clearWayFor, quoteCycle, refuseIfClosed, remindedAsQuoted } from './renewal';
 import { resume } from './resume';
 import { nextChargeDay } from './statuses';
-import { type Term, termOf } from './term';
-
-export function changeApplies(
-  status: MembershipRecord['status'],
-  plan: Agreement['plan'],
-): 'new_purchase' | 'next_cycle' {
-  return status === 'scheduled' || plan.type === 'period' ? 'new_purchase' : 'next_cycle';
-}
-
-/** The day on which a change takes effect, or null where the member picks it. */
-export function changeStart(
-  status: MembershipRecord['status'],
-  nextCycle: Day | null,
-  today: Day,
-): Day | null {
-  // A running pass has no next cycle: its replacement starts today, so that there is no gap.
-  return status === 'scheduled' ? null : laterOf(nextCycle ?? today, today);
-}
-
-function nextTerm(books: Books, membership: MembershipRecord, plan: PlanTerms, due: Day): Term {
-  const { dunning, anchor, cycle } = membership;
-  return dunning || due < books.today
-    ? termOf(plan, laterOf(due, books.today))
-    : termOf(plan, anchor, cycle);
-}
-
-function changedTerm(
-  books: Books,
-  membership: MembershipRecord,
-  { plan }: Agreement,
-  { startDate = membership.startDate }: ChangeQuoteRequest,
-): Term {
-  const { status, nextBillingDate } = membership;
-  const due = nextChargeDay(membership) ?? nextBillingDate;
-  const start = changeStart(status, due, books.today);
-  if (start !== null && due !== null) return nextTerm(books, membership, plan, due);
-  return termOf(plan, start ?? checkStart(books, startDate));
-}
-
-function compare(
-  before: Agreement,
-  after: Agreement,
-): Pick<ChangeQuote, 'added' | 'dropped' | 'kept' | 'previousTotalKrw' | 'previousHomeCenterName'> {
-  const isIn =
-    (other: Agreement) =>
-    (item: LineItem): boolean =>
-      item.kind === 'add_on'
-        ? byId(other.addOns, item.addOnId) !== undefined
-        : isSamePlan(before.plan, after.plan);
-  return {
-    added: itemsOf(after).filter((item) => !isIn(before)(item)),
-    dropped: itemsOf(before).filter((item) => !isIn(after)(item)),
-    kept: itemsOf(after).filter(isIn(before)),
-    previousTotalKrw: totalOf(before),
-    previousHomeCenterName: before.homeCenterName,
-  };
-}
-
-function quoteMove(
-  books: Books,
-  membership: MembershipRecord,
-  moved: MembershipRecord,
-): ChangeQuote {
-  const due = nextChargeDay(moved);
-  const { agreement } = due === null ? moved : nextAgreement(books, moved);
-  const { startDate, periodEnd } = moved;
-  const term =
-    due === null
-      ? { startDate, endDate: periodEnd, billingDates: [] }
-      : nextTerm(books, moved, agreement.plan, due);
-  const nothingCharged = due === null && { items: [], kept: [], totalKrw: 0, vatKrw: 0, netKrw: 0 };
-  return offerOf(
-    books,
-    agreement,
-    { term, exceptId: moved.id },
-    {
-      applies: 'move' as const,
-      ...compare(membership.agreement, agreement),
-      refundKrw: 0,
-      refundItems: [],
-      netKrw: totalOf(agreement),
-      needsResume: false,
-      // The member holds no more than before.
-      overlaps: [],
-      duplicate: false,
-      ...nothingCharged,
-    },
-  );
-}
-
-function weighChange(
-  books: Books,
-  membership: MembershipRecord,
-  request: ChangeQuoteRequest,
-): { quote: ChangeQuote } & ({ moved: MembershipRecord } | { agreement: Agreement }) {
-  const moved = movedAlone(books, membership, request);
-  if (moved) return { moved, quote: quoteMove(books, membership, moved) };
-
-  const { id, status, agreement: before, pendingChange } = membership;
-  const { homeCenterId = before.homeCenterId } = request;
-  const held = before.plan.type === 'monthly' ? [before, pendingChange ?? before] : [];
-  const agreement = agreementFor(books.catalog, { ...request, homeCenterId }, held);
-  const applies = changeApplies(status, before.plan);
-  const refundItems = applies === 'new_purchase' ? cancelFacts(books, membership).items : [];
-  const term = changedTerm(books, membership, agreement, request);
-  const quote = offerOf(
-    books,
-    agreement,
-    { term, exceptId: id },
-    {
-      applies,
-      ...compare(before, agreement),
-      refundKrw: sumOf(refundItems),
-      refundItems,
-      netKrw: totalOf(agreement) - sumOf(refundItems),
-      needsResume: status === 'cancel_pending',
-    },
-  );
-  return { agreement, quote };
-}
-
-export function quoteChange(
-  books: Books,
-  membershipId: string,
-  request: ChangeQuoteRequest,
-): ChangeQuote {
-  return weighChange(books, liveMembership(books, membershipId), request).quote;
-}
 
 function setPendingChange(
   books: Books,

@@ -4,12 +4,9 @@ import * as quotes from '@gym-finder/core/contract/quotes';
 import type { Books } from '@gym-finder/core/rules/billing/books';
 import { cancel, quoteCancel } from '@gym-finder/core/rules/billing/cancellation';
 import { changeSubscriptionCard } from '@gym-finder/core/rules/billing/cards';
+import { quoteChange } from '@gym-finder/core/rules/billing/changeQuote';
 import { quotePayNow } from '@gym-finder/core/rules/billing/payNow';
-import {
-  quoteChange,
-  quoteWithdrawal,
-  withdrawChange,
-} from '@gym-finder/core/rules/billing/planChange';
+import { quoteWithdrawal, withdrawChange } from '@gym-finder/core/rules/billing/planChange';
 import { quotePurchase } from '@gym-finder/core/rules/billing/purchase';
 import { quoteResume, resume } from '@gym-finder/core/rules/billing/resume';
 import { membershipView } from '@gym-finder/core/rules/billing/views';
