@@ -1,7 +1,7 @@
 import type { Center } from '@gym-finder/core/contract/catalog';
 import type { Instant } from '@gym-finder/core/contract/common';
 import { isOpenAt } from '@gym-finder/core/rules/entry/hours';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../store/hooks/useWording';
 import { SPACE } from '../../utils/look';
@@ -20,7 +20,9 @@ interface Props {
   onOpen(center: Center): void;
 }
 
-export function CenterRow({ center, position, now, mine, onOpen }: Props): ReactNode {
+// The list draws its cells anew as it scrolls, where the compiler cannot see it.
+export const CenterRow = memo(function CenterRow(props: Props): ReactNode {
+  const { center, position, now, mine, onOpen } = props;
   const { t, name } = useWording();
   const open = isOpenAt(center.hours, now);
   return (
@@ -39,7 +41,7 @@ export function CenterRow({ center, position, now, mine, onOpen }: Props): React
       <Subtitle text={center.programs.map(name).join(' · ')} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: {
