@@ -10,7 +10,7 @@ import type { GatewayOrder } from '../../ports';
 import type { Services } from '../../services';
 import { anyIdOf, gatewayPages, lookUp, unrecordedIn } from '../engine/gatewayRecords';
 import { findPayment } from '../findPayment';
-import { GatewayPace } from '../run/gatewayPace';
+import type { GatewayPace } from '../run/gatewayPace';
 import { paceFor } from '../run/jobPool';
 import { type Finding, finding } from './finding';
 

@@ -26,7 +26,7 @@ import { gatewayPages, referenceOf, type Unrecorded, unrecordedIn } from '../eng
 import { endHold, holdReason } from '../engine/hold';
 import { readBooks } from '../engine/readBooks';
 import { comparedUpTo } from '../run/compareWithGateway';
-import { GatewayPace } from '../run/gatewayPace';
+import type { GatewayPace } from '../run/gatewayPace';
 import { paceFor } from '../run/jobPool';
 
 const MEMBERS_AT_ONCE = 50;

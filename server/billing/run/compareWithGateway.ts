@@ -8,7 +8,7 @@ import { applyRule } from '../engine/applyRule';
 import { gatewayPages, referenceOf, type Unrecorded, unrecordedIn } from '../engine/gatewayRecords';
 import { holdForMissingOrder } from '../engine/hold';
 import { dueAccounts } from './claimDue';
-import { GatewayPace } from './gatewayPace';
+import type { GatewayPace } from './gatewayPace';
 
 const HOUR_MS = 60 * MINUTE_MS;
 const LOOK_BACK_MS = 2 * DAY_MS;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { and, type SQL } from 'drizzle-orm';
-import pLimit, { type LimitFunction } from 'p-limit';
 import type { Books } from '@gym-finder/core/rules/billing/books';
 import type { CallOutcome } from '@gym-finder/core/rules/billing/gatewayCalls';
 import type { Account } from '@gym-finder/core/rules/billing/records';
