@@ -31,9 +31,16 @@ export function plusDays(day: Day, days: number): Day {
   return utcDay(Date.parse(day) + days * DAY_MS);
 }
 
+// Every quote and membership lists twelve billing dates, and a day's members share the same few.
+const shiftedDays = new Map<string, Day>();
+
 /** Clamps to the last day of a shorter month. */
 export function plusMonths(day: Day, months: number): Day {
-  return utcDay(addMonths(new UTCDateMini(Date.parse(day)), months).getTime());
+  const key = `${day}+${months}`;
+  const shifted =
+    shiftedDays.get(key) ?? utcDay(addMonths(new UTCDateMini(Date.parse(day)), months).getTime());
+  shiftedDays.set(key, shifted);
+  return shifted;
 }
 
 export function daysFrom(from: Day, to: Day): number {
