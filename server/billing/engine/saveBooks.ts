@@ -142,24 +142,36 @@ const writerFor = memoizeByOwner((db: Database) => {
     };
   }
 
-  return batched<Write, 'saved' | NotSaved>(async (writes) => {
+  // A member whose row has failed a statement is saved apart until that works, to slow nobody else.
+  const keptApart = new Set<string>();
+  async function writeAlone(write: Write): Promise<'saved' | NotSaved> {
+    const { profileId } = write.head;
+    try {
+      const result = (await writeAll([write]))(write);
+      if (result === 'saved') keptApart.delete(profileId);
+      return result;
+    } catch (error) {
+      if (isFaultOfOneRow(error)) keptApart.add(profileId);
+      throw error;
+    }
+  }
+
+  const writeInBatch = batched<Write, 'saved' | NotSaved | 'alone'>(async (writes) => {
     // At most one write per member can win, so the others need not be sent.
     const rivals = [...new Map(writes.toReversed().map((w) => [w.head.profileId, w])).values()];
     try {
       return writes.map(await writeAll(rivals));
     } catch (error) {
-      if (writes.length === 1 || !isFaultOfOneRow(error)) throw error;
-      // One member's row must not fail the rest of the batch.
-      return Promise.all(
-        writes.map((write) => writeAll([write]).then((resultOf) => resultOf(write), asError)),
-      );
+      if (!isFaultOfOneRow(error)) throw error;
+      return writes.map(() => 'alone');
     }
   });
-});
 
-function asError(error: unknown): Error {
-  return error instanceof Error ? error : new Error(String(error));
-}
+  return async (write: Write): Promise<'saved' | NotSaved> => {
+    const result = keptApart.has(write.head.profileId) ? 'alone' : await writeInBatch(write);
+    return result === 'alone' ? writeAlone(write) : result;
+  };
+});
 
 export function changed<Item>(before: readonly Item[], after: readonly Item[]): Item[] {
   if (before === after) return [];
